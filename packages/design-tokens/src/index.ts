@@ -1,0 +1,5 @@
+export * from './avatar-colors';
+export * from './channel-glyphs';
+export * from './colors';
+export * from './dimensions';
+export * from './typography';
