@@ -1,0 +1,39 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import pg from 'pg';
+import type { Logger } from '../logger';
+import type { AccountTables } from './tables/accounts';
+import type { ChannelTables } from './tables/channels';
+import type { ContactTables } from './tables/contacts';
+import type { ConversationTables } from './tables/conversations';
+import type { FlowTables } from './tables/flows';
+import type { MediaTables } from './tables/media';
+
+const MAX_POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 10_000;
+const UNIQUE_VIOLATION = '23505';
+
+export type Tables = AccountTables & ContactTables & ChannelTables & ConversationTables & MediaTables & FlowTables;
+export type Database = Kysely<Tables>;
+export type Transaction = KyselyTransaction<Tables>;
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+
+  // Without these listeners, a connection that PostgreSQL terminates would crash the process.
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'Database connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export function isUniqueViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
+}

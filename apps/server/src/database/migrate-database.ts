@@ -1,0 +1,40 @@
+import { runMigrations as runJobQueueMigrations } from 'graphile-worker';
+import { Migrator, sql } from 'kysely';
+import { createWorkerLogger } from '../jobs/worker-logger';
+import type { Logger } from '../logger';
+import { createDatabase } from './database';
+import * as accounts from './migrations/0001-accounts';
+import * as contacts from './migrations/0002-contacts';
+import * as channels from './migrations/0003-channels';
+import * as conversations from './migrations/0004-conversations';
+import * as media from './migrations/0005-media';
+import * as flows from './migrations/0006-flows';
+
+const migrations = {
+  '0001-accounts': accounts,
+  '0002-contacts': contacts,
+  '0003-channels': channels,
+  '0004-conversations': conversations,
+  '0005-media': media,
+  '0006-flows': flows,
+};
+
+const MIGRATION_LOCK_ID = 7_406_001;
+
+/** Applies pending migrations. An advisory lock serializes replicas that start together. */
+export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  const database = createDatabase(databaseUrl, logger);
+  const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(migrations) } });
+  try {
+    await database.transaction().execute(async (lockTransaction) => {
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK_ID})`.execute(lockTransaction);
+      const { error } = await migrator.migrateToLatest();
+      if (error !== undefined) {
+        throw new Error('Database migration failed', { cause: error });
+      }
+      await runJobQueueMigrations({ connectionString: databaseUrl, logger: createWorkerLogger(logger) });
+    });
+  } finally {
+    await database.destroy();
+  }
+}

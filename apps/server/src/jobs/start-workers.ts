@@ -1,0 +1,30 @@
+import { parseCronItems, run as runWorkers, type Runner, type TaskList } from 'graphile-worker';
+import type { ServerContext } from '../context';
+import { serverModules } from '../modules/server-modules';
+import { createWorkerLogger } from './worker-logger';
+
+/** Jobs mostly wait for a provider, so many can share a small connection pool. */
+const JOB_CONCURRENCY = 16;
+const JOB_POOL_SIZE = 4;
+
+export async function startWorkers(context: ServerContext): Promise<Runner> {
+  const jobHandlers = serverModules.flatMap((serverModule) => Object.entries(serverModule.jobHandlers ?? {}));
+  const periodicTasks = serverModules.flatMap((serverModule) => Object.entries(serverModule.periodicTasks ?? {}));
+
+  const taskList: TaskList = {};
+  for (const [jobName, handleJob] of [...jobHandlers, ...periodicTasks]) {
+    taskList[jobName] = (payload) => handleJob(context, payload);
+  }
+
+  return runWorkers({
+    connectionString: context.configuration.DATABASE_URL,
+    concurrency: JOB_CONCURRENCY,
+    maxPoolSize: JOB_POOL_SIZE,
+    noHandleSignals: true,
+    logger: createWorkerLogger(context.logger),
+    taskList,
+    parsedCronItems: parseCronItems(
+      periodicTasks.map(([task]) => ({ task, match: '* * * * *', options: { backfillPeriod: 0, maxAttempts: 1 } })),
+    ),
+  });
+}

@@ -1,0 +1,42 @@
+import { authModule } from './auth/module';
+import { channelsModule } from './channels/module';
+import { contactsModule } from './contacts/module';
+import { conversationsModule } from './conversations/module';
+import { deliveryModule } from './delivery/module';
+import { flowsModule } from './flows/module';
+import { inboundModule } from './inbound/module';
+import { mailModule } from './mail/module';
+import { mediaModule } from './media/module';
+import { messagesModule } from './messages/module';
+import { operationsModule } from './operations/module';
+import { pushModule } from './push/module';
+import { realtimeModule } from './realtime/module';
+import { savedRepliesModule } from './saved-replies/module';
+import { templatesModule } from './templates/module';
+import { usersModule } from './users/module';
+import { webPagesModule } from './web-pages/module';
+import { webchatModule } from './webchat/module';
+import { workspacesModule } from './workspaces/module';
+import type { ServerModule } from './server-module';
+
+export const serverModules: ServerModule[] = [
+  authModule,
+  channelsModule,
+  contactsModule,
+  conversationsModule,
+  deliveryModule,
+  flowsModule,
+  inboundModule,
+  mailModule,
+  mediaModule,
+  messagesModule,
+  operationsModule,
+  pushModule,
+  realtimeModule,
+  savedRepliesModule,
+  templatesModule,
+  usersModule,
+  webPagesModule,
+  webchatModule,
+  workspacesModule,
+];
