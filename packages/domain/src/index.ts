@@ -1,5 +1,6 @@
 export * from './rules/channel-capabilities';
 export * from './rules/conversation-access';
+export * from './rules/custom-values';
 export * from './rules/message-editing';
 export * from './rules/person-names';
 export * from './rules/phone-numbers';
@@ -14,6 +15,7 @@ export * from './schemas/auth';
 export * from './schemas/channels';
 export * from './schemas/common';
 export * from './schemas/contact-attributes';
+export * from './schemas/contact-import';
 export * from './schemas/contacts';
 export * from './schemas/conversation-status';
 export * from './schemas/conversations';

@@ -8,7 +8,16 @@ export type TagColor = z.infer<typeof tagColorSchema>;
 export const tagSchema = z.object({ id: idSchema, label: z.string(), color: tagColorSchema });
 export type Tag = z.infer<typeof tagSchema>;
 
-export const tagInputSchema = z.object({ label: createTextSchema(50), color: tagColorSchema });
+/** These characters separate tags in a CSV cell, so a label cannot contain them. */
+export const TAG_SEPARATOR_PATTERN = /[,;|،؛\n]/;
+
+export const tagInputSchema = z.object({
+  label: createTextSchema(50).refine(
+    (label) => !TAG_SEPARATOR_PATTERN.test(label),
+    'Contains a comma, semicolon or bar',
+  ),
+  color: tagColorSchema,
+});
 export type TagInput = z.infer<typeof tagInputSchema>;
 
 export const customFieldTypeSchema = z.enum(['text', 'number', 'date', 'boolean', 'select']);
@@ -34,8 +43,10 @@ export type CreateCustomFieldRequest = z.infer<typeof createCustomFieldSchema>;
 export const updateCustomFieldSchema = createCustomFieldSchema.pick({ label: true, options: true }).partial();
 export type UpdateCustomFieldRequest = z.infer<typeof updateCustomFieldSchema>;
 
+export const MAX_CUSTOM_TEXT_LENGTH = 2000;
+
 /** A date is a `YYYY-MM-DD` string. */
-export const customValueSchema = z.union([storableTextSchema.max(2000), z.number(), z.boolean()]);
+export const customValueSchema = z.union([storableTextSchema.max(MAX_CUSTOM_TEXT_LENGTH), z.number(), z.boolean()]);
 export type CustomValue = z.infer<typeof customValueSchema>;
 
 /** What deleting a tag or a custom field affects. */

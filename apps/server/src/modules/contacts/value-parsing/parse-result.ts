@@ -1,0 +1,3 @@
+import type { ImportErrorReason } from '@inbox/domain';
+
+export type ParseResult<Value> = { isValid: true; value: Value } | { isValid: false; reason: ImportErrorReason };
