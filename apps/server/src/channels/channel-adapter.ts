@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type {
   ChannelCredentials,
   ChannelSettings,
@@ -25,6 +26,11 @@ export interface CustomerIdentity {
   externalUserId: string | null;
   /** The WhatsApp `wa_id`: a phone number without `+`. */
   externalPhone: string | null;
+}
+
+export interface CustomerProfile {
+  name?: string;
+  username?: string;
 }
 
 export interface OutboundAttachment {
@@ -67,6 +73,12 @@ export type SendResult =
   /** The request may have reached the provider, so it must not be repeated automatically. */
   | { outcome: 'unknown' };
 
+export type ConnectionResult =
+  { outcome: 'connected'; address: string | null } | { outcome: 'failed'; errorCode: DeliveryErrorCode };
+
+export type ProviderTemplate = Omit<Template, 'id' | 'channelId' | 'approved' | 'variableCount'>;
+
+/** Unless its result type describes failures, a method throws when the provider cannot be reached. */
 export interface ChannelAdapter {
   /** Reports every provider and network failure in the result. `signal` aborts the call before its lease expires. */
   sendMessage(channel: ConnectedChannel, message: OutboundMessage, signal: AbortSignal): Promise<SendResult>;
@@ -81,4 +93,21 @@ export interface ChannelAdapter {
     channel: ConnectedChannel,
     receipt: { recipient: CustomerIdentity; providerMessageId: string },
   ): Promise<void>;
+
+  /** Checks the credentials and subscribes to the provider's webhooks. Absent when there is no provider. */
+  testConnection?(channel: ConnectedChannel): Promise<ConnectionResult>;
+
+  /** Returns the bytes of an inbound attachment, or null when a retry cannot obtain them either. */
+  downloadMedia?(channel: ConnectedChannel, providerReference: string, signal: AbortSignal): Promise<Readable | null>;
+
+  /** Present when webhooks contain no customer name. The profile is empty when the provider withholds it. */
+  fetchProfile?(channel: ConnectedChannel, externalUserId: string): Promise<CustomerProfile>;
+
+  /** Present when the channel's capabilities have `supportsTemplates`. */
+  fetchTemplates?(channel: ConnectedChannel): Promise<ProviderTemplate[]>;
+
+  /** Returns a replacement for an access token that expires, or null when the channel's token does not expire. */
+  renewAccessToken?(channel: ConnectedChannel): Promise<string | null>;
+
+  acknowledgeButtonTap?(channel: ConnectedChannel, tapId: string): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from './common';
+import { idSchema, pageQuerySchema } from './common';
 
 const templateHeaderSchema = z.discriminatedUnion('format', [
   z.object({ format: z.literal('text'), text: z.string() }),
@@ -30,3 +30,6 @@ export const templateSchema = z.object({
   variableCount: z.int(),
 });
 export type Template = z.infer<typeof templateSchema>;
+
+export const templateListQuerySchema = pageQuerySchema.extend({ channelId: idSchema.optional() });
+export type TemplateListQuery = z.infer<typeof templateListQuerySchema>;

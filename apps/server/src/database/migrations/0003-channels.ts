@@ -12,6 +12,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       address text,
       active boolean not null default true,
       encrypted_credentials bytea not null,
+      token_renewal_at timestamptz(3),
       settings jsonb not null default '{}',
       error_code text,
       last_error_at timestamptz(3),
@@ -19,6 +20,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       unique (type, external_id, workspace_id)
     );
     create index on channels (workspace_id);
+    create index on channels (business_account_id);
 
     create table contact_channels (
       id uuid primary key default gen_random_uuid(),

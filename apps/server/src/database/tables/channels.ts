@@ -13,6 +13,8 @@ export interface ChannelTables {
     address: string | null;
     active: Generated<boolean>;
     encryptedCredentials: Buffer;
+    /** When to call `ChannelAdapter.renewAccessToken` next. Null when the token does not expire. */
+    tokenRenewalAt: Date | null;
     settings: Generated<ChannelSettings>;
     defaultFlowId: string | null;
     errorCode: DeliveryErrorCode | null;
@@ -46,3 +48,5 @@ export interface ChannelTables {
 }
 
 export type ChannelRow = Selectable<ChannelTables['channels']>;
+export type ContactChannelRow = Selectable<ChannelTables['contactChannels']>;
+export type TemplateRow = Selectable<ChannelTables['templates']>;

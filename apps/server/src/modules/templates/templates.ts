@@ -1,0 +1,67 @@
+import {
+  getTemplateVariables,
+  idSchema,
+  storableTextSchema,
+  type Page,
+  type Template,
+  type TemplateListQuery,
+} from '@inbox/domain';
+import type { SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Database, Tables } from '../../database/database';
+import { createPage, decodeCursor } from '../../database/pagination';
+import type { TemplateRow } from '../../database/tables/channels';
+
+const sortKeySchema = z.tuple([storableTextSchema, idSchema]);
+
+export async function listTemplates(
+  database: Database,
+  workspaceId: string,
+  { channelId, limit, cursor }: TemplateListQuery,
+): Promise<Page<Template>> {
+  let query = selectWorkspaceTemplates(database, workspaceId);
+  if (channelId !== undefined) {
+    query = query.where('channelId', '=', channelId);
+  }
+  if (cursor !== undefined) {
+    const [name, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('name', 'id'), '>', tuple(name, id)));
+  }
+  const rows = await query
+    .orderBy('name')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows.map(toTemplate), limit, (template) => [template.name, template.id]);
+}
+
+export async function findTemplate(
+  database: Database,
+  channelId: string,
+  templateId: string,
+): Promise<Template | undefined> {
+  const row = await database
+    .selectFrom('templates')
+    .selectAll()
+    .where('id', '=', templateId)
+    .where('channelId', '=', channelId)
+    .executeTakeFirst();
+  return row && toTemplate(row);
+}
+
+function selectWorkspaceTemplates(
+  database: Database,
+  workspaceId: string,
+): SelectQueryBuilder<Tables, 'templates', TemplateRow> {
+  const channelIds = database.selectFrom('channels').select('id').where('workspaceId', '=', workspaceId);
+  return database.selectFrom('templates').selectAll().where('channelId', 'in', channelIds);
+}
+
+function toTemplate({ components, ...columns }: TemplateRow): Template {
+  return {
+    ...columns,
+    ...components,
+    approved: columns.status === 'approved',
+    variableCount: getTemplateVariables(components).length,
+  };
+}
