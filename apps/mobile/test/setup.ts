@@ -1,0 +1,11 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The bottom sheet calls two functions that the Reanimated mock does not implement.
+jest.mock('react-native-reanimated', () => {
+  const reanimatedMock = require('react-native-reanimated/mock');
+  return { ...reanimatedMock, makeMutable: reanimatedMock.useSharedValue, useReducedMotion: () => false };
+});
