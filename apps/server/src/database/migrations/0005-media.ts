@@ -12,6 +12,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       kind text not null check (kind in ('image', 'video', 'document', 'voice', 'audio', 'sticker')),
       state text not null check (state in ('downloading', 'ready', 'unavailable')),
       provider_reference text,
+      download_attempt_count integer not null default 0,
+      next_download_at timestamptz(3),
       mime text not null,
       size_bytes integer not null default 0,
       file_name text not null,
@@ -24,6 +26,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null default now()
     );
     create index on media (message_id, attachment_index);
-    create index on media (created_at) where state = 'downloading';
+    create index on media (next_download_at) where state = 'downloading';
   `.execute(database);
 }

@@ -1,13 +1,23 @@
 import { mkdir } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import type { Configuration } from '../../configuration';
 import type { Logger } from '../../logger';
+import { MediaStorage } from './media-storage';
+import { createFfmpegConverter, type MediaConverter } from './processing/ffmpeg-converter';
 
 export interface MediaServices {
-  mediaDirectory: string;
+  mediaStorage: MediaStorage;
+  /** Null when ffmpeg is not installed. */
+  mediaConverter: MediaConverter | null;
 }
 
 export async function createMediaServices(configuration: Configuration, logger: Logger): Promise<MediaServices> {
-  await mkdir(configuration.MEDIA_DIRECTORY, { recursive: true });
-  logger.debug({ mediaDirectory: configuration.MEDIA_DIRECTORY }, 'Media directory is ready');
-  return { mediaDirectory: configuration.MEDIA_DIRECTORY };
+  const rootDirectory = resolve(configuration.MEDIA_DIRECTORY);
+  await mkdir(rootDirectory, { recursive: true });
+
+  const mediaConverter = await createFfmpegConverter();
+  if (mediaConverter === null) {
+    logger.warn('ffmpeg or ffprobe is not on PATH. Voice messages and videos are stored and sent unconverted.');
+  }
+  return { mediaStorage: new MediaStorage(rootDirectory), mediaConverter };
 }
