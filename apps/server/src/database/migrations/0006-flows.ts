@@ -24,7 +24,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       steps jsonb not null,
       step_index integer not null default 0,
       invalid_answer_count integer not null default 0,
-      resume_at timestamptz(3),
+      asked_at timestamptz(3),
+      last_handled_sequence integer not null default 0,
+      resume_at timestamptz(3) not null,
       created_at timestamptz(3) not null
     );
     create unique index on flow_runs (conversation_id) where state = 'running';

@@ -21,6 +21,8 @@ export interface ConversationTables {
     status: Generated<ConversationStatus>;
     assigneeId: string | null;
     botActive: Generated<boolean>;
+    /** Keeps a keyword from turning the bot on again until the conversation is reopened. */
+    isBotStoppedByStaff: Generated<boolean>;
     runningFlowName: string | null;
     tracked: Generated<boolean>;
     needsReplySince: Date | null;
@@ -74,11 +76,13 @@ export interface ConversationTables {
     reaction: string | null;
     status: MessageStatus;
     errorCode: DeliveryErrorCode | null;
-    /** Number of provider calls. A failure status applies only to the attempt that it names. */
+    /** Increases with each retry and resend. A failure status applies only to the attempt that it names. */
     deliveryAttempt: Generated<number>;
     /** Automatic retries since the message was sent or resent. */
     retryCount: Generated<number>;
     nextAttemptAt: Date | null;
+    /** The start of the latest provider call. */
+    attemptedAt: Date | null;
     /** Set from the start of a provider call until its outcome is known. */
     leaseExpiresAt: Date | null;
     providerMessageId: string | null;

@@ -21,7 +21,12 @@ export interface FlowTables {
     steps: JSONColumnType<FlowStep[]>;
     stepIndex: Generated<number>;
     invalidAnswerCount: Generated<number>;
-    resumeAt: Date | null;
+    /** Set while the run waits for the answer to the question at `stepIndex`. */
+    askedAt: Date | null;
+    /** Only a customer message with a higher sequence can be the answer. */
+    lastHandledSequence: Generated<number>;
+    /** When the run is next due. */
+    resumeAt: Date;
     createdAt: Date;
   };
 }

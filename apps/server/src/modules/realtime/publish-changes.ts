@@ -1,5 +1,5 @@
 import type { Presence, WorkspaceResource } from '@inbox/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database';
 
 export const CHANGE_NOTIFICATION_CHANNEL = 'inbox_changes';
@@ -20,6 +20,13 @@ export type Change =
 
 /** Inside a transaction, PostgreSQL delivers `changes` to every replica on commit and discards them on rollback. */
 export async function publishChanges(database: Database, changes: Change[]): Promise<void> {
+  if (changes.length > 0) {
+    await sql`select ${createPublishExpression(changes)}`.execute(database);
+  }
+}
+
+/** Publishes `changes` when evaluated. In the `RETURNING` list of a write, it saves a round trip. */
+export function createPublishExpression(changes: Change[]): RawBuilder<unknown> {
   const payloads = changes.map((change) => JSON.stringify(change));
-  await sql`select pg_notify(${CHANGE_NOTIFICATION_CHANNEL}, unnest(${payloads}::text[]))`.execute(database);
+  return sql`(select count(pg_notify(${CHANGE_NOTIFICATION_CHANNEL}, payload)) from unnest(${payloads}::text[]) payload)`;
 }

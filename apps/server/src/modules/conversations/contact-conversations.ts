@@ -1,0 +1,70 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Transaction } from '../../database/database';
+import { stopBot } from '../flows/stop-bot';
+import { appendSystemMessage } from '../messages/append-message';
+import { publishChanges } from '../realtime/publish-changes';
+import { createConversationChange, type ChangeSource } from './conversation-changes';
+
+/** Matches the conversations of a contact, and those that have it as a participant. */
+export function createContactPredicate(contactId: string): RawBuilder<SqlBool> {
+  return sql`conversations.id in (
+    select id from conversations where contact_id = ${contactId}
+    union all
+    select conversation_id from participants where contact_id = ${contactId}
+  )`;
+}
+
+/** Publishes a new version of each conversation that shows the contact's name or phone number. */
+export async function refreshContactConversations(transaction: Transaction, contactId: string): Promise<void> {
+  const conversations = await transaction
+    .updateTable('conversations')
+    .set({ version: sql`version + 1` })
+    .where(createContactPredicate(contactId))
+    .returning(['id', 'workspaceId', 'assigneeId'])
+    .execute();
+  await publishChanges(transaction, conversations.map(createConversationChange));
+}
+
+export async function applyContactBlock(
+  transaction: Transaction,
+  { contactId, blocked, ...source }: { contactId: string; blocked: boolean } & ChangeSource,
+): Promise<void> {
+  const conversations = await transaction
+    .selectFrom('conversations')
+    .selectAll()
+    .where('contactId', '=', contactId)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+
+  for (const conversation of conversations) {
+    const updatedConversation = await appendSystemMessage(
+      transaction,
+      conversation,
+      { ...source, event: { type: 'block_changed', blocked } },
+      blocked ? { needsReplySince: null } : {},
+    );
+    if (blocked) {
+      await stopBot(transaction, updatedConversation, { ...source, event: { type: 'bot_changed', botActive: false } });
+    }
+  }
+}
+
+/** Call this before deleting the contact, while its participant rows still exist. */
+export async function removeContactConversations(transaction: Transaction, contactId: string): Promise<void> {
+  const removedConversations = await transaction
+    .deleteFrom('conversations')
+    .where('contactId', '=', contactId)
+    .returning(['id', 'workspaceId', 'version'])
+    .execute();
+  await publishChanges(
+    transaction,
+    removedConversations.map(({ id, workspaceId, version }) => ({
+      type: 'conversation.removed',
+      workspaceId,
+      conversationId: id,
+      version: version + 1,
+    })),
+  );
+  await refreshContactConversations(transaction, contactId);
+}

@@ -1,0 +1,107 @@
+import type { Transaction } from '../../database/database';
+import type { ConversationRow } from '../../database/tables/conversations';
+import type { FlowRow } from '../../database/tables/flows';
+import { updateConversation, type ChangeSource } from '../conversations/conversation-changes';
+import { appendSystemMessage } from '../messages/append-message';
+import { enqueueFlowRun } from './flow-queue';
+import { containsKeyword } from './text-matching';
+
+interface InboundTrigger {
+  body: string | null;
+  defaultFlowId: string | null;
+  isNewOrReopened: boolean;
+  now: Date;
+}
+
+/** Passes a stored customer message to the running flow, or starts the flow that it triggers. */
+export async function triggerFlows(
+  transaction: Transaction,
+  conversation: ConversationRow,
+  trigger: InboundTrigger,
+): Promise<ConversationRow> {
+  if (conversation.runningFlowName !== null) {
+    await resumeQuestion(transaction, conversation.id, trigger.now);
+    return conversation;
+  }
+
+  const flow = await findTriggeredFlow(transaction, conversation, trigger);
+  if (flow !== undefined) {
+    return startFlowRun(transaction, conversation, flow, { actorUserId: null, now: trigger.now });
+  }
+  if (trigger.isNewOrReopened && conversation.isBotStoppedByStaff) {
+    return updateConversation(transaction, conversation, { isBotStoppedByStaff: false });
+  }
+  return conversation;
+}
+
+/** `conversation` must be locked and have no running flow. */
+export async function startFlowRun(
+  transaction: Transaction,
+  conversation: ConversationRow,
+  flow: FlowRow,
+  { actorUserId, now }: ChangeSource,
+): Promise<ConversationRow> {
+  await transaction
+    .insertInto('flowRuns')
+    .values({
+      flowId: flow.id,
+      conversationId: conversation.id,
+      startedBy: actorUserId,
+      flowName: flow.name,
+      steps: JSON.stringify(flow.steps),
+      resumeAt: now,
+      createdAt: now,
+    })
+    .execute();
+  await enqueueFlowRun(transaction, conversation.id);
+  return appendSystemMessage(
+    transaction,
+    conversation,
+    { event: { type: 'flow_started', flowName: flow.name }, actorUserId, now },
+    { botActive: true, isBotStoppedByStaff: false, runningFlowName: flow.name },
+  );
+}
+
+async function resumeQuestion(transaction: Transaction, conversationId: string, now: Date): Promise<void> {
+  await transaction
+    .updateTable('flowRuns')
+    .set({ resumeAt: now })
+    .where('conversationId', '=', conversationId)
+    .where('state', '=', 'running')
+    .where('askedAt', 'is not', null)
+    .execute();
+  await enqueueFlowRun(transaction, conversationId);
+}
+
+/** A keyword takes precedence over the channel's default flow. */
+async function findTriggeredFlow(
+  transaction: Transaction,
+  { workspaceId, assigneeId, botActive, isBotStoppedByStaff }: ConversationRow,
+  { body, defaultFlowId, isNewOrReopened }: InboundTrigger,
+): Promise<FlowRow | undefined> {
+  const canBotTurnOn = assigneeId === null && (isNewOrReopened || !isBotStoppedByStaff);
+  if (!botActive && !canBotTurnOn) {
+    return undefined;
+  }
+
+  const keywordFlowId = body === null ? undefined : await findKeywordFlowId(transaction, workspaceId, body);
+  const flowId = keywordFlowId ?? (botActive || isNewOrReopened ? defaultFlowId : null);
+  if (flowId === null) {
+    return undefined;
+  }
+  return transaction.selectFrom('flows').selectAll().where('id', '=', flowId).forKeyShare().executeTakeFirst();
+}
+
+async function findKeywordFlowId(
+  transaction: Transaction,
+  workspaceId: string,
+  body: string,
+): Promise<string | undefined> {
+  const flows = await transaction
+    .selectFrom('flows')
+    .select(['id', 'keywords'])
+    .where('workspaceId', '=', workspaceId)
+    .orderBy('name')
+    .execute();
+  return flows.find(({ keywords }) => keywords.some((keyword) => containsKeyword(body, keyword)))?.id;
+}
