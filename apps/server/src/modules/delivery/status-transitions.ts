@@ -52,7 +52,11 @@ export async function failMessage(
     return;
   }
 
-  const { conversation } = await updateMessage(transaction, locked, { status: 'failed', errorCode, leaseExpiresAt: null });
+  const { conversation } = await updateMessage(transaction, locked, {
+    status: 'failed',
+    errorCode,
+    leaseExpiresAt: null,
+  });
   if (message.status === 'failed') {
     // Only the reason has changed. The failure was reported when the message became unconfirmed.
     return;

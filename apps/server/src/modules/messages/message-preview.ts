@@ -4,7 +4,14 @@ import type { ConversationRow, MessageRow } from '../../database/tables/conversa
 const MAX_PREVIEW_LENGTH = 160;
 
 export function createPreview(
-  { id, kind, direction, status, body, unsentAt }: Pick<MessageRow, 'id' | 'kind' | 'direction' | 'status' | 'body' | 'unsentAt'>,
+  {
+    id,
+    kind,
+    direction,
+    status,
+    body,
+    unsentAt,
+  }: Pick<MessageRow, 'id' | 'kind' | 'direction' | 'status' | 'body' | 'unsentAt'>,
   durationSec: number | null,
 ): Pick<ConversationRow, 'lastPreview' | 'lastMessage'> {
   const singleLineBody = (body ?? '').replace(/\s+/g, ' ').trim();
