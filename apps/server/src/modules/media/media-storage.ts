@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -16,6 +16,10 @@ export class MediaStorage {
 
   getFilePath(mediaId: string, variant: MediaVariant = 'original'): string {
     return join(this.getDirectory(mediaId), variant);
+  }
+
+  hasFile(mediaId: string, variant: MediaVariant = 'original'): boolean {
+    return existsSync(this.getFilePath(mediaId, variant));
   }
 
   async getSizeBytes(mediaId: string): Promise<number> {

@@ -1,4 +1,4 @@
-import { existsSync, openAsBlob } from 'node:fs';
+import { openAsBlob } from 'node:fs';
 import { channelCapabilities, sendableMediaKindSchema, type ChannelType } from '@inbox/domain';
 import type { OutboundAttachment } from '../../channels/channel-adapter';
 import type { ServerContext } from '../../context';
@@ -14,7 +14,7 @@ export async function getOutboundAttachment(
 ): Promise<OutboundAttachment | null> {
   const { database, mediaStorage } = context;
   const media = await database.selectFrom('media').selectAll().where('messageId', '=', messageId).executeTakeFirst();
-  if (media === undefined || !existsSync(mediaStorage.getFilePath(media.id))) {
+  if (media === undefined || !mediaStorage.hasFile(media.id)) {
     return null;
   }
 
