@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Device } from '../src/device/device';
 import { nativeLayoutDirection } from '../src/device/native-layout-direction';
 import { createEmitter } from './emitter';
+import { createFakeMediaDevice } from './fake-media-device';
 import { createFakePushService } from './fake-push-service';
 
 function createFakeKeyValueStorage() {
@@ -54,6 +55,7 @@ export function createFakeDevice() {
       openSystemSettings: jest.fn().mockResolvedValue(undefined),
     },
     push: createFakePushService(),
+    media: createFakeMediaDevice(),
     datePicker: { presentation: 'dialog', open: jest.fn().mockResolvedValue(null) },
     layoutDirection: nativeLayoutDirection,
   } satisfies Device;

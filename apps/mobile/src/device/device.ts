@@ -1,6 +1,7 @@
 import type { ColorScheme } from '@inbox/design-tokens';
 import type { Language, TextDirection } from '@inbox/domain';
 import { createContext, use, type ComponentType, type ReactNode } from 'react';
+import type { MediaDevice } from './media/media-device';
 import type { PushService } from './push-service';
 
 export interface SecureStorage {
@@ -79,6 +80,7 @@ export interface Device {
   clipboard: Clipboard;
   links: Links;
   push: PushService;
+  media: MediaDevice;
   datePicker: DatePicker;
   layoutDirection: LayoutDirection;
 }

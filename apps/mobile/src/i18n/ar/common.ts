@@ -5,6 +5,7 @@ export const common = {
   clear: 'مسح',
   clearSearch: 'مسح البحث',
   close: 'إغلاق',
+  closeSheetHint: 'يغلق هذه اللوحة',
   continue: 'التالي',
   copied: 'تم النسخ',
   copy: 'نسخ',

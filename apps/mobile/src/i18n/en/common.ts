@@ -5,6 +5,7 @@ export const common = {
   clear: 'Clear',
   clearSearch: 'Clear search',
   close: 'Close',
+  closeSheetHint: 'Closes this panel',
   continue: 'Continue',
   copied: 'Copied',
   copy: 'Copy',

@@ -2,9 +2,7 @@ export const errors = {
   loadFailedTitle: 'Couldn’t load this',
   offlineTitle: 'You’re offline',
   offline: 'You’re offline. Connect to the internet to do this.',
-  network: 'Can’t reach the server. Check your connection and try again.',
-  timeout: 'The server took too long to answer. Try again.',
-  unknown: 'Something went wrong. Try again.',
+  offlineMessage: 'Connect to the internet, then try again.',
   cannotOpenLink: 'No app on this phone can open this link.',
 
   unknownLink: {
@@ -19,6 +17,9 @@ export const errors = {
   },
 
   request: {
+    network_error: 'Can’t reach the server. Check your connection and try again.',
+    timeout: 'The server took too long to answer. Try again.',
+    invalid_response: 'Something went wrong. Try again.',
     invalid_request: 'Some details aren’t valid. Check them and try again.',
     invalid_cursor: 'This list has changed. Refresh it and try again.',
     not_found: 'This was deleted, or you no longer have access to it.',

@@ -1,0 +1,81 @@
+import { size, spacing } from '@inbox/design-tokens';
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../controls/icon-button';
+import type { ControlProps } from '../controls/pressable';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../text/text';
+
+/** A screen that a link opened has no history, so it returns to the first screen. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
+
+export function BackButton(props: ControlProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      iconSize={28}
+      color="accentText"
+      label={t('back')}
+      onPress={navigateBack}
+      {...props}
+    />
+  );
+}
+
+/** The header of a tab. */
+export function LargeHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {title}
+      </Text>
+      <View style={styles.largeTrailing}>{trailing}</View>
+    </View>
+  );
+}
+
+interface NavigationHeaderProps {
+  title?: string;
+  /** Defaults to a back button. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function NavigationHeader({ title, leading, trailing }: NavigationHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>{leading ?? <BackButton style={styles.backButton} />}</View>
+      {title ? (
+        <Text
+          role="heading"
+          variant="headline"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      ) : null}
+      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 52, paddingHorizontal: spacing.lg },
+  largeTrailing: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: size.touchTarget },
+  trailingSide: { justifyContent: 'flex-end' },
+  title: { maxWidth: '56%' },
+  backButton: { marginStart: -14 },
+});

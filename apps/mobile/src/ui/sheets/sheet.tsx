@@ -1,0 +1,107 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { spacing } from '@inbox/design-tokens';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsInsideSheetContext } from './sheet-context';
+import {
+  SHEET_PADDING,
+  SheetBackdrop,
+  SheetBackground,
+  SheetHandle,
+  SheetHeader,
+  type SheetHeaderProps,
+} from './sheet-parts';
+
+const TALL_SNAP_POINTS = ['88%'];
+const ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
+
+export interface SheetVisibilityProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. It must set `isOpen` to false. */
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetVisibilityProps, SheetHeaderProps {
+  /** Names a sheet that has no `title` for screen readers. */
+  accessibilityLabel?: string;
+  /** Fixes the height, so that filtering a list does not resize the sheet. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * `children` are mounted only while the sheet is open. They render in a portal, which receives new props one render
+ * late, so the state of a text input belongs in a child component.
+ */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
+  return isOpen ? <PresentedSheet {...props} /> : null;
+}
+
+/** Presents on mount. On unmount, the library animates the sheet out with its last content. */
+function PresentedSheet({
+  onClose,
+  accessibilityLabel,
+  isTall = false,
+  children,
+  ...headerProps
+}: Omit<SheetProps, 'isOpen'>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const goBack = useEffectEvent(headerProps.onBack ?? onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  function handleDismiss(): void {
+    // The ref is null after an unmount. Calling `onClose` then could close the sheet that replaced this one.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={handleDismiss}
+      stackBehavior="push"
+      enableDynamicSizing={!isTall}
+      snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      topInset={insets.top + spacing.sm}
+      animationConfigs={ANIMATION}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      // The defaults merge the content into one untranslated screen-reader element.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={accessibilityLabel ?? headerProps.title}
+          onAccessibilityEscape={onClose}
+          style={{
+            paddingHorizontal: SHEET_PADDING,
+            paddingBottom: Math.max(insets.bottom + spacing.sm, SHEET_PADDING),
+          }}
+        >
+          <SheetHeader {...headerProps} />
+          <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
