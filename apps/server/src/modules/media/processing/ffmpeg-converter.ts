@@ -2,7 +2,8 @@ import { execa } from 'execa';
 import { z } from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
-const VIDEO_TIMEOUT_MS = 120_000;
+/** A video is converted during its upload request, and phones wait 60 seconds for the response. */
+const VIDEO_TIMEOUT_MS = 50_000;
 const MAX_DURATION_SEC = 24 * 60 * 60;
 
 /** Input is untrusted. Playlist formats and network protocols would let a file make ffmpeg read other resources. */
