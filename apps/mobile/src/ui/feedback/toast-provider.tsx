@@ -9,6 +9,7 @@ import { Icon } from '../display/icon';
 import { Text } from '../text/text';
 import { ANIMATION_DURATION_MS, ColorSchemeContext, useTheme } from '../theme/theme';
 import { ToastContext, type Toast } from './toast';
+import { useAnnouncement } from './use-announcement';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
