@@ -1,0 +1,48 @@
+import type { AuthSession, SignInRequest, User, Workspace } from '@inbox/domain';
+import { selectPreferences } from '../preferences/preferences-slice';
+import type { AppThunk } from '../store-types';
+import { workspacesReceived } from '../workspaces/workspaces-slice';
+import { selectCurrentUserId, signedIn, signedOut, userUpdated } from './auth-slice';
+
+export function signIn(credentials: SignInRequest): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, sessions, persistence }) => {
+    const { serverUrl } = selectPreferences(getState());
+    const { user, ...tokens } = await api.requestPublic<AuthSession>({
+      path: '/auth/sign-in',
+      method: 'POST',
+      body: credentials,
+    });
+    await sessions.startSession({ ...tokens, serverUrl });
+
+    // The first screen depends on the workspaces, so they are loaded before the status changes.
+    const workspaces = await api.requestAllPages<Workspace>({ path: '/workspaces' });
+    dispatch(signedIn(user));
+    dispatch(workspacesReceived(workspaces));
+    persistence.saveChanges();
+  };
+}
+
+/** Works offline: the session is then revoked when the server is next reachable. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { sessions, device, persistence }) => {
+    const userId = selectCurrentUserId(getState());
+    if (!userId) {
+      return;
+    }
+    await sessions.endSession();
+    dispatch(signedOut(userId));
+    persistence.saveChanges();
+    void sessions.revokeEndedSessions();
+    await device.media.files.clearCache();
+  };
+}
+
+export function refreshAccessToken(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { sessions }) => sessions.refreshTokens();
+}
+
+export function refreshCurrentUser(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    dispatch(userUpdated(await api.request<User>({ path: '/me' })));
+  };
+}

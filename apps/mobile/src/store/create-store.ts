@@ -1,0 +1,63 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { SocketFactory } from '../api/realtime-client';
+import type { Device } from '../device/device';
+import { selectAuthStatus, sessionExpired } from './auth/auth-slice';
+import { createServices } from './create-services';
+import { addMessageListeners } from './messages/message-listeners';
+import { addOutboxListeners } from './outbox/outbox-listeners';
+import { preferencesChanged } from './preferences/preferences-slice';
+import { addPresenceListeners } from './presence/presence-listeners';
+import { rootReducer } from './root-reducer';
+import { serverApi } from './server-api';
+import type { AppDispatch, AppStore, RootState, StoreServices } from './store-types';
+import { startSync } from './sync/start-sync';
+import { addSyncListeners } from './sync/sync-listeners';
+import { addUnreadCountListeners } from './workspaces/unread-count-listeners';
+
+export interface StoreOptions {
+  device: Device;
+  defaultServerUrl: string;
+  createSocket?: SocketFactory;
+}
+
+/** Resolves to a store that is restored from disk and synchronizing with the server. It does not await the network. */
+export async function createStore({
+  device,
+  defaultServerUrl,
+  createSocket = (url) => new WebSocket(url),
+}: StoreOptions): Promise<{ store: AppStore; stop: () => void }> {
+  const services = createServices(device, createSocket, () => store);
+  const { persistence, sessions } = services;
+
+  const listeners = createListenerMiddleware<RootState, AppDispatch, StoreServices>({ extra: services });
+  const initialState = rootReducer(undefined, preferencesChanged({ serverUrl: defaultServerUrl }));
+  const store: AppStore = configureStore({
+    reducer: rootReducer,
+    preloadedState: persistence.restoreState(initialState),
+    middleware: (getDefaultMiddleware) =>
+      // Both development checks traverse the whole cache on every action.
+      getDefaultMiddleware({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(serverApi.middleware),
+  });
+
+  if (selectAuthStatus(store.getState()) === 'signed_in' && !(await sessions.restoreSession())) {
+    store.dispatch(sessionExpired());
+  }
+
+  addSyncListeners(listeners.startListening);
+  addUnreadCountListeners(listeners.startListening);
+  addMessageListeners(listeners.startListening);
+  addOutboxListeners(listeners.startListening);
+  addPresenceListeners(listeners.startListening);
+  const stopSaving = store.subscribe(() => persistence.scheduleSave());
+  const stopSync = startSync(store, services);
+
+  function stop(): void {
+    listeners.clearListeners();
+    stopSync();
+    stopSaving();
+    persistence.saveChanges();
+  }
+  return { store, stop };
+}

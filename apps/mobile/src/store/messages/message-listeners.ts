@@ -1,0 +1,35 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { selectConversation, selectIsConversationRemoved } from '../conversations/conversation-selectors';
+import { conversationRemoved } from '../conversations/conversations-slice';
+import type { RootState, StartListening } from '../store-types';
+import { runInBackground } from '../sync/run-in-background';
+import { workspaceRemoved } from '../workspaces/workspaces-slice';
+import { refreshThread } from './message-thunks';
+import { selectOpenConversationIds, threadsCleared } from './messages-slice';
+
+/** Open conversations that the user had lost access to, and can see again. */
+function getRestoredConversationIds(state: RootState, previousState: RootState): string[] {
+  return selectOpenConversationIds(state).filter(
+    (id) => selectIsConversationRemoved(previousState, id) && !selectIsConversationRemoved(state, id),
+  );
+}
+
+export function addMessageListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(conversationRemoved, workspaceRemoved),
+    effect: (_action, { dispatch, getState, getOriginalState }) => {
+      const removedIds = getState().messages.threads.ids.filter(
+        (id) => selectConversation(getOriginalState(), id) && !selectConversation(getState(), id),
+      );
+      dispatch(threadsCleared(removedIds));
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) => getRestoredConversationIds(state, previousState).length > 0,
+    effect: async (_action, { dispatch, getState, getOriginalState }) => {
+      const restoredIds = getRestoredConversationIds(getState(), getOriginalState());
+      await dispatch(runInBackground(...restoredIds.map(refreshThread)));
+    },
+  });
+}

@@ -1,0 +1,33 @@
+import { getBackoffDelayMs } from '../../api/backoff';
+import type { StartListening } from '../store-types';
+import { flushOutbox } from './flush-outbox';
+import { getAttachment } from './outbox-entry';
+import { entryDeferred } from './outbox-slice';
+
+export function addOutboxListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: entryDeferred,
+    effect: async ({ payload: entry }, { cancelActiveListeners, delay, dispatch }) => {
+      // One timer serves every conversation.
+      cancelActiveListeners();
+      await delay(getBackoffDelayMs(entry.retryCount));
+      await dispatch(flushOutbox());
+    },
+  });
+
+  // Delivery, cancellation and sign-out all remove entries, whose uploads and files are released here.
+  startListening({
+    predicate: (_action, state, previousState) => state.outbox.entries.length < previousState.outbox.entries.length,
+    effect: async (_action, { getState, getOriginalState, extra }) => {
+      const remainingIds = new Set(getState().outbox.entries.map(({ clientId }) => clientId));
+      const removedEntries = getOriginalState().outbox.entries.filter(({ clientId }) => !remainingIds.has(clientId));
+      for (const { clientId, message } of removedEntries) {
+        extra.uploadControllersByClientId.get(clientId)?.abort();
+        const attachment = getAttachment(message);
+        if (attachment) {
+          await extra.device.media.files.deleteAttachment(attachment.fileKey);
+        }
+      }
+    },
+  });
+}

@@ -1,0 +1,34 @@
+import type { LocalePreference, ThemePreference } from '@inbox/domain';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RootState } from '../store-types';
+
+export interface Preferences {
+  locale: LocalePreference;
+  theme: ThemePreference;
+  /** Has no trailing slash. */
+  serverUrl: string;
+  hasSeenNotificationPrompt: boolean;
+}
+
+const initialState: Preferences = {
+  locale: 'system',
+  theme: 'system',
+  serverUrl: '',
+  hasSeenNotificationPrompt: false,
+};
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged(state, { payload }: PayloadAction<Partial<Preferences>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;
+
+export function selectPreferences(state: RootState): Preferences {
+  return state.preferences;
+}

@@ -1,0 +1,76 @@
+import type { Channel, Member, WorkspaceResource } from '@inbox/domain';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { toRequestError, type RequestError } from '../api/api-error';
+import { useAppSelector } from './hooks';
+import { executeQuery, type QueryRequest } from './response-cache/execute-query';
+import { selectCachedResponse } from './response-cache/response-cache-slice';
+import type { AppThunk } from './store-types';
+import { selectCurrentWorkspaceId } from './workspaces/workspaces-slice';
+
+export const RESOURCE_TAGS: WorkspaceResource[] = [
+  'workspace',
+  'members',
+  'channels',
+  'templates',
+  'savedReplies',
+  'tags',
+  'customFields',
+  'flows',
+  'contacts',
+  'conversations',
+];
+
+const MEMBERS_REQUEST: QueryRequest = { path: '/members', allPages: true };
+const CHANNELS_REQUEST: QueryRequest = { path: '/channels', allPages: true };
+
+const baseQuery: BaseQueryFn<QueryRequest, unknown, RequestError> = async (request, { dispatch }) => {
+  try {
+    return { data: await dispatch(executeQuery(request)) };
+  } catch (error) {
+    return { error: toRequestError(error) };
+  }
+};
+
+/** Data of the current workspace other than conversations and messages. Features add to it with `injectEndpoints`. */
+export const serverApi = createApi({
+  reducerPath: 'serverApi',
+  baseQuery,
+  tagTypes: RESOURCE_TAGS,
+  endpoints: (builder) => ({
+    getMembers: builder.query<Member[], void>({ query: () => MEMBERS_REQUEST, providesTags: ['members'] }),
+    getChannels: builder.query<Channel[], void>({ query: () => CHANNELS_REQUEST, providesTags: ['channels'] }),
+  }),
+});
+
+export const { useGetMembersQuery, useGetChannelsQuery } = serverApi;
+
+const selectMembersQuery = serverApi.endpoints.getMembers.select();
+
+export function useMember(userId: string | null): Member | undefined {
+  return useAppSelector((state) => selectMembersQuery(state).data?.find((member) => member.userId === userId));
+}
+
+/**
+ * Discards the previous workspace's queries. Inbox rows show members and channels, so those start from their cached
+ * responses and stay subscribed until the next reset.
+ */
+export function resetServerApi(): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(serverApi.util.resetApiState());
+    if (!selectCurrentWorkspaceId(getState())) {
+      return;
+    }
+    const members = selectCachedResponse(getState(), MEMBERS_REQUEST) as Member[] | undefined;
+    const channels = selectCachedResponse(getState(), CHANNELS_REQUEST) as Channel[] | undefined;
+    if (members && channels) {
+      dispatch(
+        serverApi.util.upsertQueryEntries([
+          { endpointName: 'getMembers', arg: undefined, value: members },
+          { endpointName: 'getChannels', arg: undefined, value: channels },
+        ]),
+      );
+    }
+    void dispatch(serverApi.endpoints.getMembers.initiate());
+    void dispatch(serverApi.endpoints.getChannels.initiate());
+  };
+}
