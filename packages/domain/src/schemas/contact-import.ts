@@ -47,7 +47,6 @@ const importErrorReasonSchema = z.enum([
   'name_missing',
   'too_long',
   'too_many_cells',
-  'conflicting_values',
   'invalid_phone',
   'phone_digits_lost',
   'phone_in_use',

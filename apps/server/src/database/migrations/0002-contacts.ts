@@ -17,9 +17,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz(3) not null default now(),
       updated_at timestamptz(3) not null default now(),
       version integer not null default 1,
-      unique (workspace_id, phone)
+      constraint contacts_phone_key unique (workspace_id, phone)
     );
     create index on contacts (workspace_id, normalized_name collate "C", id);
+    create index on contacts (workspace_id, normalized_name collate "C", id) where blocked;
+    create index on contacts (workspace_id, email) where email is not null;
     create index on contacts using gin (normalized_name gin_trgm_ops);
     create index on contacts using gin (phone gin_trgm_ops);
     create index on contacts using gin (email gin_trgm_ops);
@@ -47,7 +49,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       type text not null check (type in ('text', 'number', 'date', 'boolean', 'select')),
       options text[] check ((options is not null) = (type = 'select')),
       created_at timestamptz(3) not null default now(),
-      unique (workspace_id, key)
+      constraint custom_fields_key_key unique (workspace_id, key)
     );
 
     create table contact_notes (

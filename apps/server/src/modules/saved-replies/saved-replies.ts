@@ -1,10 +1,15 @@
 import { storableTextSchema, type Page, type PageQuery, type SavedReply, type SavedReplyInput } from '@inbox/domain';
 import { z } from 'zod';
-import { isUniqueViolation, type Database, type Transaction } from '../../database/database';
+import type { Database } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/pagination';
-import { ConflictError, NotFoundError } from '../../http/api-errors';
-import { publishChanges } from '../realtime/publish-changes';
+import { NotFoundError } from '../../http/api-errors';
+import { changeResource, type NamedResource } from '../realtime/change-resource';
 
+const savedReplyResource: NamedResource = {
+  resource: 'savedReplies',
+  nameField: 'shortcut',
+  nameConstraint: 'saved_replies_shortcut_key',
+};
 const savedReplyColumns = ['id', 'shortcut', 'body'] as const;
 const sortKeySchema = z.tuple([storableTextSchema]);
 
@@ -30,7 +35,7 @@ export async function createSavedReply(
   workspaceId: string,
   input: SavedReplyInput,
 ): Promise<SavedReply> {
-  return changeSavedReplies(database, workspaceId, (transaction) =>
+  return changeResource(database, workspaceId, savedReplyResource, (transaction) =>
     transaction
       .insertInto('savedReplies')
       .values({ ...input, workspaceId })
@@ -45,7 +50,7 @@ export async function updateSavedReply(
   savedReplyId: string,
   input: SavedReplyInput,
 ): Promise<SavedReply> {
-  return changeSavedReplies(database, workspaceId, (transaction) =>
+  return changeResource(database, workspaceId, savedReplyResource, (transaction) =>
     transaction
       .updateTable('savedReplies')
       .set(input)
@@ -57,7 +62,7 @@ export async function updateSavedReply(
 }
 
 export async function deleteSavedReply(database: Database, workspaceId: string, savedReplyId: string): Promise<void> {
-  await changeSavedReplies(database, workspaceId, (transaction) =>
+  await changeResource(database, workspaceId, savedReplyResource, (transaction) =>
     transaction
       .deleteFrom('savedReplies')
       .where('id', '=', savedReplyId)
@@ -65,26 +70,6 @@ export async function deleteSavedReply(database: Database, workspaceId: string, 
       .returning(savedReplyColumns)
       .executeTakeFirstOrThrow(() => createNotFoundError(savedReplyId)),
   );
-}
-
-/** Runs `applyChange` and notifies the workspace's clients in one transaction. */
-async function changeSavedReplies(
-  database: Database,
-  workspaceId: string,
-  applyChange: (transaction: Transaction) => Promise<SavedReply>,
-): Promise<SavedReply> {
-  try {
-    return await database.transaction().execute(async (transaction) => {
-      const savedReply = await applyChange(transaction);
-      await publishChanges(transaction, [{ type: 'resource.changed', workspaceId, resource: 'savedReplies' }]);
-      return savedReply;
-    });
-  } catch (error) {
-    if (isUniqueViolation(error, 'saved_replies_shortcut_key')) {
-      throw new ConflictError('duplicate_name', `shortcut is already used in workspaceId=${workspaceId}`);
-    }
-    throw error;
-  }
 }
 
 function createNotFoundError(savedReplyId: string): NotFoundError {

@@ -1,0 +1,72 @@
+import { normalizeSearchText } from '@inbox/domain';
+import { sql, type SqlBool } from 'kysely';
+import type { Database, Transaction } from '../../database/database';
+import type { ContactRow } from '../../database/tables/contacts';
+import { refreshContactConversations } from '../conversations/contact-conversations';
+import { publishChanges } from '../realtime/publish-changes';
+
+export type ContactChanges = Partial<
+  Pick<ContactRow, 'name' | 'isNameEdited' | 'phone' | 'email' | 'blocked' | 'customValues'>
+>;
+
+/** Stores and publishes a new version of `contact`, which must be locked by `transaction`. */
+export async function applyContactChanges(
+  transaction: Transaction,
+  contact: ContactRow,
+  changes: ContactChanges,
+  now: Date,
+): Promise<void> {
+  const { name, phone } = await transaction
+    .updateTable('contacts')
+    .set({
+      ...changes,
+      normalizedName: normalizeSearchText(changes.name ?? contact.name),
+      updatedAt: now,
+      version: sql`version + 1`,
+    })
+    .where('id', '=', contact.id)
+    .returning(['name', 'phone'])
+    .executeTakeFirstOrThrow();
+
+  await publishChanges(transaction, [
+    { type: 'contact.updated', workspaceId: contact.workspaceId, contactId: contact.id },
+  ]);
+  if (name !== contact.name || phone !== contact.phone) {
+    await refreshContactConversations(transaction, contact.id);
+  }
+}
+
+/** Skips a tag that the contact already has or that is not in its workspace, such as one that was just deleted. */
+export async function insertContactTags(
+  transaction: Transaction,
+  contact: Pick<ContactRow, 'id' | 'workspaceId'>,
+  tagIds: string[],
+): Promise<void> {
+  await sql`
+    insert into contact_tags (contact_id, tag_id)
+    select ${contact.id}, id from tags where workspace_id = ${contact.workspaceId} and id = any(${tagIds}) for key share
+    on conflict do nothing
+  `.execute(transaction);
+}
+
+export async function deleteContactTags(transaction: Transaction, contactId: string, tagIds: string[]): Promise<void> {
+  await transaction
+    .deleteFrom('contactTags')
+    .where('contactId', '=', contactId)
+    .where(sql<SqlBool>`tag_id = any(${tagIds})`)
+    .execute();
+}
+
+export async function findContactIdByPhone(
+  database: Database,
+  workspaceId: string,
+  phone: string,
+): Promise<string | undefined> {
+  const contact = await database
+    .selectFrom('contacts')
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  return contact?.id;
+}

@@ -1,0 +1,78 @@
+import { idSchema, storableTextSchema, type Contact, type ContactListQuery, type Page } from '@inbox/domain';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import type { Database, Tables } from '../../database/database';
+import { createPage, decodeCursor } from '../../database/pagination';
+import type { ContactRow } from '../../database/tables/contacts';
+import { createContactNotFoundError } from './contact-access';
+import { createContactSearchPredicate } from './contact-search';
+
+type ContactDetailsRow = ContactRow & Pick<Contact, 'tagIds' | 'channels'>;
+
+const sortKeySchema = z.tuple([storableTextSchema, idSchema]);
+/** Code point order is alphabetical for normalized Latin and Arabic text, in every database locale. */
+const sortName = sql`contacts.normalized_name collate "C"`;
+
+export async function getContact(database: Database, workspaceId: string, contactId: string): Promise<Contact> {
+  const row = await selectContacts(database)
+    .where('id', '=', contactId)
+    .where('workspaceId', '=', workspaceId)
+    .executeTakeFirstOrThrow(() => createContactNotFoundError(contactId));
+  return serializeContact(row);
+}
+
+/** Loads contacts of any workspace. The caller decides who may receive each one. */
+export async function loadContacts(database: Database, contactIds: string[]): Promise<Contact[]> {
+  const rows = await selectContacts(database)
+    .where(sql<SqlBool>`contacts.id = any(${contactIds})`)
+    .execute();
+  return rows.map(serializeContact);
+}
+
+export async function listContacts(
+  database: Database,
+  workspaceId: string,
+  { search, tagId, blocked, cursor, limit }: ContactListQuery,
+): Promise<Page<Contact>> {
+  let query = selectContacts(database).where('workspaceId', '=', workspaceId);
+  if (search) {
+    query = query.where(createContactSearchPredicate(search));
+  }
+  if (tagId !== undefined) {
+    query = query.where('id', 'in', database.selectFrom('contactTags').select('contactId').where('tagId', 'in', tagId));
+  }
+  if (blocked !== undefined) {
+    query = query.where('blocked', '=', blocked);
+  }
+  if (cursor !== undefined) {
+    const [normalizedName, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(sql<SqlBool>`(${sortName}, contacts.id) > (${normalizedName}, ${id})`);
+  }
+
+  const rows = await query
+    .orderBy(sortName)
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = createPage(rows, limit, (row) => [row.normalizedName, row.id]);
+  return { items: items.map(serializeContact), nextCursor };
+}
+
+function selectContacts(database: Database): SelectQueryBuilder<Tables, 'contacts', ContactDetailsRow> {
+  return database
+    .selectFrom('contacts')
+    .selectAll()
+    .select([
+      sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id order by tag_id)`.as('tagIds'),
+      sql<Contact['channels']>`to_json(array(
+        select json_build_object('channelId', channels.id, 'channelType', channels.type, 'username', username)
+        from contact_channels join channels on channels.id = contact_channels.channel_id
+        where contact_id = contacts.id
+        order by channels.created_at
+      ))`.as('channels'),
+    ]);
+}
+
+function serializeContact({ normalizedName, isNameEdited, ...row }: ContactDetailsRow): Contact {
+  return { ...row, createdAt: row.createdAt.toISOString(), updatedAt: row.updatedAt.toISOString() };
+}
