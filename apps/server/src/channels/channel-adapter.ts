@@ -20,6 +20,15 @@ export interface ConnectedChannel {
   settings: ChannelSettings;
 }
 
+/** `key` must be one of the credentials that the channel's type requires. */
+export function getCredential(channel: ConnectedChannel, key: keyof ChannelCredentials): string {
+  const credential = channel.credentials[key];
+  if (credential === undefined) {
+    throw new Error(`Missing credential: key=${key}, channelId=${channel.id}`);
+  }
+  return credential;
+}
+
 /** At least one of the identifiers is set. */
 export interface CustomerIdentity {
   /** The provider's ID: a WhatsApp BSUID, a Page-scoped or Instagram-scoped ID, a chat ID or a visitor ID. */
@@ -60,18 +69,20 @@ export interface OutboundMessage {
   requiresHumanAgentTag: boolean;
 }
 
-export type SendResult =
-  | {
-      outcome: 'accepted';
-      providerMessageId: string;
-      /** The identifiers that the provider resolved the recipient to, where it reports them. */
-      recipient?: CustomerIdentity;
-    }
+export interface AcceptedMessage {
+  providerMessageId: string;
+  /** The identifiers that the provider resolved the recipient to, where it reports them. */
+  recipient?: CustomerIdentity;
+}
+
+export type ProviderFailure =
   | { outcome: 'rejected'; errorCode: DeliveryErrorCode }
   /** The provider did not take the message, so another call cannot deliver it twice. */
   | { outcome: 'retryable'; minRetryDelayMs?: number }
   /** The request may have reached the provider, so it must not be repeated automatically. */
   | { outcome: 'unknown' };
+
+export type SendResult = ({ outcome: 'accepted' } & AcceptedMessage) | ProviderFailure;
 
 export type ConnectionResult =
   { outcome: 'connected'; address: string | null } | { outcome: 'failed'; errorCode: DeliveryErrorCode };

@@ -1,4 +1,5 @@
 import type { DeliveryErrorCode, MediaKind, MessageContent, MessageKind, MessageOrigin } from '@inbox/domain';
+import { z } from 'zod';
 import type { CustomerIdentity, CustomerProfile } from './channel-adapter';
 
 export interface InboundCustomer extends CustomerIdentity, CustomerProfile {
@@ -10,8 +11,8 @@ export interface InboundAttachment {
   kind: MediaKind;
   /** The provider's media ID or URL, which `ChannelAdapter.downloadMedia` takes. */
   providerReference: string;
-  mime: string | null;
-  fileName: string | null;
+  mime?: string;
+  fileName?: string;
 }
 
 /** What the bubble of a message shows. */
@@ -47,11 +48,15 @@ export interface EchoEvent {
   callbackData?: string;
 }
 
-/** A change to the stored message that has `providerMessageId`. */
-export type MessageUpdateEvent =
-  | { type: 'edit'; providerMessageId: string; timestamp?: Date; body: string | null }
-  | { type: 'unsend'; providerMessageId: string; timestamp?: Date }
-  | { type: 'reaction'; providerMessageId: string; timestamp?: Date; emoji: string | null };
+const updateTargetSchema = z.object({ providerMessageId: z.string(), timestamp: z.coerce.date().optional() });
+
+/** A change to a stored message. It has a schema, because a job holds it when it arrives before that message. */
+export const messageUpdateEventSchema = z.discriminatedUnion('type', [
+  updateTargetSchema.extend({ type: z.literal('edit'), body: z.string().nullable() }),
+  updateTargetSchema.extend({ type: z.literal('unsend') }),
+  updateTargetSchema.extend({ type: z.literal('reaction'), emoji: z.string().nullable() }),
+]);
+export type MessageUpdateEvent = z.infer<typeof messageUpdateEventSchema>;
 
 export interface StatusEvent {
   type: 'status';

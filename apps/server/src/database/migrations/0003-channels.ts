@@ -17,7 +17,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       error_code text,
       last_error_at timestamptz(3),
       created_at timestamptz(3) not null default now(),
-      unique (type, external_id, workspace_id)
+      unique (external_id, type, workspace_id)
     );
     create index on channels (workspace_id);
     create index on channels (business_account_id);

@@ -24,6 +24,18 @@ export async function getConnectedChannel(context: ChannelContext, channelId: st
   return channel;
 }
 
+export async function getAuthorizedChannel(
+  context: ChannelContext,
+  workspaceId: string,
+  channelId: string,
+): Promise<ConnectedChannel> {
+  const channel = await findConnectedChannel(context, channelId);
+  if (channel?.workspaceId !== workspaceId) {
+    throw createChannelNotFoundError(channelId);
+  }
+  return channel;
+}
+
 export function toConnectedChannel(configuration: Configuration, row: ChannelRow): ConnectedChannel {
   const { id, workspaceId, type, externalId, active, defaultFlowId, settings } = row;
   const credentials = decryptCredentials(configuration, row.encryptedCredentials);

@@ -2,45 +2,50 @@ import { randomUUID } from 'node:crypto';
 import { requiredCredentialsByChannelType, type CreateChannelRequest } from '@inbox/domain';
 import type { ConnectedChannel } from '../../channels/channel-adapter';
 import type { ServerContext } from '../../context';
-import { isUniqueViolation } from '../../database/database';
 import { ConflictError, InvalidRequestError } from '../../http/api-errors';
+import { getBotId, normalizeSettings, toCredentialColumns } from './channel-configuration';
 import { publishChannelsChange } from './channel-health';
 import { toConnectedChannel } from './connected-channels';
-import { encryptCredentials } from './credential-encryption';
 
 /** Stores a channel without calling its provider. */
 export async function createChannel(
-  { configuration, database }: ServerContext,
+  context: ServerContext,
   workspaceId: string,
   request: CreateChannelRequest,
 ): Promise<ConnectedChannel> {
-  const { type, name, credentials, settings } = request;
+  const { type, name, credentials } = request;
   const missingKeys = requiredCredentialsByChannelType[type].filter((key) => credentials[key] === undefined);
   if (missingKeys.length > 0) {
     throw new InvalidRequestError('invalid_request', `type=${type} requires credentials: ${missingKeys.join(', ')}`);
   }
-  const externalId = request.externalId ?? credentials.botToken?.split(':')[0] ?? randomUUID();
+  const externalId = resolveExternalId(request);
+  if (externalId === undefined) {
+    throw new InvalidRequestError('invalid_request', `type=${type} requires externalId`);
+  }
+  const settings = normalizeSettings(context.configuration, request.settings);
 
-  try {
-    const row = await database
+  return context.database.transaction().execute(async (transaction) => {
+    const row = await transaction
       .insertInto('channels')
-      .values({
-        workspaceId,
-        type,
-        name,
-        externalId,
-        settings,
-        businessAccountId: credentials.businessAccountId,
-        encryptedCredentials: encryptCredentials(configuration, credentials),
-      })
+      .values({ workspaceId, type, name, externalId, settings, ...toCredentialColumns(context, type, credentials) })
+      .onConflict((conflict) => conflict.doNothing())
       .returningAll()
-      .executeTakeFirstOrThrow();
-    await publishChannelsChange(database, workspaceId);
-    return toConnectedChannel(configuration, row);
-  } catch (error) {
-    if (isUniqueViolation(error, 'channels_type_external_id_workspace_id_key')) {
-      throw new ConflictError('channel_exists', `Channel already exists: type=${type}, externalId=${externalId}`);
-    }
-    throw error;
+      .executeTakeFirstOrThrow(
+        () => new ConflictError('channel_exists', `Channel already exists: type=${type}, externalId=${externalId}`),
+      );
+    await publishChannelsChange(transaction, workspaceId);
+    return toConnectedChannel(context.configuration, row);
+  });
+}
+
+function resolveExternalId({ type, externalId, credentials }: CreateChannelRequest): string | undefined {
+  switch (type) {
+    case 'telegram':
+      return getBotId(credentials);
+    case 'webchat':
+    case 'other':
+      return externalId ?? randomUUID();
+    default:
+      return externalId;
   }
 }

@@ -6,7 +6,7 @@ import {
   type Template,
   type TemplateListQuery,
 } from '@inbox/domain';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database, Tables } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/pagination';
@@ -25,7 +25,7 @@ export async function listTemplates(
   }
   if (cursor !== undefined) {
     const [name, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('name', 'id'), '>', tuple(name, id)));
+    query = query.where(sql<boolean>`(name, id) > (${name}, ${id})`);
   }
   const rows = await query
     .orderBy('name')

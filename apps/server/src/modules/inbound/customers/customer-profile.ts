@@ -1,0 +1,58 @@
+import { idSchema } from '@inbox/domain';
+import { z } from 'zod';
+import type { CustomerProfile } from '../../../channels/channel-adapter';
+import type { ServerContext } from '../../../context';
+import type { Transaction } from '../../../database/database';
+import { enqueueJob } from '../../../jobs/job-queue';
+import { findConnectedChannel } from '../../channels/connected-channels';
+import { refreshContactConversations } from '../../conversations/contact-conversations';
+import { toNameColumns, updateContact } from './customer-contacts';
+import { lockCustomer, type CustomerRecord } from './customer-conversations';
+
+export const PROFILE_LOOKUP_JOB = 'look_up_profile';
+const MAX_LOOKUP_ATTEMPTS = 8;
+
+const profileLookupSchema = z.object({ channelId: idSchema, externalUserId: z.string() });
+
+export async function enqueueProfileLookup(
+  transaction: Transaction,
+  lookup: z.infer<typeof profileLookupSchema>,
+): Promise<void> {
+  await enqueueJob(transaction, PROFILE_LOOKUP_JOB, lookup, { maxAttempts: MAX_LOOKUP_ATTEMPTS });
+}
+
+export async function lookUpProfile(context: ServerContext, payload: unknown): Promise<void> {
+  const { channelId, externalUserId } = profileLookupSchema.parse(payload);
+  const channel = await findConnectedChannel(context, channelId);
+  const profile = channel && (await context.channelAdapters[channel.type]?.fetchProfile?.(channel, externalUserId));
+  if (profile === undefined) {
+    return;
+  }
+
+  await context.database.transaction().execute(async (transaction) => {
+    const customer = await lockCustomer(transaction, channelId, { externalUserId, externalPhone: null });
+    if (customer !== undefined) {
+      await updateProfile(transaction, customer, profile, context.clock.now());
+    }
+  });
+}
+
+/** Stores the parts of `profile` that have changed. A name that staff entered is kept. */
+export async function updateProfile(
+  transaction: Transaction,
+  { contact, identity }: CustomerRecord,
+  { name, username }: CustomerProfile,
+  now: Date,
+): Promise<void> {
+  if (username !== undefined && username !== identity.username) {
+    await transaction.updateTable('contactChannels').set({ username }).where('id', '=', identity.id).execute();
+    await updateContact(transaction, contact, { updatedAt: now });
+  }
+
+  const fallbackName = contact.name === '' ? username : undefined;
+  const nameColumns = toNameColumns(name ?? fallbackName ?? '');
+  if (!contact.isNameEdited && nameColumns.name !== '' && nameColumns.name !== contact.name) {
+    await updateContact(transaction, contact, { ...nameColumns, updatedAt: now });
+    await refreshContactConversations(transaction, contact.id);
+  }
+}

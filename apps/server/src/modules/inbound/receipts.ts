@@ -1,0 +1,36 @@
+import type { StatusEvent, WatermarkEvent } from '../../channels/inbound-event';
+import { recordChannelHealth } from '../channels/channel-health';
+import { applyDeliveryStatus, applyDeliveryWatermark } from '../delivery/delivery-status';
+import { lockCustomer } from './customers/customer-conversations';
+import type { IngestScope } from './ingest-transaction';
+import { findProviderMessage } from './store-messages';
+
+export async function applyStatus(
+  { transaction, channel, now }: IngestScope,
+  { type, ...report }: StatusEvent,
+): Promise<void> {
+  await applyDeliveryStatus(transaction, { ...report, channelId: channel.id }, now);
+  if (report.errorCode !== null) {
+    await recordChannelHealth(transaction, channel.id, report.errorCode, now);
+  }
+}
+
+export async function applyWatermark(scope: IngestScope, { customer, status, upTo }: WatermarkEvent): Promise<void> {
+  const { transaction, channel } = scope;
+  const conversation = (await lockCustomer(transaction, channel.id, customer))?.conversation;
+  if (conversation === undefined) {
+    return;
+  }
+  if ('timestamp' in upTo) {
+    await applyDeliveryWatermark(transaction, conversation, { status, until: { sentAt: upTo.timestamp } });
+    return;
+  }
+
+  const message = await findProviderMessage(transaction, conversation, upTo.providerMessageId);
+  if (message === undefined) {
+    // The receipt precedes the send response. A status waits for the message's provider ID to be stored.
+    await applyStatus(scope, { type: 'status', ...upTo, status, callbackData: null, errorCode: null });
+  } else {
+    await applyDeliveryWatermark(transaction, conversation, { status, until: { sequence: message.sequence } });
+  }
+}

@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import { getCredential, type ConnectedChannel } from '../../../channels/channel-adapter';
+import { splitMetaWebhook, type WebhookSection } from '../../../channels/meta/split-webhook';
+import { computeHmac, matchesSecret } from '../../../channels/signatures';
+import type { ServerContext } from '../../../context';
+import type { ChannelRow } from '../../../database/tables/channels';
+import { UnauthorizedError } from '../../../http/api-errors';
+import { toConnectedChannel } from '../../channels/connected-channels';
+import { ingestEvents } from '../ingest-events';
+import { parseWebhookBody } from './webhook-body';
+
+const SIGNATURE_PATTERN = /^sha256=([0-9a-f]{64})$/;
+
+interface Recipient {
+  channel: ConnectedChannel;
+  sections: WebhookSection[];
+}
+
+/**
+ * Stores each item in the channels that it is addressed to and whose own `appSecret` verifies the body.
+ * A body for no known channel is acknowledged, because Meta unsubscribes an endpoint that keeps failing.
+ */
+export async function receiveMetaWebhook(
+  context: ServerContext,
+  rawBody: Buffer,
+  signatureHeader: string,
+): Promise<void> {
+  const signature = SIGNATURE_PATTERN.exec(signatureHeader)?.[1];
+  if (signature === undefined) {
+    throw new UnauthorizedError('invalid_signature', 'Expected the header "X-Hub-Signature-256: sha256=<hex>"');
+  }
+
+  const recipients = await findRecipients(context, splitMetaWebhook(parseWebhookBody(rawBody)));
+  const verifiedRecipients = recipients.filter(({ channel }) =>
+    matchesSecret(signature, computeHmac(getCredential(channel, 'appSecret'), rawBody)),
+  );
+  if (recipients.length > 0 && verifiedRecipients.length === 0) {
+    throw new UnauthorizedError('invalid_signature', 'X-Hub-Signature-256 does not match the appSecret of the channel');
+  }
+
+  for (const { channel, sections } of verifiedRecipients) {
+    const events = sections.flatMap((section) => section.parseEvents());
+    await ingestEvents(context, channel, events);
+  }
+}
+
+/** The same provider account can be a channel in several workspaces. */
+async function findRecipients(
+  { configuration, database }: ServerContext,
+  sections: WebhookSection[],
+): Promise<Recipient[]> {
+  const recipientIds = [...new Set(sections.map(({ recipientId }) => recipientId))];
+  const rows = await database
+    .selectFrom('channels')
+    .selectAll()
+    .where(sql<boolean>`external_id = any(${recipientIds}) or business_account_id = any(${recipientIds})`)
+    .execute();
+
+  return rows.flatMap((row) => {
+    const ownSections = sections.filter((section) => isAddressedTo(section, row));
+    return ownSections.length === 0 ? [] : { channel: toConnectedChannel(configuration, row), sections: ownSections };
+  });
+}
+
+function isAddressedTo({ channelType, recipientColumn, recipientId }: WebhookSection, row: ChannelRow): boolean {
+  return row.type === channelType && row[recipientColumn] === recipientId;
+}
