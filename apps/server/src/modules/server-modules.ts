@@ -12,6 +12,7 @@ import { operationsModule } from './operations/module';
 import { pushModule } from './push/module';
 import { realtimeModule } from './realtime/module';
 import { savedRepliesModule } from './saved-replies/module';
+import { teamModule } from './team/module';
 import { templatesModule } from './templates/module';
 import { usersModule } from './users/module';
 import { webPagesModule } from './web-pages/module';
@@ -34,6 +35,7 @@ export const serverModules: ServerModule[] = [
   pushModule,
   realtimeModule,
   savedRepliesModule,
+  teamModule,
   templatesModule,
   usersModule,
   webPagesModule,

@@ -85,3 +85,4 @@ export interface AccountTables {
 }
 
 export type UserRow = Selectable<AccountTables['users']>;
+export type InvitationRow = Selectable<AccountTables['invitations']>;

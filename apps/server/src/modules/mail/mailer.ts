@@ -1,3 +1,5 @@
+import { ConflictError } from '../../http/api-errors';
+
 export interface Mail {
   to: string;
   subject: string;
@@ -7,4 +9,11 @@ export interface Mail {
 
 export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
+}
+
+export function requireMailer(mailer: Mailer | null): Mailer {
+  if (mailer === null) {
+    throw new ConflictError('mail_not_configured', 'Cannot send mail: SMTP_URL is not set');
+  }
+  return mailer;
 }

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerUserRoutes } from './routes';
 
-export const usersModule: ServerModule = {};
+export const usersModule: ServerModule = { registerRoutes: registerUserRoutes };

@@ -1,9 +1,9 @@
 import { userSchema, type LocalePreference, type UpdateUserRequest, type User } from '@inbox/domain';
-import type { Database } from '../../database/database';
+import type { Database, Transaction } from '../../database/database';
 import type { UserRow } from '../../database/tables/accounts';
-import { ConflictError } from '../../http/api-errors';
+import { ConflictError, NotFoundError } from '../../http/api-errors';
 import { publishChanges } from '../realtime/publish-changes';
-import { selectActiveMemberships } from '../workspaces/memberships';
+import { listWorkspaceIds } from '../workspaces/memberships';
 
 interface NewUser {
   email: string;
@@ -30,24 +30,31 @@ export async function findUserByEmail(database: Database, email: string): Promis
   return database.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
+/** Serializes changes to one account. Take this lock before a workspace lock. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+  return transaction.selectFrom('users').selectAll().where('id', '=', userId).forNoKeyUpdate().executeTakeFirstOrThrow();
+}
+
 export async function getUser(database: Database, userId: string): Promise<User> {
-  const row = await database.selectFrom('users').select(userColumns).where('id', '=', userId).executeTakeFirstOrThrow();
+  const row = await database
+    .selectFrom('users')
+    .select(userColumns)
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => new NotFoundError('not_found', `User not found: userId=${userId}`));
   return userSchema.parse(row);
 }
 
 export async function updateUser(database: Database, userId: string, changes: UpdateUserRequest): Promise<User> {
   return database.transaction().execute(async (transaction) => {
     if (Object.keys(changes).length > 0) {
-      await transaction.updateTable('users').set(changes).where('id', '=', userId).execute();
+      await transaction.updateTable('users').set(changes).where('id', '=', userId).where('deletedAt', 'is', null).execute();
     }
     if (changes.displayName !== undefined) {
-      const memberships = await selectActiveMemberships(transaction)
-        .select('workspaceId')
-        .where('userId', '=', userId)
-        .execute();
+      const workspaceIds = await listWorkspaceIds(transaction, userId);
       await publishChanges(
         transaction,
-        memberships.map(({ workspaceId }) => ({ type: 'resource.changed', workspaceId, resource: 'members' })),
+        workspaceIds.map((workspaceId) => ({ type: 'resource.changed', workspaceId, resource: 'members' })),
       );
     }
     return getUser(transaction, userId);

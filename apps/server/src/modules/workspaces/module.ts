@@ -1,3 +1,8 @@
 import type { ServerModule } from '../server-module';
+import { ERASE_WORKSPACE_JOB, eraseWorkspace } from './close-workspace';
+import { registerWorkspaceRoutes } from './routes';
 
-export const workspacesModule: ServerModule = {};
+export const workspacesModule: ServerModule = {
+  registerRoutes: registerWorkspaceRoutes,
+  jobHandlers: { [ERASE_WORKSPACE_JOB]: eraseWorkspace },
+};
