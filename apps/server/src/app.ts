@@ -9,6 +9,7 @@ import type { ApiServer } from './http/api-server';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { registerAccessControl } from './http/route-access';
+import { registerMetrics } from './modules/operations/metrics';
 import { serverModules } from './modules/server-modules';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
@@ -38,6 +39,7 @@ export async function createApp(context: ServerContext): Promise<ApiServer> {
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
   registerAccessControl(app, context);
+  registerMetrics(app, context);
   await registerOpenApi(app);
 
   for (const { registerRoutes } of serverModules) {

@@ -1,4 +1,5 @@
 import { hkdfSync } from 'node:crypto';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { StartupError } from './startup-error';
 
@@ -9,14 +10,14 @@ const httpUrlSchema = z
   .overwrite((url) => url.replace(/\/+$/, ''));
 
 const configurationSchema = z.object({
-  DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, { error: 'expected a postgres:// URL', abort: true }).refine((url) => URL.canParse(url), 'expected a valid URL with a percent-encoded password'),
   PUBLIC_URL: httpUrlSchema,
   MEDIA_DIRECTORY: z.string('is required'),
   SECRET_KEY: z.string('is required').regex(/^[0-9a-f]{64}$/i, 'expected 64 hexadecimal characters'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  TRUST_PROXY: z.union([z.stringbool(), z.string().refine(isProxyList, 'expected true, false, loopback or a list of IP addresses and CIDR ranges')]).default(false),
   METRICS_TOKEN: z.string().min(16).optional(),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp or smtps URL' }).optional(),
@@ -39,15 +40,30 @@ const configurationSchema = z.object({
 
 export type Configuration = z.infer<typeof configurationSchema>;
 
+type Environment = Record<string, string | undefined>;
+
+export function parseConfiguration(environment: Environment): Configuration {
+  return parseVariables(configurationSchema, environment);
+}
+
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseVariables(configurationSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+}
+
 /** An empty variable counts as unset, as it does in a copied `.env.example`. */
-export function parseConfiguration(environment: Record<string, string | undefined>): Configuration {
+function parseVariables<Variables>(schema: z.ZodType<Variables>, environment: Environment): Variables {
   const setVariables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = configurationSchema.safeParse(Object.fromEntries(setVariables));
+  const result = schema.safeParse(Object.fromEntries(setVariables));
   if (!result.success) {
     const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
     throw new StartupError(`Invalid configuration (see .env.example). ${problems.join('; ')}`);
   }
   return result.data;
+}
+
+function isProxyList(proxyList: string): boolean {
+  const entries = proxyList.split(',').map((entry) => entry.trim());
+  return entries.every((entry) => entry === 'loopback' || ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry));
 }
 
 /** Derives an independent key for each `purpose` from `SECRET_KEY`. Changing a purpose invalidates stored data. */

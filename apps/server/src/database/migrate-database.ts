@@ -2,7 +2,9 @@ import { runMigrations as runJobQueueMigrations } from 'graphile-worker';
 import { Migrator, sql } from 'kysely';
 import { createWorkerLogger } from '../jobs/worker-logger';
 import type { Logger } from '../logger';
-import { createDatabase } from './database';
+import { StartupError } from '../startup-error';
+import { checkDatabaseConnection } from './check-connection';
+import { createDatabase, type Database } from './database';
 import * as accounts from './migrations/0001-accounts';
 import * as contacts from './migrations/0002-contacts';
 import * as channels from './migrations/0003-channels';
@@ -23,6 +25,7 @@ const MIGRATION_LOCK_ID = 7_406_001;
 
 /** Applies pending migrations. An advisory lock serializes replicas that start together. */
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  await checkDatabaseConnection(databaseUrl);
   const database = createDatabase(databaseUrl, logger);
   const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(migrations) } });
   try {
@@ -30,11 +33,23 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK_ID})`.execute(lockTransaction);
       const { error } = await migrator.migrateToLatest();
       if (error !== undefined) {
-        throw new Error('Database migration failed', { cause: error });
+        const reason = error instanceof Error ? error.message : 'unknown error';
+        throw new StartupError(`Cannot migrate the database in DATABASE_URL: ${reason}`);
       }
       await runJobQueueMigrations({ connectionString: databaseUrl, logger: createWorkerLogger(logger) });
     });
+    await checkSearchLocale(database, logger);
   } finally {
     await database.destroy();
+  }
+}
+
+/** With `LC_CTYPE=C`, pg_trgm treats Arabic letters as punctuation and indexes none of them. */
+async function checkSearchLocale(database: Database, logger: Logger): Promise<void> {
+  const { trigramCount } = await database
+    .selectNoFrom(sql<number>`cardinality(show_trgm('مرحبا'))`.as('trigramCount'))
+    .executeTakeFirstOrThrow();
+  if (trigramCount === 0) {
+    logger.warn('Arabic search is not indexed: the database needs a UTF-8 LC_CTYPE (see docs/deployment.md)');
   }
 }

@@ -5,7 +5,6 @@ import { conversationsModule } from './conversations/module';
 import { deliveryModule } from './delivery/module';
 import { flowsModule } from './flows/module';
 import { inboundModule } from './inbound/module';
-import { mailModule } from './mail/module';
 import { mediaModule } from './media/module';
 import { messagesModule } from './messages/module';
 import { operationsModule } from './operations/module';
@@ -28,7 +27,6 @@ export const serverModules: ServerModule[] = [
   deliveryModule,
   flowsModule,
   inboundModule,
-  mailModule,
   mediaModule,
   messagesModule,
   operationsModule,

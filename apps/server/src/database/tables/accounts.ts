@@ -86,3 +86,4 @@ export interface AccountTables {
 
 export type UserRow = Selectable<AccountTables['users']>;
 export type InvitationRow = Selectable<AccountTables['invitations']>;
+export type DeviceRow = Selectable<AccountTables['deviceTokens']>;

@@ -8,7 +8,6 @@ const SMTP_TIMEOUT_MS = 10_000;
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Configuration, logger: Logger): Mailer | null {
   if (SMTP_URL === undefined) {
-    logger.warn('Password reset and invitations are disabled: SMTP_URL is not set');
     return null;
   }
 

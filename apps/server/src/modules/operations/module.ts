@@ -1,4 +1,8 @@
 import type { ServerModule } from '../server-module';
+import { deleteExpiredRows } from './delete-expired-rows';
 import { registerOperationsRoutes } from './routes';
 
-export const operationsModule: ServerModule = { registerRoutes: registerOperationsRoutes };
+export const operationsModule: ServerModule = {
+  registerRoutes: registerOperationsRoutes,
+  periodicTasks: { delete_expired_rows: deleteExpiredRows },
+};

@@ -1,3 +1,4 @@
+import { serverFeaturesSchema, type ServerFeatures } from '@inbox/domain';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
@@ -7,14 +8,16 @@ import type { ApiServer } from '../../http/api-server';
 const healthSchema = z.object({ status: z.literal('ok') });
 
 export function registerOperationsRoutes(app: ApiServer, context: ServerContext): void {
-  app.get(
-    '/health',
-    {
-      config: { access: 'public' },
-      schema: { summary: 'Check that the database answers', response: { 200: healthSchema } },
-    },
-    () => checkHealth(context),
-  );
+  app.get('/health', {
+    config: { access: 'public' },
+    schema: { summary: 'Check that the database answers', response: { 200: healthSchema } },
+    handler: () => checkHealth(context),
+  });
+
+  app.get('/admin/features', {
+    schema: { summary: 'Get which optional services are configured', response: { 200: serverFeaturesSchema } },
+    handler: () => getServerFeatures(context),
+  });
 }
 
 async function checkHealth({ database, logger }: ServerContext): Promise<z.infer<typeof healthSchema>> {
@@ -25,4 +28,13 @@ async function checkHealth({ database, logger }: ServerContext): Promise<z.infer
     logger.error({ error }, 'Health check failed');
     throw new ServiceUnavailableError('service_unavailable', 'The database does not answer');
   }
+}
+
+function getServerFeatures({ mailer, pushSenders, mediaConverter }: ServerContext): ServerFeatures {
+  return {
+    mail: mailer !== null,
+    androidPush: pushSenders.android !== null,
+    iosPush: pushSenders.ios !== null,
+    mediaConversion: mediaConverter !== null,
+  };
 }

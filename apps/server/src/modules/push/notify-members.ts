@@ -4,14 +4,19 @@ import type { Database } from '../../database/database';
 import { enqueueJob } from '../../jobs/job-queue';
 
 export const NOTIFY_MEMBERS_JOB = 'notify_members';
+const MAX_JOB_ATTEMPTS = 5;
 
-const notificationRequestSchema = notificationDataSchema.omit({ workspaceId: true }).extend({
+export const notificationJobSchema = notificationDataSchema.omit({ workspaceId: true }).extend({
   messageId: idSchema.optional(),
   actorUserId: idSchema.nullish(),
+  /** Defaults to the assignee, or to every member when the conversation is unassigned. */
   recipientUserIds: z.array(idSchema).optional(),
+  /** Restricts the job to the one device whose previous attempt failed. */
+  retry: z.object({ authSessionId: idSchema, retryCount: z.int() }).optional(),
 });
-type NotificationRequest = z.infer<typeof notificationRequestSchema>;
+export type NotificationJob = z.infer<typeof notificationJobSchema>;
 
-export async function enqueueNotification(transaction: Database, request: NotificationRequest): Promise<void> {
-  await enqueueJob(transaction, NOTIFY_MEMBERS_JOB, request);
+/** The job holds only IDs. It evaluates recipients, visibility and notification settings when it runs. */
+export async function enqueueNotification(database: Database, job: NotificationJob, delayMs = 0): Promise<void> {
+  await enqueueJob(database, NOTIFY_MEMBERS_JOB, job, { delayMs, maxAttempts: MAX_JOB_ATTEMPTS });
 }

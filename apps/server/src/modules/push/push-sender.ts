@@ -20,6 +20,7 @@ export type PushResult =
   | { outcome: 'rejected'; reason: string };
 
 export interface PushSender {
+  /** Throws when the push service cannot be reached. */
   send(target: PushTarget, notification: PushNotification): Promise<PushResult>;
 }
 

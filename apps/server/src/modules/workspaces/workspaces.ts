@@ -5,7 +5,7 @@ import { createPage } from '../../database/pagination';
 import { NotFoundError } from '../../http/api-errors';
 import { countUnreadConversations } from '../conversations/unread';
 import { publishChanges } from '../realtime/publish-changes';
-import { selectActiveMemberships, type MembershipKey } from './memberships';
+import { selectActiveMemberships, updateMembership, type MembershipKey } from './memberships';
 import { isAfterNameCursor } from './name-cursor';
 
 type WorkspaceRow = Omit<Workspace, 'unreadCount' | 'createdAt'> & MembershipKey & { createdAt: Date };
@@ -20,6 +20,15 @@ export async function listWorkspaces(database: Database, userId: string, { limit
     .execute();
   const page = createPage(rows, limit, (row) => [row.name, row.id]);
   return { ...page, items: await Promise.all(page.items.map((row) => addUnreadCount(database, row))) };
+}
+
+/** The number on the app's icon. */
+export async function countUnreadInAllWorkspaces(database: Database, userId: string): Promise<number> {
+  let unreadCount = 0;
+  for (const row of await selectWorkspaces(database, userId).execute()) {
+    unreadCount += await countUnreadConversations(database, row);
+  }
+  return unreadCount;
 }
 
 export async function getWorkspaceName(database: Database, workspaceId: string): Promise<string> {
@@ -45,7 +54,7 @@ export async function updateNotificationSettings(database: Database, member: Mem
   const { workspaceId, userId } = member;
   if (Object.keys(changes).length > 0) {
     await database.transaction().execute(async (transaction) => {
-      await transaction.updateTable('memberships').set(changes).where('workspaceId', '=', workspaceId).where('userId', '=', userId).execute();
+      await updateMembership(transaction, member, changes);
       await publishChanges(transaction, [{ type: 'resource.changed', workspaceId, resource: 'workspace', recipientUserId: userId }]);
     });
   }

@@ -1,0 +1,53 @@
+import { createChannelAdapters } from './channels/create-channel-adapters';
+import { systemClock } from './clock';
+import { parseConfiguration } from './configuration';
+import { createDatabase } from './database/database';
+import { migrateDatabase } from './database/migrate-database';
+import { checkMediaDirectory, loadEnvironment } from './environment';
+import { createLogger, type Logger } from './logger';
+import { createSmtpMailer } from './modules/mail/smtp-mailer';
+import { createMediaServices } from './modules/media/media-services';
+import { createPushSenders } from './modules/push/senders/create-push-senders';
+import { startServer, type RunningServer } from './start-server';
+import { runEntryPoint } from './startup-error';
+
+const SHUTDOWN_TIMEOUT_MS = 45_000;
+
+await runEntryPoint(async () => {
+  const configuration = parseConfiguration(loadEnvironment());
+  const logger = createLogger(configuration.LOG_LEVEL);
+  await checkMediaDirectory(configuration.MEDIA_DIRECTORY);
+  const pushSenders = await createPushSenders(configuration);
+  await migrateDatabase(configuration.DATABASE_URL, logger);
+
+  const server = await startServer({
+    configuration,
+    logger,
+    clock: systemClock,
+    database: createDatabase(configuration.DATABASE_URL, logger),
+    channelAdapters: createChannelAdapters(configuration, logger),
+    mailer: createSmtpMailer(configuration, logger),
+    pushSenders,
+    ...(await createMediaServices(configuration, logger)),
+  });
+
+  const signal = await waitForStopSignal();
+  logger.info({ signal }, 'Shutdown started');
+  await stopServer(server, logger);
+});
+
+/** The listeners stay registered, because Ctrl-C under npm delivers SIGINT twice. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
+async function stopServer(server: RunningServer, logger: Logger): Promise<never> {
+  setTimeout(() => {
+    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out');
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS);
+
+  await server.stop();
+  // Idle connections to providers would otherwise keep the process running.
+  process.exit(0);
+}

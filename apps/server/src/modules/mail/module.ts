@@ -1,3 +1,0 @@
-import type { ServerModule } from '../server-module';
-
-export const mailModule: ServerModule = {};
