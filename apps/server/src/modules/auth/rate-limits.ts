@@ -66,8 +66,8 @@ export function getClientNetwork(clientAddress: string): string {
   if (!ipaddr.isValid(clientAddress)) {
     return clientAddress;
   }
-  const address = ipaddr.process(clientAddress);
-  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+  const address = ipaddr.process(clientAddress).toString();
+  return ipaddr.IPv6.isValid(address) ? ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString() : address;
 }
 
 async function getRetryAfterSec(context: ServerContext, limit: RateLimit): Promise<number> {
