@@ -10,14 +10,22 @@ const httpUrlSchema = z
   .overwrite((url) => url.replace(/\/+$/, ''));
 
 const configurationSchema = z.object({
-  DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, { error: 'expected a postgres:// URL', abort: true }).refine((url) => URL.canParse(url), 'expected a valid URL with a percent-encoded password'),
+  DATABASE_URL: z
+    .string('is required')
+    .regex(/^postgres(ql)?:\/\//, { error: 'expected a postgres:// URL', abort: true })
+    .refine((url) => URL.canParse(url), 'expected a valid URL with a percent-encoded password'),
   PUBLIC_URL: httpUrlSchema,
   MEDIA_DIRECTORY: z.string('is required'),
   SECRET_KEY: z.string('is required').regex(/^[0-9a-f]{64}$/i, 'expected 64 hexadecimal characters'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
-  TRUST_PROXY: z.union([z.stringbool(), z.string().refine(isProxyList, 'expected true, false, loopback or a list of IP addresses and CIDR ranges')]).default(false),
+  TRUST_PROXY: z
+    .union([
+      z.stringbool(),
+      z.string().refine(isProxyList, 'expected true, false, loopback or a list of IP addresses and CIDR ranges'),
+    ])
+    .default(false),
   METRICS_TOKEN: z.string().min(16).optional(),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp or smtps URL' }).optional(),

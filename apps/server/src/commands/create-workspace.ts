@@ -1,4 +1,11 @@
-import { countrySchema, emailSchema, MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH, nameSchema, newPasswordSchema } from '@inbox/domain';
+import {
+  countrySchema,
+  emailSchema,
+  MAX_PASSWORD_BYTES,
+  MIN_PASSWORD_LENGTH,
+  nameSchema,
+  newPasswordSchema,
+} from '@inbox/domain';
 import promptPassword from '@inquirer/password';
 import { z } from 'zod';
 import { parseDatabaseUrl } from '../configuration';
@@ -55,7 +62,9 @@ async function readAdminPassword({ ADMIN_PASSWORD }: NodeJS.ProcessEnv): Promise
   }
   const password = ADMIN_PASSWORD ?? (await promptForNewPassword());
   if (!newPasswordSchema.safeParse(password).success) {
-    throw new StartupError(`The password needs at least ${MIN_PASSWORD_LENGTH} characters and at most ${MAX_PASSWORD_BYTES} bytes.`);
+    throw new StartupError(
+      `The password needs at least ${MIN_PASSWORD_LENGTH} characters and at most ${MAX_PASSWORD_BYTES} bytes.`,
+    );
   }
   return password;
 }
@@ -77,14 +86,20 @@ async function promptForSecret(message: string): Promise<string> {
 }
 
 /** An existing account needs its password, because someone else may have registered that email. */
-async function findOrCreateAdmin(transaction: Transaction, { adminEmail, adminName }: Options, password: string): Promise<string> {
+async function findOrCreateAdmin(
+  transaction: Transaction,
+  { adminEmail, adminName }: Options,
+  password: string,
+): Promise<string> {
   const user = await findUserByEmail(transaction, adminEmail);
   if (user === undefined) {
     const passwordHash = await hashPassword(password);
     return createUser(transaction, { email: adminEmail, displayName: adminName, passwordHash });
   }
   if (!(await verifyPassword(password, user.passwordHash))) {
-    throw new StartupError(`${adminEmail} already has an account. Give its current password, or use another --admin-email.`);
+    throw new StartupError(
+      `${adminEmail} already has an account. Give its current password, or use another --admin-email.`,
+    );
   }
   return user.id;
 }

@@ -46,7 +46,11 @@ export async function startFakeApns() {
 
 function findRequestError(headers, body) {
   const jwt = verifyJwt(headers.authorization.replace('bearer ', ''), publicKey);
-  if (jwt?.header.alg !== 'ES256' || jwt.header.kid !== providerToken.keyId || jwt.claims.iss !== providerToken.teamId) {
+  if (
+    jwt?.header.alg !== 'ES256' ||
+    jwt.header.kid !== providerToken.keyId ||
+    jwt.claims.iss !== providerToken.teamId
+  ) {
     return { status: 403, reason: 'InvalidProviderToken' };
   }
   if (!/^\/3\/device\/[0-9a-f]+$/.test(headers[':path'])) {

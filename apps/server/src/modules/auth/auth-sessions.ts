@@ -29,7 +29,10 @@ export async function createSession(transaction: Transaction, userId: string, no
  * The next refresh token is derived from `refreshToken`, which stays valid until the next one is used.
  * A request that is repeated after a lost response, or that arrives late, therefore yields the same token.
  */
-export async function refreshSession({ database, clock, configuration }: ServerContext, refreshToken: string): Promise<AuthSession> {
+export async function refreshSession(
+  { database, clock, configuration }: ServerContext,
+  refreshToken: string,
+): Promise<AuthSession> {
   const now = clock.now();
   const nextRefreshToken = computeKeyedHash(configuration, 'refresh-token', refreshToken).toString('base64url');
 
@@ -56,8 +59,14 @@ export async function signOut(database: Database, refreshToken: string): Promise
   await database.transaction().execute((transaction) => revokeSessions(transaction, matchRefreshToken(refreshToken)));
 }
 
-export async function revokeUserSessions(transaction: Transaction, userId: string, keptSessionId: string | null = null): Promise<void> {
-  await revokeSessions(transaction, (builder) => builder('userId', '=', userId).and('id', 'is distinct from', keptSessionId));
+export async function revokeUserSessions(
+  transaction: Transaction,
+  userId: string,
+  keptSessionId: string | null = null,
+): Promise<void> {
+  await revokeSessions(transaction, (builder) =>
+    builder('userId', '=', userId).and('id', 'is distinct from', keptSessionId),
+  );
 }
 
 /** Foreign keys delete the sessions' access tokens and device tokens. */
@@ -72,7 +81,10 @@ async function revokeSessions(transaction: Transaction, filter: SessionFilter): 
 async function issueAccessToken(transaction: Transaction, authSessionId: string, now: Date): Promise<string> {
   const accessToken = generateToken();
   const expiresAt = addMinutes(now, ACCESS_TOKEN_LIFETIME_MINUTES);
-  await transaction.insertInto('accessTokens').values({ tokenHash: hashToken(accessToken), authSessionId, expiresAt }).execute();
+  await transaction
+    .insertInto('accessTokens')
+    .values({ tokenHash: hashToken(accessToken), authSessionId, expiresAt })
+    .execute();
   return accessToken;
 }
 

@@ -31,7 +31,12 @@ export async function changePassword(
 }
 
 /** For a user who entered an emailed code. Whoever knew the previous password loses every session. */
-export async function replaceVerifiedPassword(transaction: Transaction, userId: string, password: string, now: Date): Promise<void> {
+export async function replaceVerifiedPassword(
+  transaction: Transaction,
+  userId: string,
+  password: string,
+  now: Date,
+): Promise<void> {
   const passwordHash = await hashPassword(password);
   await transaction.updateTable('users').set({ passwordHash, emailVerifiedAt: now }).where('id', '=', userId).execute();
   await revokeUserSessions(transaction, userId);

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { findTablesContaining, generateEmail, getEmailedCode, NEW_PASSWORD, signIn } from '../../../test/account-fixtures';
+import {
+  findTablesContaining,
+  generateEmail,
+  getEmailedCode,
+  NEW_PASSWORD,
+  signIn,
+} from '../../../test/account-fixtures';
 import { setUpTestServer } from '../../../test/test-server';
 import { createTestWorkspace } from '../../../test/test-workspace';
 

@@ -33,12 +33,18 @@ export async function requestPasswordReset(
   await consumeAttempt(context, getResetRequestLimits(email, clientAddress));
 
   const user = await findUserByEmail(context.database, email);
-  const job: z.infer<typeof resetJobSchema> = { userId: user?.id ?? null, language: getMailLanguage([user?.locale, locale]) };
+  const job: z.infer<typeof resetJobSchema> = {
+    userId: user?.id ?? null,
+    language: getMailLanguage([user?.locale, locale]),
+  };
   await enqueueJob(context.database, SEND_RESET_CODE_JOB, job, { maxAttempts: MAX_SEND_ATTEMPTS });
 }
 
 /** The code is generated here, so that the job table never holds it. */
-export async function sendResetCode({ database, configuration, clock, mailer }: ServerContext, payload: unknown): Promise<void> {
+export async function sendResetCode(
+  { database, configuration, clock, mailer }: ServerContext,
+  payload: unknown,
+): Promise<void> {
   const { userId, language } = resetJobSchema.parse(payload);
   const user = await database.selectFrom('users').select(['id', 'email']).where('id', '=', userId).executeTakeFirst();
   if (!user?.email) {
@@ -78,7 +84,11 @@ export async function verifyResetCode(
   );
 }
 
-export async function confirmPasswordReset(context: ServerContext, request: ConfirmPasswordResetRequest, clientAddress: string): Promise<void> {
+export async function confirmPasswordReset(
+  context: ServerContext,
+  request: ConfirmPasswordResetRequest,
+  clientAddress: string,
+): Promise<void> {
   const { userId, codeHash } = await verifyResetCode(context, request, clientAddress);
 
   await context.database.transaction().execute(async (transaction) => {

@@ -7,7 +7,11 @@ import { createSession } from './auth-sessions';
 import { verifyPassword } from './passwords';
 import { limitFailedAttempts } from './rate-limits';
 
-export async function signIn(context: ServerContext, { email, password }: SignInRequest, clientAddress: string): Promise<AuthSession> {
+export async function signIn(
+  context: ServerContext,
+  { email, password }: SignInRequest,
+  clientAddress: string,
+): Promise<AuthSession> {
   const limits = [getAddressFailureLimit(clientAddress), getPasswordFailureLimit(email)];
 
   return limitFailedAttempts(context, limits, async () => {

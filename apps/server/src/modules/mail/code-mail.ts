@@ -17,7 +17,10 @@ export interface CodeMailText {
 const colors = colorsByScheme.light;
 
 /** Styles are inline, because many mail clients remove style sheets. */
-export function renderCodeMail({ to, language, code }: CodeRecipient, { subject, introduction, footnotes }: CodeMailText): Mail {
+export function renderCodeMail(
+  { to, language, code }: CodeRecipient,
+  { subject, introduction, footnotes }: CodeMailText,
+): Mail {
   const footnoteStyle = `margin:8px 0 0;font-size:14px;color:${colors.textSecondary}`;
   const codeStyle = `margin:24px 0;padding:16px;border-radius:12px;background:${colors.accentSoft};color:${colors.accentText}`;
   const html = `<!doctype html>

@@ -4,7 +4,13 @@ import type { ServerContext } from '../../context';
 
 const FAILED_JOB_RETENTION_DAYS = 7;
 
-const expiringTables = ['accessTokens', 'authSessions', 'passwordResetCodes', 'invitations', 'rateLimitCounters'] as const;
+const expiringTables = [
+  'accessTokens',
+  'authSessions',
+  'passwordResetCodes',
+  'invitations',
+  'rateLimitCounters',
+] as const;
 
 export async function deleteExpiredRows({ database, clock }: ServerContext): Promise<void> {
   const now = clock.now();

@@ -9,7 +9,10 @@ import { createLogger } from '../../logger';
 import { NOTIFY_MEMBERS_JOB } from '../push/notify-members';
 
 const METRICS_TOKEN = 'metrics-token-for-tests';
-const server = await setUpTestServer({ environment: { METRICS_TOKEN }, dependencies: { logger: createLogger('silent') } });
+const server = await setUpTestServer({
+  environment: { METRICS_TOKEN },
+  dependencies: { logger: createLogger('silent') },
+});
 
 async function getMetrics() {
   return (await createUserClient(server, METRICS_TOKEN).get('/metrics')).body;
@@ -50,16 +53,19 @@ describe('GET /metrics', () => {
 });
 
 describe('cleanup', () => {
-  it.each(['accessTokens', 'authSessions', 'passwordResetCodes', 'invitations', 'rateLimitCounters'])('deletes expired %s', async (table) => {
-    const { admin } = await createTestWorkspace(server);
-    await admin.post('/admin/users', { email: generateEmail(), displayName: 'Noor', role: 'agent' });
-    await admin.post('/auth/reset', { email: admin.email });
-    await server.waitForJobs();
+  it.each(['accessTokens', 'authSessions', 'passwordResetCodes', 'invitations', 'rateLimitCounters'])(
+    'deletes expired %s',
+    async (table) => {
+      const { admin } = await createTestWorkspace(server);
+      await admin.post('/admin/users', { email: generateEmail(), displayName: 'Noor', role: 'agent' });
+      await admin.post('/auth/reset', { email: admin.email });
+      await server.waitForJobs();
 
-    await server.advanceClock(milliseconds({ years: 2 }));
+      await server.advanceClock(milliseconds({ years: 2 }));
 
-    expect(await server.database.selectFrom(table).selectAll().execute()).toEqual([]);
-  });
+      expect(await server.database.selectFrom(table).selectAll().execute()).toEqual([]);
+    },
+  );
 
   it('keeps a session whose access token has expired', async () => {
     const { agent } = await createTestWorkspace(server);

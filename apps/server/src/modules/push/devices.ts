@@ -10,7 +10,11 @@ import type { PushNotification, PushResult } from './push-sender';
 const NETWORK_RETRY_DELAY_MS = 10_000;
 
 /** The token moves to this session, so a user who signed out while offline gets no more pushes on the phone. */
-export async function registerDevice({ database, clock }: ServerContext, authSessionId: string, request: RegisterDeviceRequest): Promise<void> {
+export async function registerDevice(
+  { database, clock }: ServerContext,
+  authSessionId: string,
+  request: RegisterDeviceRequest,
+): Promise<void> {
   const device = { ...request, authSessionId, updatedAt: clock.now() };
 
   await database.transaction().execute(async (transaction) => {
@@ -22,11 +26,18 @@ export async function registerDevice({ database, clock }: ServerContext, authSes
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => new UnauthorizedError('invalid_access_token', 'The session is revoked'));
     await transaction.deleteFrom('deviceTokens').where('authSessionId', '=', authSessionId).execute();
-    await transaction.insertInto('deviceTokens').values(device).onConflict((conflict) => conflict.column('token').doUpdateSet(device)).execute();
+    await transaction
+      .insertInto('deviceTokens')
+      .values(device)
+      .onConflict((conflict) => conflict.column('token').doUpdateSet(device))
+      .execute();
   });
 }
 
-export async function sendTestNotification(context: ServerContext, { userId, authSessionId }: AuthenticatedUser): Promise<void> {
+export async function sendTestNotification(
+  context: ServerContext,
+  { userId, authSessionId }: AuthenticatedUser,
+): Promise<void> {
   const device = await context.database
     .selectFrom('deviceTokens')
     .selectAll()
@@ -44,7 +55,11 @@ export async function sendTestNotification(context: ServerContext, { userId, aut
 }
 
 /** Deletes a token that is reported as unregistered, unless the app registered it again since. */
-export async function sendPush({ database, logger, pushSenders }: ServerContext, device: DeviceRow, notification: PushNotification): Promise<PushResult> {
+export async function sendPush(
+  { database, logger, pushSenders }: ServerContext,
+  device: DeviceRow,
+  notification: PushNotification,
+): Promise<PushResult> {
   const { platform } = device;
   const sender = pushSenders[platform];
   if (sender === null) {

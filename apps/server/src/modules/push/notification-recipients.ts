@@ -18,7 +18,11 @@ const settingByType: Record<NotificationType, keyof UpdateMembershipRequest | nu
   send_failed: null,
 };
 
-export async function listRecipientDevices(database: Database, job: NotificationJob, subject: NotificationSubject): Promise<RecipientDevice[]> {
+export async function listRecipientDevices(
+  database: Database,
+  job: NotificationJob,
+  subject: NotificationSubject,
+): Promise<RecipientDevice[]> {
   const devices = await selectActiveMemberships(database)
     .innerJoin('workspaces', 'workspaces.id', 'memberships.workspaceId')
     .innerJoin('authSessions', 'authSessions.userId', 'memberships.userId')

@@ -15,7 +15,10 @@ function composeMessageBody(messageBody) {
 
 describe('composeNotificationText', () => {
   it('puts the message below the headline', () => {
-    expect(composeNotificationText('mention', subject, 'en')).toEqual({ title: 'Layla Hassan', body: 'Rami mentioned you\nHello' });
+    expect(composeNotificationText('mention', subject, 'en')).toEqual({
+      title: 'Layla Hassan',
+      body: 'Rami mentioned you\nHello',
+    });
   });
 
   it('names the kind of a message without text', () => {

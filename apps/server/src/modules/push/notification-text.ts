@@ -41,7 +41,10 @@ function truncateToBytes(text: string, maxBytes: number): string {
   if (Buffer.byteLength(text) <= maxBytes) {
     return text;
   }
-  const { read: overflowIndex } = new TextEncoder().encodeInto(text, new Uint8Array(maxBytes - Buffer.byteLength(ELLIPSIS)));
+  const { read: overflowIndex } = new TextEncoder().encodeInto(
+    text,
+    new Uint8Array(maxBytes - Buffer.byteLength(ELLIPSIS)),
+  );
   const overflowingGrapheme = graphemeSegmenter.segment(text).containing(overflowIndex);
   return text.slice(0, overflowingGrapheme?.index) + ELLIPSIS;
 }

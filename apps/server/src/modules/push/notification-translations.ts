@@ -11,7 +11,8 @@ export const notificationTranslations: Record<Language, NotificationTranslations
   en: {
     test: { title: 'Notifications are working', body: 'New messages and assignments will appear like this.' },
     headlines: {
-      assigned: (actorName) => (actorName === null ? 'Assigned to you' : `${actorName} assigned this conversation to you`),
+      assigned: (actorName) =>
+        actorName === null ? 'Assigned to you' : `${actorName} assigned this conversation to you`,
       mention: (actorName) => (actorName === null ? 'You were mentioned' : `${actorName} mentioned you`),
       send_failed: () => 'Your message wasn’t delivered',
       bot_handoff: () => 'The bot handed this conversation to the team',
@@ -38,7 +39,8 @@ export const notificationTranslations: Record<Language, NotificationTranslations
   ar: {
     test: { title: 'الإشعارات تعمل', body: 'هكذا ستظهر الرسائل الجديدة والمحادثات المسندة إليك.' },
     headlines: {
-      assigned: (actorName) => (actorName === null ? 'أُسندت إليك المحادثة' : `أُسندت إليك المحادثة من ${isolateText(actorName)}`),
+      assigned: (actorName) =>
+        actorName === null ? 'أُسندت إليك المحادثة' : `أُسندت إليك المحادثة من ${isolateText(actorName)}`,
       mention: (actorName) => (actorName === null ? 'تمت الإشارة إليك' : `إشارة إليك من ${isolateText(actorName)}`),
       send_failed: () => 'تعذّر تسليم رسالتك',
       bot_handoff: () => 'حوّل البوت المحادثة إلى الفريق',

@@ -20,7 +20,12 @@ async function createFixture({ assignee, agentVisibility = 'all', ...conversatio
   const { messageId } = await appendTestMessage(server, conversation.id, { body: 'Is my order shipped?' });
 
   async function notifyMembers(job = {}) {
-    await enqueueNotification(server.database, { type: 'new_message', conversationId: conversation.id, messageId, ...job });
+    await enqueueNotification(server.database, {
+      type: 'new_message',
+      conversationId: conversation.id,
+      messageId,
+      ...job,
+    });
     await server.waitForJobs();
   }
 
@@ -40,7 +45,12 @@ describe('notification content', () => {
     await notifyMembers();
 
     expect(agentDevice.getNotifications()).toEqual([
-      { title: 'Layla Hassan', body: 'Is my order shipped?', badgeCount: 1, data: { type: 'new_message', conversationId: conversation.id, workspaceId } },
+      {
+        title: 'Layla Hassan',
+        body: 'Is my order shipped?',
+        badgeCount: 1,
+        data: { type: 'new_message', conversationId: conversation.id, workspaceId },
+      },
     ]);
   });
 
@@ -56,7 +66,10 @@ describe('notification content', () => {
   it('counts the unread conversations of every workspace in the badge', async () => {
     const { agent, agentDevice, notifyMembers } = await createFixture();
     const { workspaceId } = await createFixture();
-    await server.database.insertInto('memberships').values({ workspaceId, userId: agent.userId, role: 'agent' }).execute();
+    await server.database
+      .insertInto('memberships')
+      .values({ workspaceId, userId: agent.userId, role: 'agent' })
+      .execute();
 
     await notifyMembers();
 

@@ -19,14 +19,21 @@ export async function sendNotification(context: ServerContext, payload: unknown)
 
   const devices = await listRecipientDevices(context.database, job, subject);
   const reachableDevices = devices.filter(({ platform }) => context.pushSenders[platform] !== null);
-  await pMap(reachableDevices, (device) => notifyDevice(context, job, subject, device), { concurrency: DEVICE_CONCURRENCY });
+  await pMap(reachableDevices, (device) => notifyDevice(context, job, subject, device), {
+    concurrency: DEVICE_CONCURRENCY,
+  });
 }
 
 function isNewMessageSuppressed(subject: NotificationSubject): boolean {
   return subject.isContactBlocked || subject.runningFlowName !== null || subject.messageUnsentAt !== null;
 }
 
-async function notifyDevice(context: ServerContext, job: NotificationJob, subject: NotificationSubject, device: RecipientDevice): Promise<void> {
+async function notifyDevice(
+  context: ServerContext,
+  job: NotificationJob,
+  subject: NotificationSubject,
+  device: RecipientDevice,
+): Promise<void> {
   const result = await sendPush(context, device, {
     ...composeNotificationText(job.type, subject, device.locale),
     badgeCount: await countUnreadInAllWorkspaces(context.database, device.userId),

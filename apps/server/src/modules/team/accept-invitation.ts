@@ -13,14 +13,22 @@ import { addMembership, lockWorkspace } from '../workspaces/memberships';
 import { getWorkspaceName } from '../workspaces/workspaces';
 
 /** Checks the code without consuming it. */
-export async function verifyInvitation(context: ServerContext, request: VerifyEmailCodeRequest, clientAddress: string): Promise<InvitationSummary> {
+export async function verifyInvitation(
+  context: ServerContext,
+  request: VerifyEmailCodeRequest,
+  clientAddress: string,
+): Promise<InvitationSummary> {
   const { workspaceId } = await getInvitationByCode(context, request, clientAddress);
   const user = await findUserByEmail(context.database, request.email);
   const workspaceName = await getWorkspaceName(context.database, workspaceId);
   return { workspaceId, workspaceName, requiresPassword: !user?.emailVerifiedAt };
 }
 
-export async function acceptInvitation(context: ServerContext, request: AcceptInvitationRequest, clientAddress: string): Promise<void> {
+export async function acceptInvitation(
+  context: ServerContext,
+  request: AcceptInvitationRequest,
+  clientAddress: string,
+): Promise<void> {
   const invitation = await getInvitationByCode(context, request, clientAddress);
   const { workspaceId } = invitation;
 
@@ -47,7 +55,12 @@ async function prepareVerifiedUser(
   password: string | undefined,
   now: Date,
 ): Promise<string> {
-  const user = await transaction.selectFrom('users').select(['id', 'emailVerifiedAt']).where('email', '=', email).forNoKeyUpdate().executeTakeFirst();
+  const user = await transaction
+    .selectFrom('users')
+    .select(['id', 'emailVerifiedAt'])
+    .where('email', '=', email)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
   if (user?.emailVerifiedAt) {
     return user.id;
   }
@@ -62,7 +75,11 @@ async function prepareVerifiedUser(
   return user.id;
 }
 
-async function getInvitationByCode(context: ServerContext, { email, code }: VerifyEmailCodeRequest, clientAddress: string): Promise<InvitationRow> {
+async function getInvitationByCode(
+  context: ServerContext,
+  { email, code }: VerifyEmailCodeRequest,
+  clientAddress: string,
+): Promise<InvitationRow> {
   return limitFailedAttempts(context, getCodeFailureLimits(email, clientAddress), () =>
     context.database
       .selectFrom('invitations')

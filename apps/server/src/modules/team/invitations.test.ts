@@ -53,7 +53,11 @@ describe('an invitation', () => {
 
     const response = await verifyInvitation(invitation);
 
-    expect(response.body).toEqual({ workspaceId: invitation.workspaceId, workspaceName: 'Palm Cafe', requiresPassword: true });
+    expect(response.body).toEqual({
+      workspaceId: invitation.workspaceId,
+      workspaceName: 'Palm Cafe',
+      requiresPassword: true,
+    });
   });
 
   it.each([

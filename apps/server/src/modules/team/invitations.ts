@@ -55,5 +55,7 @@ export async function revokeInvitation(database: Database, workspaceId: string, 
     .where('id', '=', invitationId)
     .where('workspaceId', '=', workspaceId)
     .returning('id')
-    .executeTakeFirstOrThrow(() => new NotFoundError('not_found', `Invitation not found: invitationId=${invitationId}`));
+    .executeTakeFirstOrThrow(
+      () => new NotFoundError('not_found', `Invitation not found: invitationId=${invitationId}`),
+    );
 }

@@ -19,12 +19,20 @@ export function registerTeamRoutes(app: ApiServer, context: ServerContext): void
   const { database } = context;
 
   app.get('/admin/users', {
-    schema: { summary: 'List members and pending invitations by name', querystring: pageQuerySchema, response: { 200: createPageSchema(teamMemberSchema) } },
+    schema: {
+      summary: 'List members and pending invitations by name',
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(teamMemberSchema) },
+    },
     handler: ({ member, query }) => listTeamMembers(database, member.workspaceId, query),
   });
 
   app.post('/admin/users', {
-    schema: { summary: 'Create an account or send an invitation', body: createTeamMemberSchema, response: { 201: teamMemberSchema } },
+    schema: {
+      summary: 'Create an account or send an invitation',
+      body: createTeamMemberSchema,
+      response: { 201: teamMemberSchema },
+    },
     handler: async ({ member, body }, reply) => {
       const teamMember = await createTeamMember(context, member, body);
       return reply.status(201).send(teamMember);
@@ -32,8 +40,14 @@ export function registerTeamRoutes(app: ApiServer, context: ServerContext): void
   });
 
   app.patch('/admin/users/:id', {
-    schema: { summary: 'Change a member’s role', params: idParamsSchema, body: updateTeamMemberSchema, response: { 200: teamMemberSchema } },
-    handler: ({ member, params, body }) => updateTeamMemberRole(database, { workspaceId: member.workspaceId, userId: params.id }, body.role),
+    schema: {
+      summary: 'Change a member’s role',
+      params: idParamsSchema,
+      body: updateTeamMemberSchema,
+      response: { 200: teamMemberSchema },
+    },
+    handler: ({ member, params, body }) =>
+      updateTeamMemberRole(database, { workspaceId: member.workspaceId, userId: params.id }, body.role),
   });
 
   app.delete('/admin/users/:id', {
@@ -54,7 +68,11 @@ export function registerTeamRoutes(app: ApiServer, context: ServerContext): void
 
   app.post('/auth/invitation/verify', {
     config: { access: 'public' },
-    schema: { summary: 'Check an invitation code without consuming it', body: verifyEmailCodeSchema, response: { 200: invitationSummarySchema } },
+    schema: {
+      summary: 'Check an invitation code without consuming it',
+      body: verifyEmailCodeSchema,
+      response: { 200: invitationSummarySchema },
+    },
     handler: ({ body, ip }) => verifyInvitation(context, body, ip),
   });
 

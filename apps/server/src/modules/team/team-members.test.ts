@@ -115,7 +115,9 @@ describe('DELETE /admin/users/:id', () => {
   it('unassigns the member’s 30 conversations', async () => {
     const { admin, agent, workspaceId } = await createTestWorkspace(server);
     const channel = await createTestChannel(server, workspaceId, { type: 'webchat' });
-    await Promise.all(Array.from({ length: 30 }, () => createTestConversation(server, channel, { assigneeId: agent.userId })));
+    await Promise.all(
+      Array.from({ length: 30 }, () => createTestConversation(server, channel, { assigneeId: agent.userId })),
+    );
 
     await admin.delete(`/admin/users/${agent.userId}`);
 
@@ -139,7 +141,9 @@ describe.each([
 
   it('keeps exactly one of six who request it in parallel', async () => {
     const { admin, workspaceId } = await createTestWorkspace(server);
-    const otherAdmins = await Promise.all(Array.from({ length: 5 }, () => createTestMember(server, workspaceId, { role: 'admin' })));
+    const otherAdmins = await Promise.all(
+      Array.from({ length: 5 }, () => createTestMember(server, workspaceId, { role: 'admin' })),
+    );
 
     await Promise.all([admin, ...otherAdmins].map(endAdminRole));
 

@@ -6,7 +6,14 @@ import { createPage } from '../../database/pagination';
 import { ConflictError, NotFoundError } from '../../http/api-errors';
 import { hashPassword } from '../auth/passwords';
 import { createUser } from '../users/users';
-import { addMembership, changeRole, lockWorkspace, removeMembership, selectActiveMemberships, type MembershipKey } from '../workspaces/memberships';
+import {
+  addMembership,
+  changeRole,
+  lockWorkspace,
+  removeMembership,
+  selectActiveMemberships,
+  type MembershipKey,
+} from '../workspaces/memberships';
 import { isAfterNameCursor } from '../workspaces/name-cursor';
 import { sendInvitation } from './invitations';
 
@@ -15,7 +22,11 @@ type TeamMemberQuery = SelectQueryBuilder<Tables & { team: TeamMemberRow }, 'tea
 
 const sortColumns = sql`display_name, id`;
 
-export async function listTeamMembers(database: Database, workspaceId: string, { limit, cursor }: PageQuery): Promise<Page<TeamMember>> {
+export async function listTeamMembers(
+  database: Database,
+  workspaceId: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<TeamMember>> {
   const rows = await selectTeamMembers(database, workspaceId)
     .where(isAfterNameCursor(sortColumns, cursor))
     .orderBy(sortColumns)
@@ -24,12 +35,19 @@ export async function listTeamMembers(database: Database, workspaceId: string, {
   return createPage(rows.map(serializeTeamMember), limit, (row) => [row.displayName, row.id]);
 }
 
-export async function createTeamMember(context: ServerContext, admin: MembershipKey, request: CreateTeamMemberRequest): Promise<TeamMember> {
+export async function createTeamMember(
+  context: ServerContext,
+  admin: MembershipKey,
+  request: CreateTeamMemberRequest,
+): Promise<TeamMember> {
   const { database } = context;
   const { workspaceId } = admin;
   const { email, displayName, role, password } = request;
 
-  const existingMember = await selectTeamMembers(database, workspaceId).where('email', '=', email).where('status', '=', 'active').executeTakeFirst();
+  const existingMember = await selectTeamMembers(database, workspaceId)
+    .where('email', '=', email)
+    .where('status', '=', 'active')
+    .executeTakeFirst();
   if (existingMember !== undefined) {
     throw new ConflictError('already_member', `email belongs to a member of workspaceId=${workspaceId}`);
   }
@@ -41,7 +59,11 @@ export async function createTeamMember(context: ServerContext, admin: Membership
   return database.transaction().execute(async (transaction) => {
     const userId = await createUser(transaction, { email, displayName, passwordHash });
     await addMembership(transaction, { workspaceId, userId }, role);
-    await transaction.deleteFrom('invitations').where('workspaceId', '=', workspaceId).where('email', '=', email).execute();
+    await transaction
+      .deleteFrom('invitations')
+      .where('workspaceId', '=', workspaceId)
+      .where('email', '=', email)
+      .execute();
     return getActiveTeamMember(transaction, { workspaceId, userId });
   });
 }
@@ -56,7 +78,11 @@ export async function updateTeamMemberRole(database: Database, member: Membershi
   });
 }
 
-export async function removeTeamMember({ database, clock }: ServerContext, admin: MembershipKey, userId: string): Promise<void> {
+export async function removeTeamMember(
+  { database, clock }: ServerContext,
+  admin: MembershipKey,
+  userId: string,
+): Promise<void> {
   const member = { workspaceId: admin.workspaceId, userId };
   await database.transaction().execute(async (transaction) => {
     await lockWorkspace(transaction, member.workspaceId);
@@ -72,7 +98,9 @@ async function assertAdministratorRemains(transaction: Transaction, workspaceId:
     .select('userId')
     .where('workspaceId', '=', workspaceId)
     .where('role', '=', 'admin')
-    .executeTakeFirstOrThrow(() => new ConflictError('last_administrator', `workspaceId=${workspaceId} must keep an administrator`));
+    .executeTakeFirstOrThrow(
+      () => new ConflictError('last_administrator', `workspaceId=${workspaceId} must keep an administrator`),
+    );
 }
 
 async function getActiveTeamMember(database: Database, { workspaceId, userId }: MembershipKey): Promise<TeamMember> {

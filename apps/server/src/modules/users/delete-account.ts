@@ -6,7 +6,13 @@ import type { UserRow } from '../../database/tables/accounts';
 import { ConflictError } from '../../http/api-errors';
 import { revokeUserSessions } from '../auth/auth-sessions';
 import { closeWorkspace } from '../workspaces/close-workspace';
-import { changeRole, listWorkspaceIds, lockWorkspace, removeMembership, selectActiveMemberships } from '../workspaces/memberships';
+import {
+  changeRole,
+  listWorkspaceIds,
+  lockWorkspace,
+  removeMembership,
+  selectActiveMemberships,
+} from '../workspaces/memberships';
 import { getWorkspaceName } from '../workspaces/workspaces';
 import { lockUser } from './users';
 
@@ -20,7 +26,11 @@ export async function getDeletionPlan(database: Database, userId: string): Promi
   return { workspaces };
 }
 
-export async function deleteAccount({ database, clock }: ServerContext, userId: string, successors: DeleteAccountRequest['successors']): Promise<void> {
+export async function deleteAccount(
+  { database, clock }: ServerContext,
+  userId: string,
+  successors: DeleteAccountRequest['successors'],
+): Promise<void> {
   const now = clock.now();
 
   await database.transaction().execute(async (transaction) => {
@@ -61,11 +71,18 @@ async function getWorkspacePlan(database: Database, workspaceId: string, userId:
   return { ...workspace, outcome: 'successor_required', successorCandidates: otherMembers };
 }
 
-function getSuccessorId({ id: workspaceId, successorCandidates }: WorkspacePlan, successors: DeleteAccountRequest['successors']): string {
+function getSuccessorId(
+  { id: workspaceId, successorCandidates }: WorkspacePlan,
+  successors: DeleteAccountRequest['successors'],
+): string {
   const requestedUserId = successors.find((successor) => successor.workspaceId === workspaceId)?.userId;
   const successor = successorCandidates.find(({ userId }) => userId === requestedUserId);
   if (successor === undefined) {
-    throw new ConflictError('successor_required', `successors must name another active member of workspaceId=${workspaceId}`, { workspaceId });
+    throw new ConflictError(
+      'successor_required',
+      `successors must name another active member of workspaceId=${workspaceId}`,
+      { workspaceId },
+    );
   }
   return successor.userId;
 }

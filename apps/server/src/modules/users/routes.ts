@@ -21,7 +21,10 @@ export function registerUserRoutes(app: ApiServer, context: ServerContext): void
 
   app.get('/me/deletion-plan', {
     config: { access: 'user' },
-    schema: { summary: 'Get the effect of account deletion on each workspace', response: { 200: accountDeletionPlanSchema } },
+    schema: {
+      summary: 'Get the effect of account deletion on each workspace',
+      response: { 200: accountDeletionPlanSchema },
+    },
     handler: ({ user }) => getDeletionPlan(database, user.userId),
   });
 

@@ -19,14 +19,17 @@ async function answerNewConversation(member) {
 }
 
 describe('PATCH /me', () => {
-  it.each([{ displayName: 'سارة عزيز' }, { locale: 'ar' }, { theme: 'dark' }, {}])('changes only %o', async (changes) => {
-    const { agent } = await createTestWorkspace(server);
-    const { body: previousUser } = await agent.get('/me');
+  it.each([{ displayName: 'سارة عزيز' }, { locale: 'ar' }, { theme: 'dark' }, {}])(
+    'changes only %o',
+    async (changes) => {
+      const { agent } = await createTestWorkspace(server);
+      const { body: previousUser } = await agent.get('/me');
 
-    const response = await agent.patch('/me', changes);
+      const response = await agent.patch('/me', changes);
 
-    expect(response.body).toEqual({ ...previousUser, ...changes });
-  });
+      expect(response.body).toEqual({ ...previousUser, ...changes });
+    },
+  );
 
   it('tells colleagues about a new name', async () => {
     const { admin, agent } = await createTestWorkspace(server);

@@ -32,7 +32,12 @@ export async function findUserByEmail(database: Database, email: string): Promis
 
 /** Serializes changes to one account. Take this lock before a workspace lock. */
 export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
-  return transaction.selectFrom('users').selectAll().where('id', '=', userId).forNoKeyUpdate().executeTakeFirstOrThrow();
+  return transaction
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
 }
 
 export async function getUser(database: Database, userId: string): Promise<User> {
@@ -48,7 +53,12 @@ export async function getUser(database: Database, userId: string): Promise<User>
 export async function updateUser(database: Database, userId: string, changes: UpdateUserRequest): Promise<User> {
   return database.transaction().execute(async (transaction) => {
     if (Object.keys(changes).length > 0) {
-      await transaction.updateTable('users').set(changes).where('id', '=', userId).where('deletedAt', 'is', null).execute();
+      await transaction
+        .updateTable('users')
+        .set(changes)
+        .where('id', '=', userId)
+        .where('deletedAt', 'is', null)
+        .execute();
     }
     if (changes.displayName !== undefined) {
       const workspaceIds = await listWorkspaceIds(transaction, userId);

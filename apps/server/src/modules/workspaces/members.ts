@@ -14,7 +14,11 @@ const openConversationCount = sql<number>`(
   ) as open_conversations
 )`;
 
-export async function listMembers(database: Database, workspaceId: string, { limit, cursor }: PageQuery): Promise<Page<Member>> {
+export async function listMembers(
+  database: Database,
+  workspaceId: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Member>> {
   const rows = await database
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')

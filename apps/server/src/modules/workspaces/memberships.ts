@@ -17,7 +17,11 @@ export function selectActiveMemberships(database: Database): SelectQueryBuilder<
 
 /** Sorted, so that transactions lock several workspaces in the same order. */
 export async function listWorkspaceIds(database: Database, userId: string): Promise<string[]> {
-  const memberships = await selectActiveMemberships(database).select('workspaceId').where('userId', '=', userId).orderBy('workspaceId').execute();
+  const memberships = await selectActiveMemberships(database)
+    .select('workspaceId')
+    .where('userId', '=', userId)
+    .orderBy('workspaceId')
+    .execute();
   return memberships.map(({ workspaceId }) => workspaceId);
 }
 
@@ -59,7 +63,11 @@ export async function changeRole(transaction: Transaction, member: MembershipKey
   ]);
 }
 
-export async function removeMembership(transaction: Transaction, member: MembershipKey, { actorUserId, now }: { actorUserId: string; now: Date }): Promise<void> {
+export async function removeMembership(
+  transaction: Transaction,
+  member: MembershipKey,
+  { actorUserId, now }: { actorUserId: string; now: Date },
+): Promise<void> {
   const { workspaceId, userId } = member;
   await updateMembership(transaction, member, { removedAt: now });
   // Published first, so that the member's sockets close before the conversation events reach them.
@@ -70,6 +78,15 @@ export async function removeMembership(transaction: Transaction, member: Members
   await unassignMemberConversations(transaction, { workspaceId, userId, actorUserId, now });
 }
 
-export async function updateMembership(transaction: Transaction, { workspaceId, userId }: MembershipKey, changes: Updateable<Tables['memberships']>): Promise<void> {
-  await transaction.updateTable('memberships').set(changes).where('workspaceId', '=', workspaceId).where('userId', '=', userId).execute();
+export async function updateMembership(
+  transaction: Transaction,
+  { workspaceId, userId }: MembershipKey,
+  changes: Updateable<Tables['memberships']>,
+): Promise<void> {
+  await transaction
+    .updateTable('memberships')
+    .set(changes)
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .execute();
 }

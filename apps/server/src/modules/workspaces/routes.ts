@@ -1,4 +1,11 @@
-import { createPageSchema, memberSchema, pageQuerySchema, updateMembershipSchema, updateWorkspaceSchema, workspaceSchema } from '@inbox/domain';
+import {
+  createPageSchema,
+  memberSchema,
+  pageQuerySchema,
+  updateMembershipSchema,
+  updateWorkspaceSchema,
+  workspaceSchema,
+} from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import type { ApiServer } from '../../http/api-server';
 import { listMembers } from './members';
@@ -7,17 +14,29 @@ import { listWorkspaces, updateNotificationSettings, updateWorkspace } from './w
 export function registerWorkspaceRoutes(app: ApiServer, { database }: ServerContext): void {
   app.get('/workspaces', {
     config: { access: 'user' },
-    schema: { summary: 'List the user’s workspaces by name', querystring: pageQuerySchema, response: { 200: createPageSchema(workspaceSchema) } },
+    schema: {
+      summary: 'List the user’s workspaces by name',
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(workspaceSchema) },
+    },
     handler: ({ user, query }) => listWorkspaces(database, user.userId, query),
   });
 
   app.patch('/membership', {
-    schema: { summary: 'Update the member’s notification settings', body: updateMembershipSchema, response: { 200: workspaceSchema } },
+    schema: {
+      summary: 'Update the member’s notification settings',
+      body: updateMembershipSchema,
+      response: { 200: workspaceSchema },
+    },
     handler: ({ member, body }) => updateNotificationSettings(database, member, body),
   });
 
   app.get('/members', {
-    schema: { summary: 'List current and former members by name', querystring: pageQuerySchema, response: { 200: createPageSchema(memberSchema) } },
+    schema: {
+      summary: 'List current and former members by name',
+      querystring: pageQuerySchema,
+      response: { 200: createPageSchema(memberSchema) },
+    },
     handler: ({ member, query }) => listMembers(database, member.workspaceId, query),
   });
 

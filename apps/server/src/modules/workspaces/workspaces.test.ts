@@ -47,14 +47,17 @@ describe('GET /workspaces', () => {
 });
 
 describe('PATCH /admin/workspace', () => {
-  it.each([{ name: 'عود وعنبر' }, { country: 'AE' }, { agentVisibility: 'own_and_unassigned' }, {}])('changes only %o', async (changes) => {
-    const { admin } = await createTestWorkspace(server);
-    const [previousWorkspace] = (await admin.get('/workspaces')).body.items;
+  it.each([{ name: 'عود وعنبر' }, { country: 'AE' }, { agentVisibility: 'own_and_unassigned' }, {}])(
+    'changes only %o',
+    async (changes) => {
+      const { admin } = await createTestWorkspace(server);
+      const [previousWorkspace] = (await admin.get('/workspaces')).body.items;
 
-    const response = await admin.patch('/admin/workspace', changes);
+      const response = await admin.patch('/admin/workspace', changes);
 
-    expect(response.body).toEqual({ ...previousWorkspace, ...changes });
-  });
+      expect(response.body).toEqual({ ...previousWorkspace, ...changes });
+    },
+  );
 });
 
 describe('PATCH /membership', () => {

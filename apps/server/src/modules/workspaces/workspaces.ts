@@ -12,7 +12,11 @@ type WorkspaceRow = Omit<Workspace, 'unreadCount' | 'createdAt'> & MembershipKey
 
 const sortColumns = sql`name, id`;
 
-export async function listWorkspaces(database: Database, userId: string, { limit, cursor }: PageQuery): Promise<Page<Workspace>> {
+export async function listWorkspaces(
+  database: Database,
+  userId: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Workspace>> {
   const rows = await selectWorkspaces(database, userId)
     .where(isAfterNameCursor(sortColumns, cursor))
     .orderBy(sortColumns)
@@ -32,11 +36,19 @@ export async function countUnreadInAllWorkspaces(database: Database, userId: str
 }
 
 export async function getWorkspaceName(database: Database, workspaceId: string): Promise<string> {
-  const { name } = await database.selectFrom('workspaces').select('name').where('id', '=', workspaceId).executeTakeFirstOrThrow();
+  const { name } = await database
+    .selectFrom('workspaces')
+    .select('name')
+    .where('id', '=', workspaceId)
+    .executeTakeFirstOrThrow();
   return name;
 }
 
-export async function updateWorkspace(database: Database, member: MembershipKey, changes: UpdateWorkspaceRequest): Promise<Workspace> {
+export async function updateWorkspace(
+  database: Database,
+  member: MembershipKey,
+  changes: UpdateWorkspaceRequest,
+): Promise<Workspace> {
   const { workspaceId } = member;
   if (Object.keys(changes).length > 0) {
     await database.transaction().execute(async (transaction) => {
@@ -50,12 +62,18 @@ export async function updateWorkspace(database: Database, member: MembershipKey,
   return getWorkspace(database, member);
 }
 
-export async function updateNotificationSettings(database: Database, member: MembershipKey, changes: UpdateMembershipRequest): Promise<Workspace> {
+export async function updateNotificationSettings(
+  database: Database,
+  member: MembershipKey,
+  changes: UpdateMembershipRequest,
+): Promise<Workspace> {
   const { workspaceId, userId } = member;
   if (Object.keys(changes).length > 0) {
     await database.transaction().execute(async (transaction) => {
       await updateMembership(transaction, member, changes);
-      await publishChanges(transaction, [{ type: 'resource.changed', workspaceId, resource: 'workspace', recipientUserId: userId }]);
+      await publishChanges(transaction, [
+        { type: 'resource.changed', workspaceId, resource: 'workspace', recipientUserId: userId },
+      ]);
     });
   }
   return getWorkspace(database, member);
@@ -64,11 +82,16 @@ export async function updateNotificationSettings(database: Database, member: Mem
 async function getWorkspace(database: Database, { workspaceId, userId }: MembershipKey): Promise<Workspace> {
   const row = await selectWorkspaces(database, userId)
     .where('workspaceId', '=', workspaceId)
-    .executeTakeFirstOrThrow(() => new NotFoundError('workspace_not_found', `Workspace not found: workspaceId=${workspaceId}`));
+    .executeTakeFirstOrThrow(
+      () => new NotFoundError('workspace_not_found', `Workspace not found: workspaceId=${workspaceId}`),
+    );
   return addUnreadCount(database, row);
 }
 
-function selectWorkspaces(database: Database, userId: string): SelectQueryBuilder<Tables, 'memberships' | 'workspaces', WorkspaceRow> {
+function selectWorkspaces(
+  database: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, 'memberships' | 'workspaces', WorkspaceRow> {
   return selectActiveMemberships(database)
     .innerJoin('workspaces', 'workspaces.id', 'memberships.workspaceId')
     .selectAll('workspaces')

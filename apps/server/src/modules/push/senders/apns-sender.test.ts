@@ -21,7 +21,13 @@ describe('ApnsSender', () => {
     await sender.send(target, notification);
 
     expect(apns.acceptedRequests[0].payload).toEqual({
-      aps: { alert: { title: 'Layla', body: 'Assigned to you' }, sound: 'default', badge: 3, 'thread-id': 'conversation-1', category: 'assigned' },
+      aps: {
+        alert: { title: 'Layla', body: 'Assigned to you' },
+        sound: 'default',
+        badge: 3,
+        'thread-id': 'conversation-1',
+        category: 'assigned',
+      },
       body: data,
     });
   });
@@ -31,7 +37,11 @@ describe('ApnsSender', () => {
 
     await sender.send(target, notification);
 
-    expect(apns.acceptedRequests[0].headers).toMatchObject({ ':path': '/3/device/a1b2c3', 'apns-push-type': 'alert', 'apns-priority': '10' });
+    expect(apns.acceptedRequests[0].headers).toMatchObject({
+      ':path': '/3/device/a1b2c3',
+      'apns-push-type': 'alert',
+      'apns-priority': '10',
+    });
   });
 
   it('uses the sandbox for a development build', async () => {
@@ -73,10 +83,22 @@ describe('ApnsSender', () => {
   });
 
   it.each([
-    [{ status: 410, reason: 'Unregistered', timestamp: 5000 }, { outcome: 'unregistered', unregisteredAt: new Date(5000) }],
-    [{ status: 400, reason: 'BadDeviceToken' }, { outcome: 'rejected', reason: 'BadDeviceToken' }],
-    [{ status: 429, reason: 'TooManyRequests' }, { outcome: 'retryable', retryDelayMs: 60_000 }],
-    [{ status: 500, reason: 'InternalServerError' }, { outcome: 'retryable', retryDelayMs: 900_000 }],
+    [
+      { status: 410, reason: 'Unregistered', timestamp: 5000 },
+      { outcome: 'unregistered', unregisteredAt: new Date(5000) },
+    ],
+    [
+      { status: 400, reason: 'BadDeviceToken' },
+      { outcome: 'rejected', reason: 'BadDeviceToken' },
+    ],
+    [
+      { status: 429, reason: 'TooManyRequests' },
+      { outcome: 'retryable', retryDelayMs: 60_000 },
+    ],
+    [
+      { status: 500, reason: 'InternalServerError' },
+      { outcome: 'retryable', retryDelayMs: 900_000 },
+    ],
   ])('classifies a persistent $status $reason', async (error, expectedResult) => {
     const { apns, sender } = await createSender();
     apns.queuedErrors.push(error, error);

@@ -29,13 +29,22 @@ export class ApnsSender implements PushSender {
     };
   }
 
-  async send({ token, apnsEnvironment }: PushTarget, { title, body, badgeCount, data }: PushNotification): Promise<PushResult> {
+  async send(
+    { token, apnsEnvironment }: PushTarget,
+    { title, body, badgeCount, data }: PushNotification,
+  ): Promise<PushResult> {
     const notification = new apn.Notification({
       topic: this.bundleId,
       pushType: 'alert',
       priority: 10,
       rawPayload: {
-        aps: { alert: { title, body }, sound: 'default', badge: badgeCount, 'thread-id': data?.conversationId, category: data?.type },
+        aps: {
+          alert: { title, body },
+          sound: 'default',
+          badge: badgeCount,
+          'thread-id': data?.conversationId,
+          category: data?.type,
+        },
         // expo-notifications passes only a top-level `body` object to the app's tap handler.
         body: data ?? {},
       },

@@ -21,10 +21,15 @@ async function createFcmSender({ FCM_SERVICE_ACCOUNT_FILE }: Configuration): Pro
   try {
     const account = serviceAccountSchema.parse(JSON.parse(await readFile(FCM_SERVICE_ACCOUNT_FILE, 'utf8')));
     assertKeyType(account.private_key, 'rsa');
-    return new FcmSender({ projectId: account.project_id, clientEmail: account.client_email, privateKey: account.private_key }, fetch);
+    return new FcmSender(
+      { projectId: account.project_id, clientEmail: account.client_email, privateKey: account.private_key },
+      fetch,
+    );
   } catch {
     // The cause is omitted, because a JSON syntax error quotes the file's content.
-    throw new StartupError(`Cannot read a Firebase service account key from ${FCM_SERVICE_ACCOUNT_FILE}. Correct FCM_SERVICE_ACCOUNT_FILE.`);
+    throw new StartupError(
+      `Cannot read a Firebase service account key from ${FCM_SERVICE_ACCOUNT_FILE}. Correct FCM_SERVICE_ACCOUNT_FILE.`,
+    );
   }
 }
 

@@ -63,12 +63,15 @@ export class FcmSender implements PushSender {
     const headers = await this.authClient.getRequestHeaders();
     headers.set('Content-Type', 'application/json');
 
-    return this.fetchImplementation(`https://fcm.googleapis.com/v1/projects/${this.credentials.projectId}/messages:send`, {
-      method: 'POST',
-      headers,
-      body: JSON.stringify({ message }),
-      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-    });
+    return this.fetchImplementation(
+      `https://fcm.googleapis.com/v1/projects/${this.credentials.projectId}/messages:send`,
+      {
+        method: 'POST',
+        headers,
+        body: JSON.stringify({ message }),
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      },
+    );
   }
 }
 
