@@ -1,1 +1,134 @@
-export const conversation = {};
+export const conversation = {
+  unnamedContact: 'New customer',
+  unsent: 'This message was unsent',
+
+  kinds: {
+    text: 'Message',
+    image: 'Photo',
+    video: 'Video',
+    document: 'Document',
+    voice: 'Voice message',
+    audio: 'Audio',
+    sticker: 'Sticker',
+    location: 'Location',
+    contact_card: 'Contact card',
+    order: 'Order',
+    template: 'Template',
+    note: 'Private note',
+    system: 'Update',
+    unsupported: 'Unsupported message',
+  },
+
+  header: {
+    openContact: 'Open contact card for {{name}}',
+    daysLeft_one: '1 day left to reply',
+    daysLeft_other: '{{count}} days left to reply',
+    hoursLeft_one: '1 h left to reply',
+    hoursLeft_other: '{{count}} h left to reply',
+    minutesLeft_one: '1 min left to reply',
+    minutesLeft_other: '{{count}} min left to reply',
+    windowClosed: 'Reply window closed',
+    blocked: 'Blocked',
+    resolve: 'Resolve',
+    reopen: 'Reopen',
+    botOn: 'Bot on',
+    botOff: 'Bot off',
+  },
+
+  menu: {
+    title: 'Conversation options',
+    assign: 'Assign',
+    snooze: 'Snooze',
+    startFlow: 'Start a flow',
+    addParticipant: 'Add contact to thread',
+    track: 'Track',
+    untrack: 'Stop tracking',
+    archive: 'Archive',
+    retrieve: 'Retrieve from archive',
+  },
+
+  banners: {
+    offline: 'You’re offline. Messages will send later.',
+    flowRunning: 'The bot is running “{{flowName, isolate}}”',
+    stopFlow: 'Stop',
+    snoozed: 'Snoozed until {{time}}',
+    unsnooze: 'Unsnooze',
+  },
+
+  thread: {
+    unreadDivider: 'Unread messages',
+    jumpToLatest: 'Jump to latest',
+    pageFailed: 'Couldn’t load more messages',
+    emptyTitle: 'No messages yet',
+    emptyMessage: 'Your conversation with {{name, isolate}} will appear here.',
+  },
+
+  unavailable: {
+    title: 'This conversation isn’t available',
+    message: 'A teammate may have taken it, or the contact was deleted.',
+    action: 'Back to inbox',
+    unsentMessages: 'Your unsent messages',
+  },
+
+  message: {
+    options: 'Message options',
+    reply: 'Reply',
+    cancelSending: 'Cancel sending',
+    resend: 'Resend',
+    edited: 'Edited',
+    externalApp: '{{channel}} app',
+    showOriginal: 'Shows the original message',
+    reaction: 'Reacted with {{emoji}}',
+    statuses: { pending: 'Sending', sent: 'Sent', delivered: 'Delivered', read: 'Read', failed: 'Failed' },
+  },
+
+  content: {
+    note: 'Only your team sees this',
+    buttonReply: 'Tapped a button',
+    formReply: 'Form answers',
+    link: 'Shared link',
+    openMap: 'Open in Maps',
+    orderTotal: 'Total',
+    unsupported: 'This type of message can’t be shown here. Ask for it as text or a photo.',
+  },
+
+  origins: {
+    ad: 'Came from your ad',
+    story_reply: 'Replied to your story',
+    story_mention: 'Mentioned you in their story',
+    product: 'Asked about a product',
+    forwarded: 'Forwarded',
+  },
+
+  system: {
+    byMember: '{{event}} by {{name, isolate}}',
+    assigned: 'Assigned to {{name, isolate}}',
+    claimed: '{{name, isolate}} took this conversation',
+    unassigned: 'Unassigned',
+    statuses: { open: 'Reopened', pending: 'Marked as pending', resolved: 'Resolved', archived: 'Archived' },
+    botOn: 'Bot turned on',
+    botOff: 'Bot turned off',
+    takeover: '{{name, isolate}} took over from the bot',
+    flowStarted: 'Flow “{{flowName, isolate}}” started',
+    flowOutcomes: {
+      done: 'Flow “{{flowName, isolate}}” finished',
+      failed: 'Flow “{{flowName, isolate}}” couldn’t continue',
+      cancelled: 'Flow “{{flowName, isolate}}” stopped',
+      not_understood: 'Flow “{{flowName, isolate}}” didn’t understand the answer',
+    },
+    blocked: 'Contact blocked',
+    unblocked: 'Contact unblocked',
+    participantAdded: '{{name, isolate}} added to the thread',
+    participantRemoved: '{{name, isolate}} removed from the thread',
+    unsnoozed: 'Snooze ended',
+    numberChanged: 'The customer changed their number',
+    numberChangedTo: 'The customer changed their number to {{phone, isolate}}',
+  },
+
+  presence: {
+    viewing: '{{name, isolate}} is viewing',
+    typing: '{{name, isolate}} is replying…',
+    typing_note: '{{name, isolate}} is writing a note…',
+    customerTyping: '{{name, isolate}} is typing…',
+  },
+};

@@ -1,0 +1,31 @@
+import type { Conversation, Flow } from '@inbox/domain';
+import { requestConversation } from '../../store/conversations/conversation-thunks';
+import { serverApi } from '../../store/server-api';
+import type { AppThunk } from '../../store/store-types';
+
+type ConversationThunk = AppThunk<Promise<Conversation>>;
+
+export const { useGetFlowsQuery } = serverApi.injectEndpoints({
+  endpoints: (builder) => ({
+    getFlows: builder.query<Flow[], void>({
+      query: () => ({ path: '/flows', allPages: true }),
+      providesTags: ['flows'],
+    }),
+  }),
+});
+
+export function startFlowRun(conversationId: string, flowId: string): ConversationThunk {
+  return requestConversation({ method: 'POST', path: `/conversations/${conversationId}/flow-run`, body: { flowId } });
+}
+
+export function stopFlowRun(conversationId: string): ConversationThunk {
+  return requestConversation({ method: 'DELETE', path: `/conversations/${conversationId}/flow-run` });
+}
+
+export function addParticipant(conversationId: string, contactId: string): ConversationThunk {
+  return requestConversation({ method: 'PUT', path: `/conversations/${conversationId}/participants/${contactId}` });
+}
+
+export function removeParticipant(conversationId: string, contactId: string): ConversationThunk {
+  return requestConversation({ method: 'DELETE', path: `/conversations/${conversationId}/participants/${contactId}` });
+}
