@@ -48,6 +48,7 @@ function createFakeFiles() {
     getCachedUri: (cacheKey) => (cacheKeys.has(cacheKey) ? `file:///cache/${cacheKey}` : null),
     clearCache: jest.fn(async () => cacheKeys.clear()),
     shareFile: jest.fn().mockResolvedValue(undefined),
+    openFile: jest.fn().mockResolvedValue(undefined),
   };
 }
 

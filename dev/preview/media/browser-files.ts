@@ -1,4 +1,4 @@
-import type { MediaFiles, TransferRequest, UploadResponse } from '@inbox/mobile/src/device/media/media-device';
+import type { LocalFile, MediaFiles, TransferRequest, UploadResponse } from '@inbox/mobile/src/device/media/media-device';
 import { MissingAttachmentError } from '@inbox/mobile/src/device/media/missing-attachment-error';
 import { runWithStallTimeout } from '@inbox/mobile/src/device/media/stall-timeout';
 
@@ -54,11 +54,14 @@ export const browserFiles: MediaFiles = {
     return Promise.resolve();
   },
 
-  shareFile({ uri, fileName }) {
-    Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
-    return Promise.resolve();
-  },
+  shareFile: saveFile,
+  openFile: saveFile,
 };
+
+function saveFile({ uri, fileName }: LocalFile): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+  return Promise.resolve();
+}
 
 async function readAttachment(fileKey: string): Promise<Blob | undefined> {
   const response = await caches.match(`/${fileKey}`, { cacheName: ATTACHMENT_STORE_NAME });

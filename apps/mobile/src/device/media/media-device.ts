@@ -36,6 +36,8 @@ export interface CacheEntry {
   fileName: string;
 }
 
+export type LocalFile = Pick<TemporaryAttachment, 'uri' | 'fileName' | 'mime'>;
+
 /** A transfer resolves for every HTTP status. It rejects on a network error, on abort, and when progress stops. */
 export interface MediaFiles {
   storeAttachment(attachment: TemporaryAttachment): Promise<StoredAttachment>;
@@ -50,8 +52,10 @@ export interface MediaFiles {
   getCachedUri(cacheKey: string): string | null;
   /** Deletes downloaded files. Stored attachments are kept. */
   clearCache(): Promise<void>;
-  /** Opens the system sheet that previews, saves or shares a file. */
-  shareFile(file: { uri: string; fileName: string; mime: string }): Promise<void>;
+  /** Opens the system sheet that saves or shares a file. */
+  shareFile(file: LocalFile): Promise<void>;
+  /** Passes a file to an app that can show it. */
+  openFile(file: LocalFile): Promise<void>;
 }
 
 export interface ViewfinderHandle {
@@ -88,7 +92,7 @@ export interface RecordingStatus {
   amplitude: number;
 }
 
-export type RecordedFile = Pick<TemporaryAttachment, 'uri' | 'fileName' | 'mime' | 'sizeBytes'>;
+export type RecordedFile = LocalFile & { sizeBytes: number };
 
 export interface Recording {
   getStatus(): RecordingStatus;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import type { CacheEntry, MediaFiles } from './media-device';
 import { MissingAttachmentError } from './missing-attachment-error';
+import { openFile, shareFile } from './native-sharing';
 import { runWithStallTimeout } from './stall-timeout';
 
 const ATTACHMENT_DIRECTORY_NAME = 'attachments';
@@ -86,7 +86,8 @@ export const nativeFiles: MediaFiles = {
     return Promise.resolve();
   },
 
-  shareFile: ({ uri, mime }) => shareAsync(uri, { mimeType: mime }),
+  shareFile,
+  openFile,
 };
 
 function getAttachmentFile(fileKey: string): File {

@@ -1,0 +1,34 @@
+import type { Conversation, Media, QuotedMessage } from '@inbox/domain';
+import { createContext, use } from 'react';
+import type { TemporaryAttachment } from '../../device/media/media-device';
+import type { VoicePlayback } from './playback/voice-playback';
+
+/** Where the composer's media controls send their message. */
+export interface MessageTarget {
+  conversation: Conversation;
+  replyTo: QuotedMessage | null;
+  /** Called once the message is in the outbox. */
+  onSent: () => void;
+}
+
+/** Passed in memory rather than as route parameters, so that a deep link cannot name a local file. */
+export type MediaScreenRequest =
+  | { type: 'camera'; target: MessageTarget }
+  | { type: 'preview'; target: MessageTarget; attachments: TemporaryAttachment[] }
+  | { type: 'viewer'; media: Media };
+
+export interface MediaContextValue {
+  voicePlayback: VoicePlayback;
+  openMediaScreen: (request: MediaScreenRequest) => void;
+}
+
+export const MediaContext = createContext<MediaContextValue | null>(null);
+export const MediaScreenRequestContext = createContext<MediaScreenRequest | null>(null);
+
+export function useMediaContext(): MediaContextValue {
+  const value = use(MediaContext);
+  if (!value) {
+    throw new Error('useMediaContext requires a MediaProvider');
+  }
+  return value;
+}

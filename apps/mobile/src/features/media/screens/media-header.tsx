@@ -1,0 +1,24 @@
+import type { Conversation } from '@inbox/domain';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../ui/controls/icon-button';
+import { navigateBack, NavigationHeader } from '../../../ui/layout/headers';
+
+export function MediaHeader({ title, trailing }: { title?: string; trailing?: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const closeButton = <IconButton icon={X} variant="muted" label={t('close')} onPress={navigateBack} />;
+  return <NavigationHeader title={title} leading={closeButton} trailing={trailing} />;
+}
+
+export function RecipientHeader({
+  conversation: { contact },
+  trailing,
+}: {
+  conversation: Conversation;
+  trailing?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation('media');
+  const name = contact.name || contact.phone;
+  return <MediaHeader title={name ? t('preview.recipient', { name }) : undefined} trailing={trailing} />;
+}
