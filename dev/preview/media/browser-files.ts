@@ -1,4 +1,9 @@
-import type { LocalFile, MediaFiles, TransferRequest, UploadResponse } from '@inbox/mobile/src/device/media/media-device';
+import type {
+  LocalFile,
+  MediaFiles,
+  TransferRequest,
+  UploadResponse,
+} from '@inbox/mobile/src/device/media/media-device';
 import { MissingAttachmentError } from '@inbox/mobile/src/device/media/missing-attachment-error';
 import { runWithStallTimeout } from '@inbox/mobile/src/device/media/stall-timeout';
 

@@ -22,7 +22,14 @@ export function CancelRing({ progress, size = 34, color = 'accentText' }: Cancel
   const { colors } = useTheme();
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
-  const ring = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', stroke: colors[color], strokeWidth: STROKE_WIDTH };
+  const ring = {
+    cx: size / 2,
+    cy: size / 2,
+    r: radius,
+    fill: 'none',
+    stroke: colors[color],
+    strokeWidth: STROKE_WIDTH,
+  };
 
   return (
     <Circle size={size}>

@@ -33,7 +33,9 @@ export function TemplateHeaderPicker({ conversation, format, value, onChange }: 
   return (
     <>
       <ActionRow
-        leading={value ? <AttachmentThumbnail attachment={value} /> : <IconCircle icon={Paperclip} size={THUMBNAIL_SIZE} />}
+        leading={
+          value ? <AttachmentThumbnail attachment={value} /> : <IconCircle icon={Paperclip} size={THUMBNAIL_SIZE} />
+        }
         label={value ? value.fileName : t(`templateHeader.${format}`)}
         description={value ? formatTypeAndSize(t, value) : t('templateHeader.description')}
         trailing={

@@ -20,8 +20,10 @@ export function downloadMedia(
     const isOriginal = variant === 'original';
     const path = isOriginal ? `/media/${id}` : `/media/${id}/thumbnail`;
     const cacheEntry = { cacheKey: getCacheKey(id, variant), fileName: isOriginal ? fileName : 'thumbnail.webp' };
-    await dispatch(runAuthorizedTransfer(path, (request) =>
-      device.media.files.downloadToCache(cacheEntry, { ...request, ...options }),
-    ));
+    await dispatch(
+      runAuthorizedTransfer(path, (request) =>
+        device.media.files.downloadToCache(cacheEntry, { ...request, ...options }),
+      ),
+    );
   };
 }

@@ -4,7 +4,10 @@ import { useDevice } from '../../../device/device';
 import { useToast } from '../../../ui/feedback/toast';
 
 /** Returns the function that downloads `media` if needed and passes it to another app. */
-export function useExportMedia(media: Media, requestUri: () => Promise<string | null>): (method: 'shareFile' | 'openFile') => Promise<void> {
+export function useExportMedia(
+  media: Media,
+  requestUri: () => Promise<string | null>,
+): (method: 'shareFile' | 'openFile') => Promise<void> {
   const { t } = useTranslation('media');
   const showToast = useToast();
   const { files } = useDevice().media;

@@ -25,7 +25,10 @@ export interface MediaFile {
 }
 
 /** A local copy of a stored file. The calling component must be keyed by `media.id`. */
-export function useMediaFile(media: Media, { variant = 'original', shouldPreload = false }: MediaFileOptions = {}): MediaFile {
+export function useMediaFile(
+  media: Media,
+  { variant = 'original', shouldPreload = false }: MediaFileOptions = {},
+): MediaFile {
   const { t } = useTranslation('media');
   const showToast = useToast();
   const dispatch = useAppDispatch();

@@ -82,7 +82,12 @@ export function ReviewBar({ attachment, stopReason, ...actions }: ReviewBarProps
         <LeftToRightRow style={styles.field}>
           <PlayButton track={track} />
           <SeekBar track={track} waveform={waveform} />
-          <Text variant="subhead" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.duration}>
+          <Text
+            variant="subhead"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.duration}
+          >
             {formatDuration(track.positionSec ?? track.durationSec)}
           </Text>
         </LeftToRightRow>

@@ -14,7 +14,10 @@ export function RecordingMeter({ progress }: { progress: RecordingProgress | nul
   const { t } = useTranslation('media');
   const styles = useStyles();
   const [barCount, setBarCount] = useState(0);
-  const recentAmplitudes = Array.from({ length: barCount }, (_, index) => progress?.amplitudes.at(index - barCount) ?? 0);
+  const recentAmplitudes = Array.from(
+    { length: barCount },
+    (_, index) => progress?.amplitudes.at(index - barCount) ?? 0,
+  );
 
   return (
     <View accessible role="timer" aria-label={t('recorder.recording')} style={styles.meter}>

@@ -7,7 +7,12 @@ import { useAppDispatch } from '../../../store/hooks';
 import { useToast } from '../../../ui/feedback/toast';
 import { sendAttachment } from '../composer/send-attachment';
 import { useMediaContext, type MessageTarget } from '../media-context';
-import { startRecordingSession, type RecordingProgress, type RecordingSession, type StopReason } from './recording-session';
+import {
+  startRecordingSession,
+  type RecordingProgress,
+  type RecordingSession,
+  type StopReason,
+} from './recording-session';
 
 type RecorderState =
   | { phase: 'idle' | 'held' | 'locked' | 'denied' }

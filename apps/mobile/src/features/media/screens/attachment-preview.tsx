@@ -23,7 +23,12 @@ interface AttachmentPreviewProps {
   onRetake?: (caption: string) => void;
 }
 
-export function AttachmentPreview({ target, attachments, initialCaption = '', onRetake }: AttachmentPreviewProps): ReactNode {
+export function AttachmentPreview({
+  target,
+  attachments,
+  initialCaption = '',
+  onRetake,
+}: AttachmentPreviewProps): ReactNode {
   const { t } = useTranslation(['media', 'common']);
   const initialDrafts = attachments.map((attachment) => ({ attachment, caption: initialCaption }));
   const { drafts, selectedIndex, isSending, selectDraft, setCaption, removeSelectedDraft, sendDrafts } =
@@ -35,7 +40,13 @@ export function AttachmentPreview({ target, attachments, initialCaption = '', on
 
   const hasSeveralDrafts = drafts.length > 1;
   const removeButton = (
-    <IconButton icon={Trash} iconSize={20} variant="muted" label={t('preview.removeFile')} onPress={removeSelectedDraft} />
+    <IconButton
+      icon={Trash}
+      iconSize={20}
+      variant="muted"
+      label={t('preview.removeFile')}
+      onPress={removeSelectedDraft}
+    />
   );
 
   return (

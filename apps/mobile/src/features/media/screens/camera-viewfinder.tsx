@@ -119,7 +119,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   flashLabel: { flexDirection: 'row', justifyContent: 'center', padding: spacing.md },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', paddingVertical: spacing.xxxl },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.xxxl,
+  },
   shutterRing: { padding: spacing.xs, borderWidth: 3, borderColor: colors.onAccent, borderRadius: radius.pill },
   shutter: { backgroundColor: colors.onAccent },
 }));

@@ -25,7 +25,13 @@ export function MediaViewer({ media }: { media: Media }): ReactNode {
   const file = useMediaFile(media, { shouldPreload: true });
   const exportMedia = useExportMedia(media, file.requestUri);
   const shareButton = (
-    <IconButton icon={Share} iconSize={20} variant="muted" label={t('viewer.share')} onPress={() => void exportMedia('shareFile')} />
+    <IconButton
+      icon={Share}
+      iconSize={20}
+      variant="muted"
+      label={t('viewer.share')}
+      onPress={() => void exportMedia('shareFile')}
+    />
   );
 
   return (
@@ -57,7 +63,9 @@ function ViewerContent({ media, file }: { media: Media; file: MediaFile }): Reac
     return <ZoomableImage media={media} uri={imageUri} onDismiss={navigateBack} onError={reportDecodingFailure} />;
   }
   if (file.hasFailed) {
-    return <ErrorState message={t('transfer.downloadFailed')} isOffline={isOffline} onRetry={() => void file.requestUri()} />;
+    return (
+      <ErrorState message={t('transfer.downloadFailed')} isOffline={isOffline} onRetry={() => void file.requestUri()} />
+    );
   }
   return (
     <View style={styles.progress}>

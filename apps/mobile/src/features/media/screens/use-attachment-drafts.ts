@@ -69,5 +69,13 @@ export function useAttachmentDrafts(target: MessageTarget, initialDrafts: Attach
     navigateBack();
   }
 
-  return { drafts, selectedIndex, isSending, selectDraft: setSelectedIndex, setCaption, removeSelectedDraft, sendDrafts };
+  return {
+    drafts,
+    selectedIndex,
+    isSending,
+    selectDraft: setSelectedIndex,
+    setCaption,
+    removeSelectedDraft,
+    sendDrafts,
+  };
 }
