@@ -52,6 +52,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       version integer not null default 1,
       primary key (conversation_id, user_id)
     );
+    create index on read_states (user_id, forced_unread, conversation_id) include (read_inbound_count);
 
     create table messages (
       id uuid primary key default gen_random_uuid(),

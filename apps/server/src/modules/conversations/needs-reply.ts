@@ -3,26 +3,29 @@ import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../database/database';
 import type { ConversationRow } from '../../database/tables/conversations';
 
-/** Matches a staff reply that has not failed, and the system message for resolving, archiving or blocking. */
-const clearsNeedsReplyPredicate = sql<SqlBool>`(
-  (sender_type in ('user', 'external_app') and kind <> 'note' and status <> 'failed')
-  or content -> 'event' ->> 'status' in ('resolved', 'archived')
-  or content -> 'event' ->> 'type' = 'block_changed'
-)`;
-
 export function isClosedStatus(status: ConversationStatus): boolean {
   return status === 'resolved' || status === 'archived';
 }
 
-/** Derives `needsReplySince` from the message history, to restore it after a reply has failed. */
+/** Derives `needsReplySince` from the message history, for when a reply fails or staff reopen the conversation. */
 export async function findNeedsReplySince(
   transaction: Transaction,
   conversation: ConversationRow,
 ): Promise<Date | null> {
+  if (isClosedStatus(conversation.status)) {
+    return null;
+  }
+
+  // The conversation is not closed, so staff have undone any closing that no customer message followed.
+  const clearsNeedsReply = sql<SqlBool>`(
+    (sender_type in ('user', 'external_app') and kind <> 'note' and status <> 'failed')
+    or (content -> 'event' ->> 'status' in ('resolved', 'archived') and inbound_count < ${conversation.inboundCount})
+    or content -> 'event' ->> 'type' = 'block_changed'
+  )`;
   const historyQuery = transaction.selectFrom('messages').where('conversationId', '=', conversation.id).limit(1);
   const clearingMessage = await historyQuery
     .select(['sequence', 'inboundCount'])
-    .where(clearsNeedsReplyPredicate)
+    .where(clearsNeedsReply)
     .orderBy('sequence', 'desc')
     .executeTakeFirst();
 

@@ -6,21 +6,29 @@ import { createVisibilityPredicate, type WorkspaceViewer } from './conversation-
 /** Clients show this count as "99+". */
 const MAX_UNREAD_CONVERSATION_COUNT = 100;
 
-/** The SQL form of `getUnreadCount(…) > 0`, for `conversations` left-joined with one user's `read_states`. */
-export const unreadPredicate = sql<SqlBool>`(
-  conversations.inbound_count > coalesce(read_states.read_inbound_count, 0) or read_states.forced_unread
-)`;
+/** The SQL form of `getUnreadCount(…) > 0`, for a query on `conversations`. */
+export function createUnreadPredicate(userId: string): RawBuilder<SqlBool> {
+  // `not exists` lets the planner choose between an index probe per row and one anti-join.
+  return sql`(
+    not exists (
+      select from read_states
+      where conversation_id = conversations.id and user_id = ${userId}
+        and read_inbound_count >= conversations.inbound_count and not forced_unread
+    )
+    and (
+      conversations.inbound_count > 0
+      or conversations.id in (select conversation_id from read_states where user_id = ${userId} and forced_unread)
+    )
+  )`;
+}
 
 export async function countUnreadConversations(database: Database, viewer: WorkspaceViewer): Promise<number> {
   const unreadRows = await database
     .selectFrom('conversations')
-    .leftJoin('readStates', (join) =>
-      join.onRef('readStates.conversationId', '=', 'conversations.id').on('readStates.userId', '=', viewer.userId),
-    )
     .select('conversations.id')
     .where(createVisibilityPredicate(viewer))
     .where('conversations.status', '!=', 'archived')
-    .where(unreadPredicate)
+    .where(createUnreadPredicate(viewer.userId))
     .limit(MAX_UNREAD_CONVERSATION_COUNT)
     .execute();
   return unreadRows.length;
@@ -57,8 +65,7 @@ async function markConversationsRead(
     insert into read_states (conversation_id, user_id, last_read_sequence, read_inbound_count)
     select conversations.id, ${userId}::uuid, conversations.last_sequence, conversations.inbound_count
     from conversations
-    left join read_states on read_states.conversation_id = conversations.id and read_states.user_id = ${userId}
-    where ${conversationPredicate} and ${unreadPredicate}
+    where ${conversationPredicate} and ${createUnreadPredicate(userId)}
     order by conversations.id
     on conflict (conversation_id, user_id) do update set
       last_read_sequence = greatest(read_states.last_read_sequence, excluded.last_read_sequence),

@@ -4,12 +4,12 @@ import type { Database } from '../../database/database';
 import type { MessageRow } from '../../database/tables/conversations';
 import { enqueueJob } from '../../jobs/job-queue';
 
-export const DELIVERY_JOB_NAME = 'deliverNextMessage';
+export const DELIVERY_JOB = 'deliver_next_message';
 export const deliveryPayloadSchema = z.object({ conversationId: idSchema });
 
 /** The job names the conversation and sends its oldest pending message, so the order of jobs does not matter. */
 export async function enqueueDelivery(database: Database, conversationId: string, delayMs = 0): Promise<void> {
-  await enqueueJob(database, DELIVERY_JOB_NAME, { conversationId }, { delayMs });
+  await enqueueJob(database, DELIVERY_JOB, { conversationId }, { delayMs });
 }
 
 export async function findOldestPendingMessage(

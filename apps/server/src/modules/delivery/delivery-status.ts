@@ -10,7 +10,7 @@ import { lockMessage, lockProviderMessage, updateMessage } from '../messages/mes
 import { parseCallbackData } from './callback-data';
 import { advanceMessageStatus, canChangeStatus, failMessage } from './status-transitions';
 
-export const DEFERRED_STATUS_JOB_NAME = 'applyDeferredStatus';
+export const DEFERRED_STATUS_JOB = 'apply_deferred_status';
 const STATUS_DEFERRAL_DELAYS_MS = [500, 2000, 8000, 30_000];
 const ECHO_MATCH_WINDOW_MINUTES = 60;
 
@@ -151,6 +151,6 @@ async function deferStatus(transaction: Transaction, { deferralCount = 0, ...rep
     .executeTakeFirst();
   if (candidate !== undefined) {
     const payload = { ...report, deferralCount: deferralCount + 1 };
-    await enqueueJob(transaction, DEFERRED_STATUS_JOB_NAME, payload, { delayMs });
+    await enqueueJob(transaction, DEFERRED_STATUS_JOB, payload, { delayMs });
   }
 }

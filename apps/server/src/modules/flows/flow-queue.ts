@@ -4,11 +4,11 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
 import { enqueueJob } from '../../jobs/job-queue';
 
-export const FLOW_RUN_JOB_NAME = 'advanceFlowRun';
+export const FLOW_RUN_JOB = 'advance_flow_run';
 export const flowRunPayloadSchema = z.object({ conversationId: idSchema });
 
 export async function enqueueFlowRun(database: Database, conversationId: string, delayMs = 0): Promise<void> {
-  await enqueueJob(database, FLOW_RUN_JOB_NAME, { conversationId }, { delayMs });
+  await enqueueJob(database, FLOW_RUN_JOB, { conversationId }, { delayMs });
 }
 
 /** Covers questions that have timed out, and runs whose job was locked by a worker that crashed. */

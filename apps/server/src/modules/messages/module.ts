@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerMessageRoutes } from './routes';
 
-export const messagesModule: ServerModule = {};
+export const messagesModule: ServerModule = { registerRoutes: registerMessageRoutes };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerRealtimeRoutes } from './routes';
 
-export const realtimeModule: ServerModule = {};
+export const realtimeModule: ServerModule = { registerRoutes: registerRealtimeRoutes };

@@ -1,0 +1,144 @@
+import {
+  getReplyWindowExpiry,
+  getUnreadCount,
+  type ChannelSettings,
+  type ChannelType,
+  type Conversation,
+  type ReadState,
+} from '@inbox/domain';
+import { sql, type AliasableExpression, type Expression } from 'kysely';
+import type { Database } from '../../database/database';
+import type { ConversationRow } from '../../database/tables/conversations';
+import { createConversationNotFoundError, createVisibilityPredicate, type WorkspaceViewer } from './conversation-access';
+
+/** A conversation with everything that its response needs, for one or several users. */
+export interface ConversationDetails extends ConversationRow {
+  channelType: ChannelType;
+  channelSettings: ChannelSettings;
+  contactName: string;
+  contactPhone: string | null;
+  isContactBlocked: boolean;
+  participants: Conversation['participants'] | null;
+  readStatesByUserId: Record<string, Omit<ReadState, 'conversationId'>> | null;
+}
+
+const initialReadState = { lastReadSequence: 0, readInboundCount: 0, forcedUnread: false, version: 0 };
+
+const participantsColumn = sql<ConversationDetails['participants']>`(
+  select json_agg(json_build_object('id', contacts.id, 'name', contacts.name) order by contacts.name, contacts.id)
+  from participants join contacts on contacts.id = participants.contact_id
+  where participants.conversation_id = conversations.id
+)`.as('participants');
+
+/** Joins only the rows that `conversationQuery` selects, so that its limit applies first. */
+export async function loadConversationDetails(
+  database: Database,
+  conversationQuery: AliasableExpression<ConversationRow>,
+  { userIds, sortOrder = sql`conversations.id` }: { userIds: string[]; sortOrder?: Expression<unknown> },
+): Promise<ConversationDetails[]> {
+  const readStatesColumn = sql<ConversationDetails['readStatesByUserId']>`(
+    select json_object_agg(user_id, json_build_object(
+      'lastReadSequence', last_read_sequence, 'readInboundCount', read_inbound_count,
+      'forcedUnread', forced_unread, 'version', read_states.version
+    ))
+    from read_states where conversation_id = conversations.id and user_id = any(${userIds})
+  )`.as('readStatesByUserId');
+
+  return database
+    .selectFrom(conversationQuery.as('conversations'))
+    .innerJoin('channels', 'channels.id', 'conversations.channelId')
+    .innerJoin('contacts', 'contacts.id', 'conversations.contactId')
+    .selectAll('conversations')
+    .select([
+      'channels.type as channelType',
+      'channels.settings as channelSettings',
+      'contacts.name as contactName',
+      'contacts.phone as contactPhone',
+      'contacts.blocked as isContactBlocked',
+      participantsColumn,
+      readStatesColumn,
+    ])
+    .orderBy(sortOrder)
+    .execute();
+}
+
+/** Does not check visibility. The result is keyed by conversation ID. */
+export async function loadConversationDetailsById(
+  database: Database,
+  conversationIds: string[],
+  userIds: string[],
+): Promise<Map<string, ConversationDetails>> {
+  if (conversationIds.length === 0) {
+    return new Map();
+  }
+  const conversationQuery = database.selectFrom('conversations').selectAll().where('id', 'in', conversationIds);
+  const rows = await loadConversationDetails(database, conversationQuery, { userIds });
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export async function getVisibleConversation(
+  database: Database,
+  viewer: WorkspaceViewer,
+  conversationId: string,
+): Promise<Conversation> {
+  const conversationQuery = database
+    .selectFrom('conversations')
+    .selectAll()
+    .where('id', '=', conversationId)
+    .where(createVisibilityPredicate(viewer));
+  const [details] = await loadConversationDetails(database, conversationQuery, { userIds: [viewer.userId] });
+  if (details === undefined) {
+    throw createConversationNotFoundError(conversationId);
+  }
+  return toConversation(details, viewer.userId);
+}
+
+/** For the response to an authorized change. It skips the visibility check, which the change itself can revoke. */
+export async function getChangedConversation(
+  database: Database,
+  viewer: WorkspaceViewer,
+  conversationId: string,
+): Promise<Conversation> {
+  return getVisibleConversation(database, { ...viewer, agentVisibility: 'all' }, conversationId);
+}
+
+export function getReadState(details: ConversationDetails, userId: string): ReadState {
+  return { conversationId: details.id, ...(details.readStatesByUserId?.[userId] ?? initialReadState) };
+}
+
+export function toConversation(details: ConversationDetails, userId: string): Conversation {
+  const readState = getReadState(details, userId);
+  const channel = { type: details.channelType, settings: details.channelSettings };
+  return {
+    id: details.id,
+    workspaceId: details.workspaceId,
+    channelId: details.channelId,
+    channelType: details.channelType,
+    contactId: details.contactId,
+    contact: {
+      id: details.contactId,
+      name: details.contactName,
+      phone: details.contactPhone,
+      blocked: details.isContactBlocked,
+    },
+    participants: details.participants ?? [],
+    status: details.status,
+    assigneeId: details.assigneeId,
+    botActive: details.botActive,
+    runningFlowName: details.runningFlowName,
+    tracked: details.tracked,
+    needsReplySince: details.needsReplySince?.toISOString() ?? null,
+    snoozedUntil: details.snoozedUntil?.toISOString() ?? null,
+    hasFailedMessage: details.hasFailedMessage,
+    lastInboundAt: details.lastInboundAt?.toISOString() ?? null,
+    replyWindowExpiresAt: getReplyWindowExpiry(channel, details.lastInboundAt, 'user'),
+    lastMessageAt: details.lastMessageAt.toISOString(),
+    lastPreview: details.lastPreview,
+    lastMessage: details.lastMessage,
+    lastSequence: details.lastSequence,
+    inboundCount: details.inboundCount,
+    unreadCount: getUnreadCount(details.inboundCount, readState),
+    readState,
+    version: details.version,
+  };
+}

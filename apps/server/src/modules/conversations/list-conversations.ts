@@ -1,0 +1,105 @@
+import {
+  idSchema,
+  normalizeSearchText,
+  timestampSchema,
+  type Conversation,
+  type ConversationFilters,
+  type ConversationListQuery,
+  type Page,
+} from '@inbox/domain';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import type { Database, Tables } from '../../database/database';
+import { createPage, decodeCursor } from '../../database/pagination';
+import type { ConversationRow } from '../../database/tables/conversations';
+import { createContactSearchPredicate } from '../contacts/contact-search';
+import { createContactPredicate } from './contact-conversations';
+import { createVisibilityPredicate, type WorkspaceViewer } from './conversation-access';
+import { loadConversationDetails, toConversation } from './conversation-details';
+import { createUnreadPredicate } from './unread';
+
+type ConversationQuery = SelectQueryBuilder<Tables, 'conversations', ConversationRow>;
+
+/** The sort key of a list that is ordered by a time, then by ID. */
+export const timeSortKeySchema = z.tuple([timestampSchema.transform((timestamp) => new Date(timestamp)), idSchema]);
+
+const newestFirstOrder = sql`conversations.last_message_at desc, conversations.id desc`;
+const longestWaitFirstOrder = sql`conversations.needs_reply_since, conversations.id`;
+
+export async function listConversations(
+  database: Database,
+  viewer: WorkspaceViewer,
+  { limit, cursor, ...filters }: ConversationListQuery,
+): Promise<Page<Conversation>> {
+  const isOrderedByWait = filters.needsReply === true;
+  const sortOrder = isOrderedByWait ? longestWaitFirstOrder : newestFirstOrder;
+
+  let query = selectFilteredConversations(database, viewer, filters);
+  if (cursor !== undefined) {
+    const [time, id] = decodeCursor(cursor, timeSortKeySchema);
+    query = query.where(
+      isOrderedByWait
+        ? sql<SqlBool>`(needs_reply_since, id) > (${time}, ${id})`
+        : sql<SqlBool>`(last_message_at, id) < (${time}, ${id})`,
+    );
+  }
+
+  const pageQuery = query.orderBy(sortOrder).limit(limit + 1);
+  const rows = await loadConversationDetails(database, pageQuery, { userIds: [viewer.userId], sortOrder });
+  const page = createPage(rows, limit, (row) => [isOrderedByWait ? row.needsReplySince : row.lastMessageAt, row.id]);
+  return { ...page, items: page.items.map((row) => toConversation(row, viewer.userId)) };
+}
+
+function selectFilteredConversations(
+  database: Database,
+  viewer: WorkspaceViewer,
+  { channelId, status, assignee, unread, tracked, needsReply, snoozed, contactId, search = '' }: ConversationFilters,
+): ConversationQuery {
+  const hasSearch = normalizeSearchText(search) !== '';
+  const isContactLookup = hasSearch || contactId !== undefined;
+  let query = database.selectFrom('conversations').selectAll().where(createVisibilityPredicate(viewer));
+
+  if (contactId === undefined) {
+    query = query.where('lastMessage', 'is not', null);
+  } else {
+    query = query.where(createContactPredicate(contactId));
+  }
+  if (hasSearch) {
+    const matchingContacts = database
+      .selectFrom('contacts')
+      .select('contacts.id')
+      .where('contacts.workspaceId', '=', viewer.workspaceId)
+      .where(createContactSearchPredicate(search));
+    query = query.where('contactId', 'in', matchingContacts);
+  }
+
+  if (status !== undefined) {
+    query = query.where('status', 'in', status);
+  } else if (!isContactLookup) {
+    query = query.where('status', '!=', 'archived');
+  }
+  if (snoozed) {
+    query = query.where('snoozedUntil', 'is not', null);
+  } else if (!isContactLookup) {
+    query = query.where('snoozedUntil', 'is', null);
+  }
+  if (assignee === 'unassigned') {
+    query = query.where('assigneeId', 'is', null);
+  } else if (assignee !== undefined) {
+    query = query.where('assigneeId', '=', assignee === 'me' ? viewer.userId : assignee);
+  }
+
+  if (channelId !== undefined) {
+    query = query.where('channelId', 'in', channelId);
+  }
+  if (unread) {
+    query = query.where(createUnreadPredicate(viewer.userId));
+  }
+  if (tracked) {
+    query = query.where('tracked', '=', true);
+  }
+  if (needsReply) {
+    query = query.where('needsReplySince', 'is not', null);
+  }
+  return query;
+}
