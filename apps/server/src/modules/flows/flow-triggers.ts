@@ -63,14 +63,16 @@ export async function startFlowRun(
 }
 
 async function resumeQuestion(transaction: Transaction, conversationId: string, now: Date): Promise<void> {
-  await transaction
+  const { numUpdatedRows } = await transaction
     .updateTable('flowRuns')
     .set({ resumeAt: now })
     .where('conversationId', '=', conversationId)
     .where('state', '=', 'running')
     .where('askedAt', 'is not', null)
-    .execute();
-  await enqueueFlowRun(transaction, conversationId);
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) {
+    await enqueueFlowRun(transaction, conversationId);
+  }
 }
 
 /** A keyword takes precedence over the channel's default flow. */
