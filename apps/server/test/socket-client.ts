@@ -26,6 +26,7 @@ export async function openSocket(server, path = '/ws') {
     getPayloads,
     waitForFrame,
     sendFrame: (frame) => socket.send(JSON.stringify(frame)),
+    close: () => socket.close(),
     waitForClose: () => closeCode,
   };
 }

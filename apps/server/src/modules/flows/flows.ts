@@ -8,14 +8,15 @@ import {
 } from '@inbox/domain';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
-import { isUniqueViolation, type Database, type Transaction } from '../../database/database';
+import type { Database } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/pagination';
 import type { FlowRow } from '../../database/tables/flows';
-import { ConflictError, NotFoundError } from '../../http/api-errors';
+import { NotFoundError } from '../../http/api-errors';
 import { publishChannelsChange } from '../channels/channel-health';
-import { publishChanges } from '../realtime/publish-changes';
+import { changeResource, type NamedResource } from '../realtime/change-resource';
 import { assertStepReferences, createInvalidFlowError } from './flow-references';
 
+const flowResource: NamedResource = { resource: 'flows', nameField: 'name', nameConstraint: 'flows_name_key' };
 const sortKeySchema = z.tuple([storableTextSchema]);
 
 export async function listFlows(database: Database, workspaceId: string, { limit, cursor }: PageQuery): Promise<Page<Flow>> {
@@ -33,13 +34,14 @@ export async function listFlows(database: Database, workspaceId: string, { limit
 
 export async function createFlow({ database, clock }: ServerContext, workspaceId: string, input: FlowInput): Promise<Flow> {
   await assertValidFlow(database, workspaceId, input);
-  return changeFlows(database, workspaceId, (transaction) =>
+  const row = await changeResource(database, workspaceId, flowResource, (transaction) =>
     transaction
       .insertInto('flows')
       .values({ ...input, workspaceId, steps: JSON.stringify(input.steps), updatedAt: clock.now() })
       .returningAll()
       .executeTakeFirstOrThrow(),
   );
+  return toFlow(row);
 }
 
 export async function updateFlow(
@@ -49,7 +51,7 @@ export async function updateFlow(
   input: FlowInput,
 ): Promise<Flow> {
   await assertValidFlow(database, workspaceId, input);
-  return changeFlows(database, workspaceId, (transaction) =>
+  const row = await changeResource(database, workspaceId, flowResource, (transaction) =>
     transaction
       .updateTable('flows')
       .set({ ...input, steps: JSON.stringify(input.steps), updatedAt: clock.now() })
@@ -58,10 +60,11 @@ export async function updateFlow(
       .returningAll()
       .executeTakeFirstOrThrow(() => createFlowNotFoundError(flowId)),
   );
+  return toFlow(row);
 }
 
 export async function deleteFlow(database: Database, workspaceId: string, flowId: string): Promise<void> {
-  await changeFlows(database, workspaceId, async (transaction) => {
+  await changeResource(database, workspaceId, flowResource, async (transaction) => {
     // The foreign key clears `defaultFlowId` on the channels that use the flow.
     await publishChannelsChange(transaction, workspaceId);
     return transaction
@@ -83,24 +86,6 @@ async function assertValidFlow(database: Database, workspaceId: string, { steps 
     throw createInvalidFlowError(firstError.stepIndex, firstError.code);
   }
   await assertStepReferences(database, workspaceId, steps);
-}
-
-async function changeFlows(
-  database: Database,
-  workspaceId: string,
-  applyChange: (transaction: Transaction) => Promise<FlowRow>,
-): Promise<Flow> {
-  try {
-    return await database.transaction().execute(async (transaction) => {
-      await publishChanges(transaction, [{ type: 'resource.changed', workspaceId, resource: 'flows' }]);
-      return toFlow(await applyChange(transaction));
-    });
-  } catch (error) {
-    if (isUniqueViolation(error, 'flows_name_key')) {
-      throw new ConflictError('duplicate_name', `name is already used by a flow in workspaceId=${workspaceId}`);
-    }
-    throw error;
-  }
 }
 
 function toFlow({ id, name, keywords, steps, updatedAt }: FlowRow): Flow {

@@ -39,7 +39,7 @@ export async function loadChangedRecords(
   const [conversationsById, messagesById, contacts] = await Promise.all([
     loadConversationDetailsById(context.database, [...conversationIds], recipientUserIds),
     loadMessagesById(context, [...messageIds]),
-    loadContacts(context.database, [...contactIds]),
+    contactIds.size === 0 ? [] : loadContacts(context.database, [...contactIds]),
   ]);
   return { conversationsById, messagesById, contactsById: new Map(contacts.map((contact) => [contact.id, contact])) };
 }
