@@ -12,7 +12,12 @@ export function createQuestionStep(text, choices = [], fields = {}) {
 
 /** Returns a body for `POST /admin/flows`. A step without an `id` gets one. */
 export function createFlowInput(steps, fields = {}) {
-  return { name: 'Welcome', keywords: [], steps: steps.map((step, index) => ({ id: `step-${index}`, ...step })), ...fields };
+  return {
+    name: 'Welcome',
+    keywords: [],
+    steps: steps.map((step, index) => ({ id: `step-${index}`, ...step })),
+    ...fields,
+  };
 }
 
 /** Resolves to the ID of the flow. */

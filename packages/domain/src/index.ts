@@ -1,6 +1,7 @@
 export * from './rules/channel-capabilities';
 export * from './rules/conversation-access';
 export * from './rules/custom-values';
+export * from './rules/flow-validation';
 export * from './rules/message-editing';
 export * from './rules/person-names';
 export * from './rules/phone-numbers';

@@ -29,7 +29,10 @@ describe.each(['a restricted agent', 'a member of another workspace'])('%s', (vi
     ['resend its message', () => viewer.post(`/messages/${thread.messageId}/resend`)],
     ['start a flow in it', () => viewer.post(`${thread.path}/flow-run`, { flowId: randomUUID() })],
     ['stop its flow', () => viewer.delete(`${thread.path}/flow-run`)],
-    ['open it by contact', () => viewer.post('/conversations', { contactId: thread.contactId, channelId: thread.channel.id })],
+    [
+      'open it by contact',
+      () => viewer.post('/conversations', { contactId: thread.contactId, channelId: thread.channel.id }),
+    ],
   ])('cannot %s', async (_action, sendRequest) => {
     expect(await sendRequest()).toMatchObject(createErrorResponse(404, 'not_found'));
   });

@@ -9,7 +9,11 @@ import {
 import { sql, type AliasableExpression, type Expression } from 'kysely';
 import type { Database } from '../../database/database';
 import type { ConversationRow } from '../../database/tables/conversations';
-import { createConversationNotFoundError, createVisibilityPredicate, type WorkspaceViewer } from './conversation-access';
+import {
+  createConversationNotFoundError,
+  createVisibilityPredicate,
+  type WorkspaceViewer,
+} from './conversation-access';
 
 /** A conversation with everything that its response needs, for one or several users. */
 export interface ConversationDetails extends ConversationRow {

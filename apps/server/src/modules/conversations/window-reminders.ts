@@ -14,11 +14,7 @@ const MAX_WINDOW_HOURS = Math.max(
   ),
 );
 
-/** A customer message after the last reminder starts a new window, which gets its own reminder. */
-const awaitsReminderPredicate = sql<SqlBool>`(
-  needs_reply_since is not null
-  and (window_reminder_sent_at is null or window_reminder_sent_at < conversations.last_inbound_at)
-)`;
+const awaitsReminderPredicate = sql<SqlBool>`needs_reply_since is not null and window_reminder_sent_at is null`;
 
 /** Notifies staff once when an unanswered conversation enters the last hour of its reply window. */
 export async function sendWindowReminders({ database, clock }: ServerContext): Promise<void> {

@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import type { MessageRow } from '../../database/tables/conversations';
 import { recordChannelHealth } from '../channels/channel-health';
-import { recordResolvedIdentity } from '../inbound/customer-conversations';
+import { recordResolvedIdentity } from '../inbound/customers/customer-identity';
 import { lockMessage, type LockedMessage } from '../messages/message-changes';
 import { CONFIRMATION_TIMEOUT_MS } from './delivery-lease';
 import { enqueueDelivery } from './delivery-queue';
@@ -27,6 +27,9 @@ export async function recordSendResult(
     return locked?.conversation;
   });
 
+  if (result.outcome === 'rejected') {
+    await recordChannelHealth(database, channelId, result.errorCode, now);
+  }
   if (result.outcome === 'accepted') {
     await recordChannelHealth(database, channelId, null, now);
     if (conversation !== undefined && result.recipient !== undefined) {

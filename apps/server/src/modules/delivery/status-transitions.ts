@@ -1,7 +1,6 @@
 import type { DeliveryErrorCode, MessageStatus } from '@inbox/domain';
 import type { Transaction } from '../../database/database';
 import type { MessageRow } from '../../database/tables/conversations';
-import { recordChannelHealth } from '../channels/channel-health';
 import { updateConversation } from '../conversations/conversation-changes';
 import { findNeedsReplySince } from '../conversations/needs-reply';
 import { handOffToStaff } from '../flows/stop-bot';
@@ -58,7 +57,6 @@ export async function failMessage(
     errorCode,
     leaseExpiresAt: null,
   });
-  await recordChannelHealth(transaction, message.channelId, errorCode, now);
   if (message.status === 'failed') {
     // Only the reason has changed. The failure was reported when the message became unconfirmed.
     return;

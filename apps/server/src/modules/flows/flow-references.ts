@@ -32,5 +32,8 @@ export async function assertStepReferences(database: Database, workspaceId: stri
 }
 
 export function createInvalidFlowError(stepIndex: number, reason: string): InvalidRequestError {
-  return new InvalidRequestError('invalid_flow', `steps[${stepIndex}] is invalid: reason=${reason}`, { stepIndex, reason });
+  return new InvalidRequestError('invalid_flow', `steps[${stepIndex}] is invalid: reason=${reason}`, {
+    stepIndex,
+    reason,
+  });
 }

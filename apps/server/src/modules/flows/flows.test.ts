@@ -31,7 +31,10 @@ describe('POST /admin/flows', () => {
 
     const response = await admin.post('/admin/flows', createFlowInput(steps));
 
-    expect(response.body.error).toMatchObject({ code: 'invalid_flow', details: { stepIndex: 1, reason: 'backward_jump' } });
+    expect(response.body.error).toMatchObject({
+      code: 'invalid_flow',
+      details: { stepIndex: 1, reason: 'backward_jump' },
+    });
   });
 
   it('refuses a duplicate name', async () => {

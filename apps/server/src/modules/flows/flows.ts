@@ -19,7 +19,11 @@ import { assertStepReferences, createInvalidFlowError } from './flow-references'
 const flowResource: NamedResource = { resource: 'flows', nameField: 'name', nameConstraint: 'flows_name_key' };
 const sortKeySchema = z.tuple([storableTextSchema]);
 
-export async function listFlows(database: Database, workspaceId: string, { limit, cursor }: PageQuery): Promise<Page<Flow>> {
+export async function listFlows(
+  database: Database,
+  workspaceId: string,
+  { limit, cursor }: PageQuery,
+): Promise<Page<Flow>> {
   const [afterName] = cursor === undefined ? [''] : decodeCursor(cursor, sortKeySchema);
   const rows = await database
     .selectFrom('flows')
@@ -32,7 +36,11 @@ export async function listFlows(database: Database, workspaceId: string, { limit
   return createPage(rows.map(toFlow), limit, (flow) => [flow.name]);
 }
 
-export async function createFlow({ database, clock }: ServerContext, workspaceId: string, input: FlowInput): Promise<Flow> {
+export async function createFlow(
+  { database, clock }: ServerContext,
+  workspaceId: string,
+  input: FlowInput,
+): Promise<Flow> {
   await assertValidFlow(database, workspaceId, input);
   const row = await changeResource(database, workspaceId, flowResource, (transaction) =>
     transaction

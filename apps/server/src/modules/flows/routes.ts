@@ -24,7 +24,8 @@ export function registerFlowRoutes(app: ApiServer, context: ServerContext): void
 
   app.post('/admin/flows', {
     schema: { summary: 'Create a flow', body: flowInputSchema, response: { 201: flowSchema } },
-    handler: async ({ member, body }, reply) => reply.status(201).send(await createFlow(context, member.workspaceId, body)),
+    handler: async ({ member, body }, reply) =>
+      reply.status(201).send(await createFlow(context, member.workspaceId, body)),
   });
 
   app.put('/admin/flows/:id', {

@@ -75,17 +75,22 @@ describe('with restricted visibility', () => {
     expect(await socket.waitForFrame('conversation.removed')).toEqual({ id: conversationId, version: body.version });
   });
 
-  it.each(['before', 'after'])('that was set %s subscribing, an agent gets no content of a colleague', async (order) => {
-    const { admin, agent, colleague, customer, path } = await createThread(order === 'before' ? restrictedVisibility : {});
-    const socket = await subscribeSocket(server, agent);
-    await admin.patch('/admin/workspace', restrictedVisibility);
-    await colleague.patch(path, { assigneeId: colleague.userId });
+  it.each(['before', 'after'])(
+    'that was set %s subscribing, an agent gets no content of a colleague',
+    async (order) => {
+      const { admin, agent, colleague, customer, path } = await createThread(
+        order === 'before' ? restrictedVisibility : {},
+      );
+      const socket = await subscribeSocket(server, agent);
+      await admin.patch('/admin/workspace', restrictedVisibility);
+      await colleague.patch(path, { assigneeId: colleague.userId });
 
-    await customer.sendText('Confidential');
+      await customer.sendText('Confidential');
 
-    await socket.flushEvents();
-    expect(JSON.stringify(socket.frames)).not.toContain('Confidential');
-  });
+      await socket.flushEvents();
+      expect(JSON.stringify(socket.frames)).not.toContain('Confidential');
+    },
+  );
 });
 
 describe('contact changes', () => {

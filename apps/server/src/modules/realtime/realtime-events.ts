@@ -4,7 +4,11 @@ import type { ChangedRecords } from './changed-records';
 import type { Change } from './publish-changes';
 
 /** Returns the event that `viewer` receives for a change in their workspace, or undefined when they receive none. */
-export function createRealtimeEvent(change: Change, records: ChangedRecords, viewer: Viewer): RealtimeEvent | undefined {
+export function createRealtimeEvent(
+  change: Change,
+  records: ChangedRecords,
+  viewer: Viewer,
+): RealtimeEvent | undefined {
   switch (change.type) {
     case 'message.new':
     case 'message.updated': {

@@ -7,7 +7,7 @@ import type { ConversationRow } from '../../../database/tables/conversations';
 import { ConflictError, InvalidRequestError } from '../../../http/api-errors';
 import { createChannelNotFoundError, findConnectedChannel } from '../../channels/connected-channels';
 import { lockAuthorizedContact } from '../../contacts/contact-access';
-import { openPhoneConversation } from '../../inbound/customer-conversations';
+import { openPhoneConversation } from '../../inbound/customers/customer-conversations';
 import type { WorkspaceViewer } from '../conversation-access';
 import { getVisibleConversation } from '../conversation-details';
 
@@ -31,7 +31,8 @@ export async function startConversation(
       .where('channelId', '=', channelId)
       .orderBy('lastMessageAt', 'desc')
       .executeTakeFirst();
-    const { id } = existingConversation ?? (await createConversation(transaction, channel, contact, context.clock.now()));
+    const { id } =
+      existingConversation ?? (await createConversation(transaction, channel, contact, context.clock.now()));
     return getVisibleConversation(transaction, viewer, id);
   });
 }

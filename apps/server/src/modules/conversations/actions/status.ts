@@ -22,5 +22,10 @@ export async function changeStatus(
   } else if (isClosedStatus(conversation.status)) {
     changes.needsReplySince = await findNeedsReplySince(transaction, { ...conversation, status });
   }
-  return appendSystemMessage(transaction, conversation, { ...source, event: { type: 'status_changed', status } }, changes);
+  return appendSystemMessage(
+    transaction,
+    conversation,
+    { ...source, event: { type: 'status_changed', status } },
+    changes,
+  );
 }

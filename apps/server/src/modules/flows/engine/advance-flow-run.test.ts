@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { createDefaultFlow, createFlowInput, createMessageStep, createQuestionStep } from '../../../../test/flow-fixtures';
+import {
+  createDefaultFlow,
+  createFlowInput,
+  createMessageStep,
+  createQuestionStep,
+} from '../../../../test/flow-fixtures';
 import { HOUR_MS, MINUTE_MS, setUpMessagingServer } from '../../../../test/messaging-server';
 import { enqueueFlowRun } from '../flow-queue';
 
@@ -87,7 +92,9 @@ describe('a question', () => {
   });
 
   it('saves the first valid answer on the contact', async () => {
-    const { sendAnswer, getContact } = await startFlow([createQuestionStep('Email?', [], { saveTo: { type: 'email' } })]);
+    const { sendAnswer, getContact } = await startFlow([
+      createQuestionStep('Email?', [], { saveTo: { type: 'email' } }),
+    ]);
     await sendAnswer('No idea');
 
     await sendAnswer('Layla@Example.com');

@@ -12,7 +12,9 @@ export async function executeStep(state: RunState, step: FlowStep): Promise<Step
   const { transaction, conversation, now } = state;
   switch (step.type) {
     case 'message':
-      return (await trySendBotMessage(state, step.text)) ? { type: 'continue' } : { type: 'hand_off', outcome: 'failed' };
+      return (await trySendBotMessage(state, step.text))
+        ? { type: 'continue' }
+        : { type: 'hand_off', outcome: 'failed' };
     case 'question':
       return askQuestion(state, step);
     case 'add_tag':

@@ -31,7 +31,11 @@ export async function askQuestion(state: RunState, step: QuestionStep, invalidAn
 }
 
 /** Takes the first valid answer among the customer messages that the run has not handled yet. */
-export async function processAnswers(state: RunState, step: QuestionStep, question: AskedQuestion): Promise<StepResult> {
+export async function processAnswers(
+  state: RunState,
+  step: QuestionStep,
+  question: AskedQuestion,
+): Promise<StepResult> {
   const answers = await loadAnswers(state, question);
   for (const { body } of answers) {
     const result = body === null ? undefined : await acceptAnswer(state, step, body);
@@ -80,7 +84,12 @@ async function acceptAnswer(
   }
   if (saveTo) {
     const { contactId } = conversation;
-    const isValid = await saveFlowAnswer(transaction, { contactId, target: saveTo, answer: choice?.label ?? answer, now });
+    const isValid = await saveFlowAnswer(transaction, {
+      contactId,
+      target: saveTo,
+      answer: choice?.label ?? answer,
+      now,
+    });
     // A choice that does not fit the field is an error in the flow, which asking again cannot correct.
     if (!isValid && choice === undefined) {
       return undefined;

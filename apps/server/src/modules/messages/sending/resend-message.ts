@@ -9,7 +9,11 @@ import { lockAuthorizedMessage } from '../message-access';
 import { updateMessage, type MessageChanges } from '../message-changes';
 import { staffReplyChanges, takeOverConversation } from './takeover';
 
-export async function resendMessage(context: ServerContext, viewer: WorkspaceViewer, messageId: string): Promise<Message> {
+export async function resendMessage(
+  context: ServerContext,
+  viewer: WorkspaceViewer,
+  messageId: string,
+): Promise<Message> {
   await context.database.transaction().execute(async (transaction) => {
     const { conversation, message } = await lockAuthorizedMessage(transaction, viewer, messageId);
     const { status, senderType } = message;

@@ -27,7 +27,10 @@ describe('POST /messages', () => {
 
     await deliverMessage({ body: 'Line one\nLine two' });
 
-    expect(await getConversation()).toMatchObject({ lastPreview: 'Line one Line two', lastMessage: { status: 'sent' } });
+    expect(await getConversation()).toMatchObject({
+      lastPreview: 'Line one Line two',
+      lastMessage: { status: 'sent' },
+    });
   });
 
   it.each([

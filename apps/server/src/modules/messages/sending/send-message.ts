@@ -97,7 +97,11 @@ async function appendReply(
 }
 
 async function getUploadDuration(transaction: Transaction, mediaId: string): Promise<number | null> {
-  const media = await transaction.selectFrom('media').select('durationSec').where('id', '=', mediaId).executeTakeFirst();
+  const media = await transaction
+    .selectFrom('media')
+    .select('durationSec')
+    .where('id', '=', mediaId)
+    .executeTakeFirst();
   return media?.durationSec ?? null;
 }
 
