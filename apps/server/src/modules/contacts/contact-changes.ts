@@ -12,7 +12,7 @@ export type ContactChanges = Partial<
 /** Stores and publishes a new version of `contact`, which must be locked by `transaction`. */
 export async function applyContactChanges(
   transaction: Transaction,
-  contact: ContactRow,
+  contact: Pick<ContactRow, 'id' | 'workspaceId' | 'name' | 'phone'>,
   changes: ContactChanges,
   now: Date,
 ): Promise<void> {
