@@ -20,6 +20,7 @@ await runEntryPoint(async () => {
   const pushSenders = await createPushSenders(configuration);
   await migrateDatabase(configuration.DATABASE_URL, logger);
 
+  const stopSignal = waitForStopSignal();
   const server = await startServer({
     configuration,
     logger,
@@ -31,8 +32,7 @@ await runEntryPoint(async () => {
     ...(await createMediaServices(configuration, logger)),
   });
 
-  const signal = await waitForStopSignal();
-  logger.info({ signal }, 'Shutdown started');
+  logger.info({ signal: await stopSignal }, 'Shutdown started');
   await stopServer(server, logger);
 });
 

@@ -1,0 +1,119 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer, request as createRequest } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { execa, execaNode } from 'execa';
+import getPort from 'get-port';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { createEmptyDatabase } from '../test/empty-database';
+
+beforeAll(async () => {
+  await execa`npm run build`;
+});
+
+/** Runs the production bundle on an empty database. `overrides` sets environment variables. */
+async function spawnServer(overrides = {}) {
+  const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'inbox-media-'));
+  const env = {
+    DATABASE_URL: await createEmptyDatabase(),
+    MEDIA_DIRECTORY: mediaDirectory,
+    SECRET_KEY: 'ab'.repeat(32),
+    PUBLIC_URL: url,
+    HOST: '127.0.0.1',
+    PORT: String(port),
+    LOG_LEVEL: 'info',
+    SMTP_URL: '',
+    META_GRAPH_URL: url,
+    INSTAGRAM_GRAPH_URL: url,
+    TELEGRAM_API_URL: url,
+    ...overrides,
+  };
+  const serverProcess = execaNode('dist/main.js', { env, reject: false, nodeOptions: [] });
+  onTestFinished(async () => {
+    serverProcess.kill('SIGKILL');
+    await rm(mediaDirectory, { recursive: true });
+  });
+
+  const isHealthy = () => fetch(`${url}/health`).then((response) => response.ok, () => false);
+  return { url, serverProcess, isHealthy };
+}
+
+async function startHealthyServer() {
+  const server = await spawnServer();
+  await expect.poll(server.isHealthy).toBe(true);
+  return server;
+}
+
+/** Returns the lines that the server writes to stderr before it exits. */
+async function getStartupErrors(overrides) {
+  const { serverProcess } = await spawnServer(overrides);
+  return (await serverProcess).stderr.split('\n');
+}
+
+describe('the production server', () => {
+  it('logs that mail is disabled', async () => {
+    const { serverProcess } = await startHealthyServer();
+
+    serverProcess.kill('SIGTERM');
+
+    expect((await serverProcess).stdout).toContain('SMTP_URL is not set');
+  });
+
+  it.each(['SIGTERM', 'SIGINT'])('exits with code 0 on %s', async (signal) => {
+    const { serverProcess } = await startHealthyServer();
+
+    process.kill(serverProcess.pid, signal);
+
+    expect((await serverProcess).exitCode).toBe(0);
+  });
+
+  it('answers a request that was in progress at SIGTERM', async () => {
+    const { url, serverProcess, isHealthy } = await startHealthyServer();
+    const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
+    const request = createRequest(`${url}/auth/sign-out`, { method: 'POST', headers });
+    await once(request, 'continue');
+    process.kill(serverProcess.pid, 'SIGTERM');
+    await expect.poll(isHealthy).toBe(false);
+
+    request.end(JSON.stringify({ refreshToken: 'unknown' }));
+
+    const [response] = await once(request, 'response');
+    expect(response.statusCode).toBe(204);
+  });
+});
+
+describe('a start-up problem gives one line', () => {
+  it.each([
+    ['DATABASE_URL', ''],
+    ['DATABASE_URL', 'postgres://inbox:pass/word@127.0.0.1/inbox'],
+    ['SECRET_KEY', 'too-short'],
+    ['PUBLIC_URL', 'inbox.example.com'],
+    ['PORT', 'http'],
+    ['TRUST_PROXY', 'my-proxy'],
+    ['MEDIA_DIRECTORY', 'package.json/media'],
+    ['FCM_SERVICE_ACCOUNT_FILE', 'package.json'],
+    ['APNS_KEY_FILE', 'package.json'],
+  ])('for %s=%s', async (variableName, value) => {
+    expect(await getStartupErrors({ [variableName]: value })).toEqual([expect.stringContaining(variableName)]);
+  });
+
+  it('for an unreachable database', async () => {
+    const unusedPort = await getPort({ host: '127.0.0.1' });
+
+    const errors = await getStartupErrors({ DATABASE_URL: `postgres://inbox@127.0.0.1:${unusedPort}/inbox` });
+
+    expect(errors).toEqual([expect.stringContaining(`Cannot reach PostgreSQL at 127.0.0.1:${unusedPort}`)]);
+  });
+
+  it('for a port that is in use', async () => {
+    const otherServer = createServer().listen(0, '127.0.0.1');
+    await once(otherServer, 'listening');
+    onTestFinished(() => otherServer.close());
+    const { port } = otherServer.address();
+
+    expect(await getStartupErrors({ PORT: String(port) })).toEqual([expect.stringContaining(`Port ${port} is in use`)]);
+  });
+});
