@@ -2,7 +2,7 @@ import type { Role } from '@inbox/domain';
 import type { SelectQueryBuilder, Updateable } from 'kysely';
 import type { Database, Tables, Transaction } from '../../database/database';
 import { ConflictError } from '../../http/api-errors';
-import { unassignMemberConversations } from '../conversations/conversation-changes';
+import { unassignMemberConversations, type ChangeSource } from '../conversations/conversation-changes';
 import { markClosedConversationsRead } from '../conversations/unread';
 import { publishChanges } from '../realtime/publish-changes';
 
@@ -66,7 +66,7 @@ export async function changeRole(transaction: Transaction, member: MembershipKey
 export async function removeMembership(
   transaction: Transaction,
   member: MembershipKey,
-  { actorUserId, now }: { actorUserId: string; now: Date },
+  source: ChangeSource,
 ): Promise<void> {
   const { workspaceId, userId } = member;
   await updateMembership(transaction, member, { removedAt: now });
@@ -75,7 +75,7 @@ export async function removeMembership(
     { type: 'membership.removed', workspaceId, userId },
     { type: 'resource.changed', workspaceId, resource: 'members' },
   ]);
-  await unassignMemberConversations(transaction, { workspaceId, userId, actorUserId, now });
+  await unassignMemberConversations(transaction, { workspaceId, userId, ...source });
 }
 
 export async function updateMembership(
