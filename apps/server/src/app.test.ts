@@ -27,7 +27,9 @@ async function sendText(body) {
 
 /** PostgreSQL's error for a violated check constraint quotes the whole row. */
 async function failMessageInserts() {
-  await sql`alter table messages add constraint injected_failure check (sender_type <> 'user') not valid`.execute(server.database);
+  await sql`alter table messages add constraint injected_failure check (sender_type <> 'user') not valid`.execute(
+    server.database,
+  );
   onTestFinished(() => sql`alter table messages drop constraint injected_failure`.execute(server.database));
 }
 
@@ -49,7 +51,9 @@ describe('the log', () => {
 
     await agent.post('/auth/reset/confirm', { email, code, password: NEW_PASSWORD });
 
-    expect(findLoggedValues([TEST_PASSWORD, NEW_PASSWORD, agent.accessToken, accessToken, refreshToken, code])).toEqual([]);
+    expect(findLoggedValues([TEST_PASSWORD, NEW_PASSWORD, agent.accessToken, accessToken, refreshToken, code])).toEqual(
+      [],
+    );
   });
 
   it('holds no channel credentials', async () => {

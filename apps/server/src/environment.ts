@@ -1,7 +1,5 @@
 import { existsSync } from 'node:fs';
-import { access, constants, mkdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { StartupError } from './startup-error';
 
 /** `src` and the bundle's `dist` have the same depth, so this holds for both. */
 export const REPOSITORY_ROOT = resolve(import.meta.dirname, '../../..');
@@ -13,13 +11,4 @@ export function loadEnvironment(): NodeJS.ProcessEnv {
     process.loadEnvFile('.env');
   }
   return process.env;
-}
-
-export async function checkMediaDirectory(mediaDirectory: string): Promise<void> {
-  try {
-    await mkdir(mediaDirectory, { recursive: true });
-    await access(mediaDirectory, constants.W_OK);
-  } catch {
-    throw new StartupError(`Cannot write to ${resolve(mediaDirectory)}. Grant access, or correct MEDIA_DIRECTORY.`);
-  }
 }

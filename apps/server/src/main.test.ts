@@ -37,7 +37,11 @@ async function spawnServer(overrides = {}) {
     await rm(mediaDirectory, { recursive: true });
   });
 
-  const isHealthy = () => fetch(`${url}/health`).then((response) => response.ok, () => false);
+  const isHealthy = () =>
+    fetch(`${url}/health`).then(
+      (response) => response.ok,
+      () => false,
+    );
   return { url, serverProcess, isHealthy };
 }
 

@@ -1,13 +1,8 @@
-import { createChannelAdapters } from './channels/create-channel-adapters';
-import { systemClock } from './clock';
 import { parseConfiguration } from './configuration';
-import { createDatabase } from './database/database';
+import { createServerContext } from './create-context';
 import { migrateDatabase } from './database/migrate-database';
-import { checkMediaDirectory, loadEnvironment } from './environment';
+import { loadEnvironment } from './environment';
 import { createLogger, type Logger } from './logger';
-import { createSmtpMailer } from './modules/mail/smtp-mailer';
-import { createMediaServices } from './modules/media/media-services';
-import { createPushSenders } from './modules/push/senders/create-push-senders';
 import { startServer, type RunningServer } from './start-server';
 import { runEntryPoint } from './startup-error';
 
@@ -16,21 +11,11 @@ const SHUTDOWN_TIMEOUT_MS = 45_000;
 await runEntryPoint(async () => {
   const configuration = parseConfiguration(loadEnvironment());
   const logger = createLogger(configuration.LOG_LEVEL);
-  await checkMediaDirectory(configuration.MEDIA_DIRECTORY);
-  const pushSenders = await createPushSenders(configuration);
+  const context = await createServerContext(configuration, logger);
   await migrateDatabase(configuration.DATABASE_URL, logger);
 
   const stopSignal = waitForStopSignal();
-  const server = await startServer({
-    configuration,
-    logger,
-    clock: systemClock,
-    database: createDatabase(configuration.DATABASE_URL, logger),
-    channelAdapters: createChannelAdapters(configuration, logger),
-    mailer: createSmtpMailer(configuration, logger),
-    pushSenders,
-    ...(await createMediaServices(configuration, logger)),
-  });
+  const server = await startServer(context);
 
   logger.info({ signal: await stopSignal }, 'Shutdown started');
   await stopServer(server, logger);

@@ -42,6 +42,9 @@ describe('create-workspace', () => {
     [{ email: 'noor' }, /^Invalid options\. --admin-email: .+$/],
     [{ password: 'short' }, /^The password needs at least 8 characters.+$/],
   ])('refuses %o in one line', async (options, expectedMessage) => {
-    expect(await runCreateWorkspace(options)).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(expectedMessage) });
+    expect(await runCreateWorkspace(options)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(expectedMessage),
+    });
   });
 });

@@ -7,7 +7,9 @@ describe('migrateDatabase', () => {
   it('succeeds on each of four replicas that start together', async () => {
     const databaseUrl = await createEmptyDatabase();
 
-    const results = await Promise.allSettled(Array.from({ length: 4 }, () => migrateDatabase(databaseUrl, createLogger('error'))));
+    const results = await Promise.allSettled(
+      Array.from({ length: 4 }, () => migrateDatabase(databaseUrl, createLogger('error'))),
+    );
 
     expect(results).toEqual(Array(4).fill({ status: 'fulfilled', value: undefined }));
   });
