@@ -98,6 +98,8 @@ async function copyFromProvider(context: ServerContext, download: LeasedDownload
     return UNAVAILABLE;
   }
 
+  // Without a listener, a connection that fails before the first read would crash the process. The read then throws.
+  stream.on('error', () => undefined);
   await mediaStorage.saveStream(mediaId, stream, MAX_UPLOAD_BYTES);
   const fileType = await detectFileType(mediaStorage.getFilePath(mediaId), fileName);
   const processedMedia = await processMediaFile(context, { mediaId, kind, fileName, fileType });
