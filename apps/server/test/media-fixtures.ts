@@ -16,7 +16,11 @@ export function createPdfFile({ fileName = 'invoice.pdf', sizeBytes = 1000 } = {
 
 export async function createJpegFile({ width = 1600, height = 1200, orientation = 1 } = {}) {
   const image = sharp({ create: { width, height, channels: 3, background: '#a85818' } });
-  return { bytes: await image.withMetadata({ orientation }).jpeg().toBuffer(), fileName: 'photo.jpg', mime: 'image/jpeg' };
+  return {
+    bytes: await image.withMetadata({ orientation }).jpeg().toBuffer(),
+    fileName: 'photo.jpg',
+    mime: 'image/jpeg',
+  };
 }
 
 export async function uploadFile(server, member, { bytes, fileName, mime }, query = {}) {

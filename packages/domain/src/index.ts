@@ -12,6 +12,7 @@ export * from './rules/template-variables';
 export * from './rules/text-direction';
 export * from './rules/text';
 export * from './rules/unread-count';
+export * from './rules/waveform';
 export * from './schemas/auth';
 export * from './schemas/channels';
 export * from './schemas/common';

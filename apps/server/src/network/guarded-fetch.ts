@@ -36,7 +36,7 @@ function createGuardedConnector({
   allowsPrivateAddresses = false,
 }: GuardOptions): buildConnector.connector {
   const trustedOrigins = new Set(trustedUrls.map((url) => new URL(url).origin));
-  const connectToAnyAddress = buildConnector();
+  const connectToAnyAddress = buildConnector({});
   const connectToPublicAddress = buildConnector({ lookup: lookUpPublicAddresses, autoSelectFamily: true });
 
   return (target, callback) => {

@@ -30,10 +30,14 @@ describe('isPublicUrl', () => {
     expect(isPublicUrl('https://shop.example/callback')).toBe(true);
   });
 
-  it.each(['http://localhost:3000', 'http://app.localhost', 'http://[::1]/', 'http://2130706433/', 'ftp://shop.example', 'text'])(
-    'refuses %s',
-    (url) => {
-      expect(isPublicUrl(url)).toBe(false);
-    },
-  );
+  it.each([
+    'http://localhost:3000',
+    'http://app.localhost',
+    'http://[::1]/',
+    'http://2130706433/',
+    'ftp://shop.example',
+    'text',
+  ])('refuses %s', (url) => {
+    expect(isPublicUrl(url)).toBe(false);
+  });
 });

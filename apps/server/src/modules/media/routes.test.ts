@@ -3,7 +3,13 @@ import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createTestChannel } from '../../../test/channel-fixtures';
 import { createTestConversation } from '../../../test/conversation-fixtures';
-import { createJpegFile, createPdfFile, downloadFile, sendMediaMessage, uploadFile } from '../../../test/media-fixtures';
+import {
+  createJpegFile,
+  createPdfFile,
+  downloadFile,
+  sendMediaMessage,
+  uploadFile,
+} from '../../../test/media-fixtures';
 import { setUpTestServer } from '../../../test/test-server';
 import { createTestWorkspace } from '../../../test/test-workspace';
 import { eraseAttachments } from './attachments';

@@ -4,7 +4,13 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { describe, expect, it } from 'vitest';
 import { createTestChannel } from '../../../test/channel-fixtures';
 import { createTestConversation } from '../../../test/conversation-fixtures';
-import { ARABIC_FILE_NAME, createJpegFile, createPdfFile, sendMediaMessage, uploadFile } from '../../../test/media-fixtures';
+import {
+  ARABIC_FILE_NAME,
+  createJpegFile,
+  createPdfFile,
+  sendMediaMessage,
+  uploadFile,
+} from '../../../test/media-fixtures';
 import { setUpTestServer } from '../../../test/test-server';
 import { createTestWorkspace } from '../../../test/test-workspace';
 
@@ -23,13 +29,20 @@ describe('POST /media', () => {
 
     const response = await uploadFile(server, agent, { ...createPdfFile(), fileName: 'a.jpg', mime: 'image/jpeg' });
 
-    expect(response).toMatchObject({ status: 201, body: { kind: 'document', mime: 'application/pdf', sizeBytes: 1000 } });
+    expect(response).toMatchObject({
+      status: 201,
+      body: { kind: 'document', mime: 'application/pdf', sizeBytes: 1000 },
+    });
   });
 
   it('reports the upright size of a rotated photo', async () => {
     const { agent } = await createTestWorkspace(server);
 
-    const response = await uploadFile(server, agent, await createJpegFile({ width: 1600, height: 1200, orientation: 6 }));
+    const response = await uploadFile(
+      server,
+      agent,
+      await createJpegFile({ width: 1600, height: 1200, orientation: 6 }),
+    );
 
     expect(response.body).toMatchObject({ kind: 'image', width: 1200, height: 1600 });
   });
@@ -64,7 +77,10 @@ describe('POST /media', () => {
     const { agent, conversationId } = await createConversationFixture(channelType);
     const maxBytes = maxMegabytes * BYTES_PER_MEGABYTE;
 
-    const response = await uploadFile(server, agent, createPdfFile({ sizeBytes: maxBytes + 1 }), { conversationId, kind });
+    const response = await uploadFile(server, agent, createPdfFile({ sizeBytes: maxBytes + 1 }), {
+      conversationId,
+      kind,
+    });
 
     expect(response).toMatchObject({ status: 413, body: { error: { code: 'file_too_large', details: { maxBytes } } } });
   });

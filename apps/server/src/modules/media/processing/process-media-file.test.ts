@@ -85,7 +85,10 @@ describe('voice conversion', () => {
 
     const { media } = await receiveMessage('whatsapp', { kind: 'voice', file });
 
-    expect(media.waveform.map((amplitude) => amplitude > 50)).toEqual([...Array(24).fill(true), ...Array(24).fill(false)]);
+    expect(media.waveform.map((amplitude) => amplitude > 50)).toEqual([
+      ...Array(24).fill(true),
+      ...Array(24).fill(false),
+    ]);
   });
 
   it.each([
@@ -124,7 +127,11 @@ describe('video conversion', () => {
 
   function generateMov(codecOptions) {
     const inputOptions = '-f lavfi -i testsrc=s=180x320:d=1:r=10 -f lavfi -i sine=d=1 -pix_fmt yuv420p';
-    return generateFile('IMG_1.mov', 'video/quicktime', `${inputOptions} -metadata location=+24.7+046.6/ ${codecOptions}`);
+    return generateFile(
+      'IMG_1.mov',
+      'video/quicktime',
+      `${inputOptions} -metadata location=+24.7+046.6/ ${codecOptions}`,
+    );
   }
 
   it.each(['-c:v libx265', '-c:v libx264 -bf 2', '-c:v libx264 -bf 0'])(
