@@ -1,10 +1,10 @@
-import type { Channel, Member, WorkspaceResource } from '@inbox/domain';
+import type { Channel, Member, Page, WorkspaceResource } from '@inbox/domain';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { toRequestError, type RequestError } from '../api/api-error';
 import { useAppSelector } from './hooks';
 import { executeQuery, type QueryRequest } from './response-cache/execute-query';
 import { selectCachedResponse } from './response-cache/response-cache-slice';
-import type { AppThunk } from './store-types';
+import type { AppDispatch, AppThunk } from './store-types';
 import { selectCurrentWorkspaceId } from './workspaces/workspaces-slice';
 
 export const RESOURCE_TAGS: WorkspaceResource[] = [
@@ -20,12 +20,18 @@ export const RESOURCE_TAGS: WorkspaceResource[] = [
   'conversations',
 ];
 
+/** The `infiniteQueryOptions` of any list route. */
+export const CURSOR_PAGINATION = {
+  initialPageParam: undefined,
+  getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
+};
+
 const MEMBERS_REQUEST: QueryRequest = { path: '/members', allPages: true };
 const CHANNELS_REQUEST: QueryRequest = { path: '/channels', allPages: true };
 
 const baseQuery: BaseQueryFn<QueryRequest, unknown, RequestError> = async (request, { dispatch }) => {
   try {
-    return { data: await dispatch(executeQuery(request)) };
+    return { data: await (dispatch as AppDispatch)(executeQuery(request)) };
   } catch (error) {
     return { error: toRequestError(error) };
   }

@@ -1,1 +1,103 @@
-export const inbox = {};
+export const inbox = {
+  offline: 'لا يوجد اتصال. تُعرض البيانات المحفوظة على الهاتف.',
+  refreshFailed: 'تعذّر تحديث الوارد.',
+  nextPageFailed: 'تعذّر تحميل المزيد.',
+
+  filters: {
+    unread: 'غير المقروءة',
+    needsReply: 'بانتظار الرد',
+    tracked: 'قيد المتابعة',
+    snoozed: 'المؤجلة',
+    assignee: 'المسؤول',
+    status: 'الحالة',
+    channel: 'القناة',
+    anyone: 'الجميع',
+    noChannels: 'لا توجد قنوات متصلة بعد. يمكن للمدير إضافة قناة من لوحة الإدارة.',
+    me: 'أنا',
+    selectionCount: '{{label}} · {{selectedCount}}',
+    clear: 'مسح التصفية',
+    reset: 'عرض كل المحادثات',
+    apply: 'عرض المحادثات',
+    longestWaitFirst: 'الأطول انتظارًا أولًا',
+    newestFirst: 'الأحدث أولًا',
+  },
+
+  empty: {
+    title: 'لا توجد محادثات بعد',
+    message: 'عندما يراسلك عميل عبر إحدى قنواتك، ستظهر المحادثة هنا.',
+    filteredTitle: 'لا توجد محادثات تطابق هذه التصفية',
+    filteredMessage: 'يمكنك إزالة أحد الخيارات أو مسحها كلها.',
+  },
+
+  row: {
+    draft: 'مسودة:',
+    noteDraft: 'مسودة ملاحظة:',
+    sharedContent: 'محتوى مشارَك',
+    notSent: 'لم تُرسل',
+    tracked: 'قيد المتابعة',
+    blocked: 'محظور',
+    assignedTo: 'مسندة إلى {{name}}',
+    timeToReply: 'الرد خلال {{duration}}',
+    waiting: 'تنتظر منذ {{duration}}',
+  },
+
+  // The dual forms are genitive, because both sentences that use them put a preposition first.
+  duration: {
+    minutes_zero: '{{count}} دقيقة',
+    minutes_one: 'دقيقة',
+    minutes_two: 'دقيقتين',
+    minutes_few: '{{count}} دقائق',
+    minutes_many: '{{count}} دقيقة',
+    minutes_other: '{{count}} دقيقة',
+    hours_zero: '{{count}} ساعة',
+    hours_one: 'ساعة',
+    hours_two: 'ساعتين',
+    hours_few: '{{count}} ساعات',
+    hours_many: '{{count}} ساعة',
+    hours_other: '{{count}} ساعة',
+    days_zero: '{{count}} يوم',
+    days_one: 'يوم',
+    days_two: 'يومين',
+    days_few: '{{count}} أيام',
+    days_many: '{{count}} يومًا',
+    days_other: '{{count}} يوم',
+  },
+
+  actions: {
+    read: 'مقروءة',
+    unread: 'غير مقروءة',
+    archive: 'أرشفة',
+    retrieve: 'استعادة',
+    markRead: 'تعيين كمقروءة',
+    markUnread: 'تعيين كغير مقروءة',
+    markAllRead: 'تعيين الكل كمقروء',
+    markedRead: 'تم التعيين كمقروءة',
+    markedUnread: 'تم التعيين كغير مقروءة',
+  },
+
+  markAllRead: {
+    title: 'تعيين كل المحادثات كمقروءة؟',
+    message: 'يشمل ذلك كل محادثات مساحة العمل، لحسابك فقط. لن تتغير قائمة «بانتظار الرد».',
+    done: 'تم تعيين كل المحادثات كمقروءة',
+  },
+
+  search: {
+    placeholder: 'بحث بالاسم أو الهاتف أو الرسالة',
+    conversations: 'المحادثات',
+    messages: 'الرسائل',
+    showMore: 'عرض المزيد من المحادثات',
+    emptyTitle: 'لا توجد نتائج لـ «{{search, isolate}}»',
+    emptyMessage: 'يمكنك مراجعة الإملاء أو البحث بجزء من الاسم أو رقم الهاتف.',
+  },
+
+  unsent: {
+    banner_zero: 'لم تُرسل {{count}} رسالة',
+    banner_one: 'رسالة واحدة لم تُرسل',
+    banner_two: 'رسالتان لم تُرسلا',
+    banner_few: '{{count}} رسائل لم تُرسل',
+    banner_many: '{{count}} رسالة لم تُرسل',
+    banner_other: '{{count}} رسالة لم تُرسل',
+    review: 'مراجعة',
+    title: 'رسائل لم تُرسل',
+  },
+};

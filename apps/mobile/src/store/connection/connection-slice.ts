@@ -45,6 +45,10 @@ export function selectIsOffline({ connection }: RootState): boolean {
   return !connection.isNetworkAvailable || !connection.isServerReachable;
 }
 
+export function selectIsForeground(state: RootState): boolean {
+  return state.connection.isForeground;
+}
+
 export function selectClockOffsetMs(state: RootState): number {
   return state.connection.clockOffsetMs;
 }

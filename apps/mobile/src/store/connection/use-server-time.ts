@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useAppSelector } from '../hooks';
-import { selectClockOffsetMs } from './connection-slice';
+import { selectClockOffsetMs, selectIsForeground } from './connection-slice';
 
 /** Returns the time on the server's clock, updated every `intervalMs` and on return to the foreground. */
 export function useServerTime(intervalMs: number): Date {
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
-  const isForeground = useAppSelector((state) => state.connection.isForeground);
+  const isForeground = useAppSelector(selectIsForeground);
   const [phoneTimeMs, setPhoneTimeMs] = useState(() => Date.now());
 
   useEffect(() => {

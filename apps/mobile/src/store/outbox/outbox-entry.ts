@@ -42,6 +42,11 @@ export function getAttachment<Attachment>(message: OutgoingMessage<Attachment>):
   return 'attachment' in message ? message.attachment : undefined;
 }
 
+/** The text, caption or rendered template body. Empty for an attachment without a caption. */
+export function getOutgoingText(message: OutgoingMessage<unknown>): string {
+  return message.kind === 'template' ? message.rendered.body : (message.body ?? '');
+}
+
 export function createSendRequest({ conversationId, clientId, message, mediaId }: OutboxEntry): SendMessageRequest {
   const target = { conversationId, clientId };
   switch (message.kind) {

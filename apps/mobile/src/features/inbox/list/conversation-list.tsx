@@ -1,0 +1,83 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { selectIsOffline } from '../../../store/connection/connection-slice';
+import { selectInboxConversationIds, selectInboxError } from '../../../store/conversations/conversation-selectors';
+import { refreshInbox } from '../../../store/conversations/inbox-thunks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { runInBackground } from '../../../store/sync/run-in-background';
+import { refreshWorkspaces } from '../../../store/workspaces/workspace-thunks';
+import { Banner } from '../../../ui/feedback/banner';
+import { useTheme } from '../../../ui/theme/theme';
+import { ConversationRow } from '../row/conversation-row';
+import { ListHeader } from './list-header';
+import { ListPlaceholder } from './list-placeholder';
+import { NextPageFooter } from './next-page-footer';
+import { useNextPage } from './use-next-page';
+
+const renderRow: ListRenderItem<string> = ({ item }) => <ConversationRow conversationId={item} />;
+
+export function ConversationList(): ReactNode {
+  const { t } = useTranslation(['inbox', 'common']);
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const conversationIds = useAppSelector(selectInboxConversationIds);
+  const hasServerError = useAppSelector((state) => selectInboxError(state) !== undefined && !selectIsOffline(state));
+  const { hasNextPage, hasFailed, requestMoreRows } = useNextPage(conversationIds.length);
+  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
+  const hasRows = conversationIds.length > 0;
+
+  function refreshList(): Promise<void> {
+    return dispatch(runInBackground(refreshInbox(), refreshWorkspaces()));
+  }
+
+  async function handlePull(): Promise<void> {
+    setIsPullRefreshing(true);
+    await refreshList();
+    setIsPullRefreshing(false);
+  }
+
+  return (
+    <>
+      {hasServerError && hasRows && (
+        <Banner
+          tone="danger"
+          icon={CloudAlert}
+          message={t('refreshFailed')}
+          action={{ label: t('common:retry'), onPress: () => void refreshList() }}
+        />
+      )}
+      <FlashList
+        testID="conversation-list"
+        data={conversationIds}
+        renderItem={renderRow}
+        keyExtractor={(conversationId) => conversationId}
+        // With the default, a row that moves to the top lands above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={requestMoreRows}
+        onEndReachedThreshold={1}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={hasRows ? <ListHeader /> : null}
+        ListEmptyComponent={<ListPlaceholder onRetry={() => void refreshList()} />}
+        ListFooterComponent={hasNextPage ? <NextPageFooter hasFailed={hasFailed} onRetry={requestMoreRows} /> : null}
+        refreshControl={
+          <RefreshControl
+            refreshing={isPullRefreshing}
+            onRefresh={() => void handlePull()}
+            tintColor={colors.textTertiary}
+            colors={[colors.accentText]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,46 @@
+import { size } from '@inbox/design-tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useMember } from '../../../store/server-api';
+import { Avatar, UnassignedAvatar } from '../../../ui/display/avatar';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
+import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
+
+export function RowAssignee({ assigneeId }: { assigneeId: string | null }): ReactNode {
+  const { t } = useTranslation(['inbox', 'common']);
+  const member = useMember(assigneeId);
+  const firstName = useMemberFirstName(assigneeId);
+
+  if (assigneeId === null) {
+    return (
+      <View role="img" aria-label={t('common:unassigned')}>
+        <UnassignedAvatar />
+      </View>
+    );
+  }
+  return (
+    <View role="img" aria-label={t('row.assignedTo', { name: firstName })} style={styles.assignee}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.name}
+      >
+        {firstName}
+      </Text>
+      <Avatar
+        id={assigneeId}
+        name={member?.displayName ?? ''}
+        imageUrl={member?.avatarUrl}
+        size={size.avatarAssignee}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  assignee: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '36%' },
+  name: { flexShrink: 1 },
+});
