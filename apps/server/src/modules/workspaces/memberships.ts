@@ -69,7 +69,7 @@ export async function removeMembership(
   source: ChangeSource,
 ): Promise<void> {
   const { workspaceId, userId } = member;
-  await updateMembership(transaction, member, { removedAt: now });
+  await updateMembership(transaction, member, { removedAt: source.now });
   // Published first, so that the member's sockets close before the conversation events reach them.
   await publishChanges(transaction, [
     { type: 'membership.removed', workspaceId, userId },
