@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Device } from '../src/device/device';
-import { nativeLayoutDirection } from '../src/device/native-layout-direction';
+import { nativeLayoutDirection } from '../src/device/native/native-layout-direction';
 import { createEmitter } from './emitter';
 import { createFakeMediaDevice } from './fake-media-device';
 import { createFakePushService } from './fake-push-service';
@@ -57,6 +57,7 @@ export function createFakeDevice() {
     push: createFakePushService(),
     media: createFakeMediaDevice(),
     datePicker: { presentation: 'dialog', open: jest.fn().mockResolvedValue(null) },
+    appearance: { setTheme: jest.fn(), setWindowColor: jest.fn() },
     layoutDirection: nativeLayoutDirection,
   } satisfies Device;
 }

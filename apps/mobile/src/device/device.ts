@@ -1,5 +1,5 @@
 import type { ColorScheme } from '@inbox/design-tokens';
-import type { Language, TextDirection } from '@inbox/domain';
+import type { Language, TextDirection, ThemePreference } from '@inbox/domain';
 import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import type { MediaDevice } from './media/media-device';
 import type { PushService } from './push-service';
@@ -57,6 +57,13 @@ export type DatePicker =
   | { presentation: 'inline'; View: ComponentType<InlineDatePickerProps> }
   | { presentation: 'dialog'; open: (options: DatePickerOptions) => Promise<Date | null> };
 
+export interface SystemAppearance {
+  /** Applies `theme` to the views that the system draws, such as dialogs and the navigation bar. */
+  setTheme: (theme: ThemePreference) => void;
+  /** Sets the color behind all screens, which shows during transitions. */
+  setWindowColor: (color: string) => void;
+}
+
 export interface DirectionRootProps {
   direction: TextDirection;
   language: Language;
@@ -82,6 +89,7 @@ export interface Device {
   push: PushService;
   media: MediaDevice;
   datePicker: DatePicker;
+  appearance: SystemAppearance;
   layoutDirection: LayoutDirection;
 }
 

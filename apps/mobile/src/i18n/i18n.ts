@@ -14,6 +14,9 @@ declare module 'i18next' {
   }
 }
 
+/** Each language is named in itself, so that its readers find it in any interface language. */
+export const LANGUAGE_NAMES: Record<Language, string> = { ar: 'العربية', en: 'English' };
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

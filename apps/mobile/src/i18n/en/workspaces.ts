@@ -1,1 +1,12 @@
-export const workspaces = {};
+export const workspaces = {
+  title: 'Choose a workspace',
+  signedInAs: 'Signed in as {{email, isolate}}',
+  switchFrom: '{{workspaceName}}, switch workspace',
+  join: 'Join with an invitation code',
+  removed: 'You’re no longer a member of {{workspaceName, isolate}}',
+  empty: {
+    title: 'You’re not in a workspace',
+    message: 'Ask an administrator to invite {{email, isolate}}.',
+    refresh: 'Check again',
+  },
+};

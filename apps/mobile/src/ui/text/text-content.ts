@@ -2,6 +2,7 @@ import { detectTextDirection, type TextDirection } from '@inbox/domain';
 import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 
 const LETTER_PATTERN = /\p{Letter}/u;
+const ISOLATED_RUN_PATTERN = /[\u2066\u2067][^\u2066\u2067\u2069]*\u2069/g;
 const DIRECTION_MARKS: Record<TextDirection, string> = { ltr: '\u200E', rtl: '\u200F' };
 
 /** Concatenates the strings in `node` and in the children of its elements. */
@@ -13,6 +14,11 @@ export function extractText(node: ReactNode): string {
     return extractText(node.props.children);
   }
   return Children.toArray(node).map(extractText).join('');
+}
+
+/** A name that is isolated inside a sentence does not count towards the sentence's direction. */
+export function detectContentDirection(text: string): TextDirection {
+  return detectTextDirection(text.replace(ISOLATED_RUN_PATTERN, '')) ?? detectTextDirection(text) ?? 'ltr';
 }
 
 /**

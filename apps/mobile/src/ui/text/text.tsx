@@ -1,12 +1,12 @@
 import { textStyles, type ColorRole, type TextVariant } from '@inbox/design-tokens';
-import { detectTextDirection, isolateNumberGroups } from '@inbox/domain';
+import { isolateNumberGroups } from '@inbox/domain';
 import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useDevice } from '../../device/device';
 import { useDirection } from '../theme/direction';
 import { useTheme } from '../theme/theme';
 import { detectScript, getFontFamily, type FontWeight } from './fonts';
-import { extractText, getDirectionMark } from './text-content';
+import { detectContentDirection, extractText, getDirectionMark } from './text-content';
 
 export const MAX_FONT_SCALE = 2;
 /** For text in a container that cannot grow much, such as a badge or the tab bar. */
@@ -41,7 +41,7 @@ export function Text({
   const interfaceDirection = useDirection();
 
   const script = detectScript(content);
-  const contentDirection = detectTextDirection(content) ?? 'ltr';
+  const contentDirection = detectContentDirection(content);
   const isEndAligned = align === 'end' || (align === 'content' && contentDirection !== interfaceDirection);
   const edge = isEndAligned ? 'end' : 'start';
   const { size, lineHeight, lineHeightArabic } = textStyles[variant];

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { DirectionRootProps, LayoutDirection } from './device';
+import type { DirectionRootProps, LayoutDirection } from '../device';
 
 /** The `direction` style mirrors the layout immediately, whereas `I18nManager.forceRTL` needs a restart. */
 function RootView({ direction, children }: DirectionRootProps): ReactNode {

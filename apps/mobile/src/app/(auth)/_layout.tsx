@@ -1,0 +1,3 @@
+export { StackLayout as default } from '../../features/navigation/stack-layout';
+
+export const unstable_settings = { anchor: 'sign-in' };

@@ -1,0 +1,1 @@
+export { PasswordResetScreen as default } from '../../features/auth/email-code/password-reset-screen';

@@ -1,0 +1,3 @@
+export { WorkspaceLayout as default } from '../../features/navigation/workspace-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { UnknownLinkScreen as default } from '../features/navigation/unknown-link-screen';

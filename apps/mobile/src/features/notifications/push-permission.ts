@@ -1,0 +1,33 @@
+import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { useDevice } from '../../device/device';
+import type { PushPermission } from '../../device/push-service';
+import { subscribeToForeground } from './subscribe-to-foreground';
+
+interface PushPermissionState {
+  /** Null until the system has answered. */
+  permission: PushPermission | null;
+  requestPermission: () => void;
+}
+
+export const PushPermissionContext = createContext<PushPermissionState | null>(null);
+
+export function usePushPermission(): PushPermissionState {
+  const state = use(PushPermissionContext);
+  if (!state) {
+    throw new Error('usePushPermission requires a NotificationsProvider');
+  }
+  return state;
+}
+
+/** Reads the permission again in the foreground, because the user can change it in the system settings. */
+export function useSystemPushPermission(): PushPermissionState {
+  const { push } = useDevice();
+  const [permission, setPermission] = useState<PushPermission | null>(null);
+
+  useEffect(() => subscribeToForeground(() => void push.getPermission().then(setPermission)), [push]);
+
+  return useMemo(
+    () => ({ permission, requestPermission: () => void push.requestPermission().then(setPermission) }),
+    [permission, push],
+  );
+}

@@ -1,0 +1,17 @@
+import '@expo/metro-runtime';
+import { registerApp } from '@inbox/mobile/src/root';
+import { createBrowserDevice } from './device/browser-device';
+import { isDesktopWindow, showPhoneFrame } from './phone-frame';
+import './preview.css';
+import './text-input-polyfill';
+
+if (isDesktopWindow()) {
+  showPhoneFrame();
+} else {
+  registerApp({
+    device: createBrowserDevice(),
+    // End-to-end tests choose the server's port after the preview is exported.
+    defaultServerUrl: localStorage.getItem('preview.serverUrl') ?? process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+    isHttpAllowed: true,
+  });
+}
