@@ -21,18 +21,29 @@ export const composer = {
     empty: 'لا ردود محفوظة بعد. يمكن للمدير إضافتها من لوحة الإدارة.',
   },
 
+  shortNote: 'ملاحظة',
+  unblock: 'إلغاء الحظر',
+  savedDraft: 'مسودتك محفوظة: {{draft, isolate}}',
   restrictions: {
-    blockedTitle: 'جهة الاتصال هذه محظورة',
-    blockedMessage: 'يلزم إلغاء الحظر لمراسلة {{name, isolate}}. تبقى الرسائل الواردة محفوظة هنا.',
-    unblock: 'إلغاء الحظر',
-    inactiveTitle: 'هذه القناة متوقفة',
-    inactiveMessage: 'ما زالت الرسائل تصل، ويمكن الرد بعد أن يفعّل المدير القناة.',
-    templateTitle: 'انتهت مهلة الرد (24 ساعة)',
-    templateMessage: 'يمكنك إرسال قالب معتمد، وتعود الكتابة الحرة عند وصول رد من {{name, isolate}}.',
-    firstMessageTitle: 'تبدأ المحادثة بقالب',
-    firstMessageMessage: 'الرسالة الأولى تكون قالبًا معتمدًا، وتتاح الكتابة الحرة عند وصول رد من {{name, isolate}}.',
-    closedTitle: 'انتهت مهلة الرد',
-    closedMessage: 'يمكنك الرد على هذه القناة عند وصول رسالة جديدة من {{name, isolate}}.',
-    savedDraft: 'مسودتك محفوظة',
+    contact_blocked: {
+      title: 'جهة الاتصال هذه محظورة',
+      message: 'يلزم إلغاء الحظر لمراسلة {{name, isolate}}. تبقى الرسائل الواردة محفوظة هنا.',
+    },
+    channel_inactive: {
+      title: 'هذه القناة متوقفة',
+      message: 'ما زالت الرسائل تصل، ويمكن الرد بعد أن يفعّل المدير القناة.',
+    },
+    window_closed: {
+      title: 'انتهت مهلة الرد',
+      message: 'يمكنك الرد على هذه القناة عند وصول رسالة جديدة من {{name, isolate}}.',
+    },
+    template_required: {
+      title: 'انتهت مهلة الرد (24 ساعة)',
+      message: 'يمكنك إرسال قالب معتمد، وتعود الكتابة الحرة عند وصول رد من {{name, isolate}}.',
+    },
+    first_message: {
+      title: 'القوالب فقط حاليًا',
+      message: 'تبدأ محادثات واتساب بقالب معتمد، وتتاح الكتابة الحرة عند وصول رد من {{name, isolate}}.',
+    },
   },
 };

@@ -20,7 +20,7 @@ export const conversation = {
   },
 
   header: {
-    openContact: 'فتح بطاقة {{name}}',
+    openContact: 'فتح بطاقة جهة الاتصال',
     daysLeft_zero: 'بقي أقل من يوم للرد',
     daysLeft_one: 'بقي يوم للرد',
     daysLeft_two: 'بقي يومان للرد',
@@ -41,6 +41,8 @@ export const conversation = {
     minutesLeft_other: 'بقيت {{count}} دقيقة للرد',
     windowClosed: 'انتهت مهلة الرد',
     blocked: 'جهة اتصال محظورة',
+    assignee: 'المسؤول: {{name}}',
+    status: 'الحالة: {{status}}',
     resolve: 'حلّ المحادثة',
     reopen: 'إعادة فتح المحادثة',
     botOn: 'البوت يعمل',

@@ -2,6 +2,7 @@ export const templates = {
   title: 'إرسال قالب',
   search: 'البحث في القوالب',
   noMatch: 'لا يوجد قالب معتمد يطابق هذا البحث.',
+  searchForMore: 'يمكن الوصول إلى بقية القوالب بالبحث.',
   emptyTitle: 'لا قوالب معتمدة',
   emptyMessage: 'تظهر القوالب هنا بعد أن تعتمدها ميتا. يمكن للمدير إضافة قالب جديد.',
   preview: 'معاينة',
@@ -12,7 +13,8 @@ export const templates = {
 
   variables: {
     position: 'الحقل {{position}}',
-    header: 'العنوان: {{name, isolate}}',
+    header: 'العنوان',
+    namedHeader: '{{name, isolate}} (في عنوان الرسالة)',
     button: 'رابط زر «{{name, isolate}}»',
   },
 

@@ -21,19 +21,30 @@ export const composer = {
     empty: 'No saved replies yet. An administrator can add them in the admin console.',
   },
 
+  shortNote: 'Note',
+  unblock: 'Unblock',
+  savedDraft: 'Draft saved: {{draft, isolate}}',
   restrictions: {
-    blockedTitle: 'This contact is blocked',
-    blockedMessage: 'Unblock {{name, isolate}} to send messages. Anything they send is still saved here.',
-    unblock: 'Unblock',
-    inactiveTitle: 'This channel is turned off',
-    inactiveMessage: 'Messages still arrive. Ask your administrator to turn it on so you can reply.',
-    templateTitle: 'The 24-hour reply window has closed',
-    templateMessage: 'Send an approved template. You can write freely again once {{name, isolate}} replies.',
-    firstMessageTitle: 'Start with a template',
-    firstMessageMessage:
-      'The first message must be an approved template. You can write freely once {{name, isolate}} replies.',
-    closedTitle: 'The reply window has closed',
-    closedMessage: 'You can reply on this channel once {{name, isolate}} writes again.',
-    savedDraft: 'Your draft is saved',
+    contact_blocked: {
+      title: 'This contact is blocked',
+      message: 'Unblock {{name, isolate}} to send messages. Anything they send is still saved here.',
+    },
+    channel_inactive: {
+      title: 'This channel is turned off',
+      message: 'Messages still arrive. Ask your administrator to turn it on so you can reply.',
+    },
+    window_closed: {
+      title: 'The reply window has closed',
+      message: 'You can reply on this channel once {{name, isolate}} writes again.',
+    },
+    template_required: {
+      title: 'The 24-hour reply window has closed',
+      message: 'Send an approved template. You can write freely again once {{name, isolate}} replies.',
+    },
+    first_message: {
+      title: 'Templates only, for now',
+      message:
+        'WhatsApp conversations start with an approved template. You can write freely once {{name, isolate}} replies.',
+    },
   },
 };

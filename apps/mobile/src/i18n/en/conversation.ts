@@ -20,7 +20,7 @@ export const conversation = {
   },
 
   header: {
-    openContact: 'Open contact card for {{name}}',
+    openContact: 'Opens the contact card',
     daysLeft_one: '1 day left to reply',
     daysLeft_other: '{{count}} days left to reply',
     hoursLeft_one: '1 h left to reply',
@@ -29,6 +29,8 @@ export const conversation = {
     minutesLeft_other: '{{count}} min left to reply',
     windowClosed: 'Reply window closed',
     blocked: 'Blocked',
+    assignee: 'Assignee: {{name}}',
+    status: 'Status: {{status}}',
     resolve: 'Resolve',
     reopen: 'Reopen',
     botOn: 'Bot on',

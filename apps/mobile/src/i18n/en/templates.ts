@@ -2,6 +2,7 @@ export const templates = {
   title: 'Send template',
   search: 'Search templates',
   noMatch: 'No approved template matches this search.',
+  searchForMore: 'Search to find more templates.',
   emptyTitle: 'No approved templates',
   emptyMessage: 'Templates appear here once Meta approves them. Ask your administrator to add one.',
   preview: 'Preview',
@@ -12,7 +13,8 @@ export const templates = {
 
   variables: {
     position: 'Field {{position}}',
-    header: 'Title: {{name, isolate}}',
+    header: 'Title',
+    namedHeader: '{{name, isolate}} (title)',
     button: 'Link for “{{name, isolate}}”',
   },
 

@@ -1,0 +1,104 @@
+import { size, spacing } from '@inbox/design-tokens';
+import { channelCapabilities, type Conversation } from '@inbox/domain';
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import Lock from 'lucide-react-native/icons/lock';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Unplug from 'lucide-react-native/icons/unplug';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { selectDraft } from '../../store/drafts/drafts-slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { Button } from '../../ui/controls/button';
+import { IconCircle } from '../../ui/display/icon-circle';
+import { Text } from '../../ui/text/text';
+import type { Tone } from '../../ui/theme/tones';
+import { unblockContact } from '../conversation-actions/conversation-requests';
+import { useServerAction } from '../conversation-actions/use-server-action';
+import { useContactFirstName } from '../conversation/contact-name';
+import type { SendRestriction } from '../conversation/send-restriction';
+import { useThreadContext } from '../conversation/thread/thread-context';
+
+type NoticeName = SendRestriction | 'template_required' | 'first_message';
+
+const NOTICE_ICONS: Record<NoticeName, { icon: LucideIcon; tone: Tone }> = {
+  contact_blocked: { icon: Ban, tone: 'danger' },
+  channel_inactive: { icon: Unplug, tone: 'neutral' },
+  window_closed: { icon: Lock, tone: 'warning' },
+  template_required: { icon: Lock, tone: 'warning' },
+  first_message: { icon: LayoutTemplate, tone: 'accent' },
+};
+
+interface RestrictionNoticeProps {
+  conversation: Conversation;
+  restriction: SendRestriction;
+  onAddNote: () => void;
+}
+
+/** Replaces the input while free text cannot be sent. */
+export function RestrictionNotice({ conversation, restriction, onAddNote }: RestrictionNoticeProps): ReactNode {
+  const { t } = useTranslation(['composer', 'templates']);
+  const dispatch = useAppDispatch();
+  const runServerAction = useServerAction();
+  const { openTemplates } = useThreadContext();
+  const name = useContactFirstName(conversation.contact);
+  const draft = useAppSelector((state) => selectDraft(state, conversation.id, 'reply'));
+  const noticeName = getNoticeName(conversation, restriction);
+
+  return (
+    <View style={styles.notice}>
+      <View style={styles.explanation}>
+        <IconCircle {...NOTICE_ICONS[noticeName]} size={size.avatarHeader} />
+        <View style={styles.texts}>
+          <Text variant="headline">{t(`restrictions.${noticeName}.title`)}</Text>
+          <Text variant="subhead" color="textSecondary">
+            {t(`restrictions.${noticeName}.message`, { name })}
+          </Text>
+          {draft !== '' && (
+            <Text variant="subhead" weight={500} color="accentText" numberOfLines={1}>
+              {t('savedDraft', { draft })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {(noticeName === 'template_required' || noticeName === 'first_message') && (
+          <Button icon={LayoutTemplate} label={t('templates:title')} onPress={openTemplates} style={styles.primary} />
+        )}
+        {noticeName === 'contact_blocked' && (
+          <Button
+            label={t('unblock')}
+            onPress={() => runServerAction(() => dispatch(unblockContact(conversation)))}
+            style={styles.primary}
+          />
+        )}
+        <Button
+          variant="secondary"
+          icon={StickyNote}
+          label={t('shortNote')}
+          aria-label={t('note')}
+          onPress={onAddNote}
+          style={styles.secondary}
+        />
+      </View>
+    </View>
+  );
+}
+
+function getNoticeName({ channelType, lastInboundAt }: Conversation, restriction: SendRestriction): NoticeName {
+  if (restriction !== 'window_closed' || !channelCapabilities[channelType].supportsTemplates) {
+    return restriction;
+  }
+  return lastInboundAt === null ? 'first_message' : 'template_required';
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: 14, paddingBottom: spacing.sm },
+  explanation: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  primary: { flexGrow: 8, paddingHorizontal: spacing.md },
+  secondary: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

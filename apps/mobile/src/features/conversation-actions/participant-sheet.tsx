@@ -1,0 +1,106 @@
+import { spacing } from '@inbox/design-tokens';
+import { formatPhone, type Contact, type Conversation } from '@inbox/domain';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppDispatch } from '../../store/hooks';
+import { TextButton } from '../../ui/controls/text-button';
+import { Avatar } from '../../ui/display/avatar';
+import { SearchField } from '../../ui/forms/search-field';
+import { ActionRow, type ActionRowProps } from '../../ui/sheets/action-row';
+import { Sheet } from '../../ui/sheets/sheet';
+import { useDebouncedValue } from '../../ui/use-debounced-value';
+import { useContactName } from '../conversation/contact-name';
+import { addParticipant, removeParticipant, useGetParticipantCandidatesQuery } from './conversation-requests';
+import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
+import { ListQueryFallback } from './list-query-fallback';
+import { NoMatchText, SheetDescription } from './sheet-texts';
+import { useServerAction } from './use-server-action';
+
+const SEARCH_DELAY_MS = 250;
+
+export function ParticipantSheet({ isOpen, conversation, onClose }: ConversationSheetProps): ReactNode {
+  const { t } = useTranslation('conversationActions');
+  return (
+    <Sheet isTall isOpen={isOpen} onClose={onClose} title={t('participants.title')}>
+      <SheetDescription>{t('participants.description')}</SheetDescription>
+      <ParticipantList conversation={conversation} onClose={onClose} />
+      <CandidateList conversation={conversation} onClose={onClose} />
+    </Sheet>
+  );
+}
+
+function ParticipantList({ conversation, onClose }: ConversationSheetContentProps): ReactNode {
+  const { t } = useTranslation(['conversationActions', 'common']);
+  const dispatch = useAppDispatch();
+  const runServerAction = useServerAction();
+
+  function openContact(contactId: string): void {
+    onClose();
+    router.push(`/contacts/${contactId}`);
+  }
+
+  return conversation.participants.map(({ id, name }) => (
+    <View key={id} style={styles.participant}>
+      <ContactRow contact={{ id, name, phone: null }} onPress={() => openContact(id)} style={styles.participantRow} />
+      <TextButton
+        color="danger"
+        label={t('common:remove')}
+        aria-label={t('participants.remove', { name })}
+        onPress={() => runServerAction(() => dispatch(removeParticipant(conversation.id, id)))}
+      />
+    </View>
+  ));
+}
+
+function CandidateList({ conversation, onClose }: ConversationSheetContentProps): ReactNode {
+  const { t } = useTranslation('conversationActions');
+  const dispatch = useAppDispatch();
+  const runServerAction = useServerAction();
+  const [searchText, setSearchText] = useState('');
+  const candidatesQuery = useGetParticipantCandidatesQuery(useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS));
+  const candidates = candidatesQuery.currentData?.items.filter(({ id }) => !isInThread(conversation, id));
+
+  function handleSelect(contactId: string): void {
+    onClose();
+    runServerAction(() => dispatch(addParticipant(conversation.id, contactId)));
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('participants.search')} />
+      </View>
+      {!candidates && <ListQueryFallback query={candidatesQuery} />}
+      {candidates?.length === 0 && <NoMatchText>{t('participants.noMatch')}</NoMatchText>}
+      {candidates?.map((contact) => (
+        <ContactRow
+          key={contact.id}
+          contact={contact}
+          description={contact.phone ? formatPhone(contact.phone) : contact.email}
+          onPress={() => handleSelect(contact.id)}
+        />
+      ))}
+    </>
+  );
+}
+
+function isInThread({ contactId, participants }: Conversation, candidateId: string): boolean {
+  return candidateId === contactId || participants.some((participant) => participant.id === candidateId);
+}
+
+interface ContactRowProps extends Omit<ActionRowProps, 'label'> {
+  contact: Pick<Contact, 'id' | 'name' | 'phone'>;
+}
+
+function ContactRow({ contact, ...rowProps }: ContactRowProps): ReactNode {
+  const name = useContactName(contact);
+  return <ActionRow {...rowProps} label={name} leading={<Avatar id={contact.id} name={contact.name} size={40} />} />;
+}
+
+const styles = StyleSheet.create({
+  participant: { flexDirection: 'row', alignItems: 'center' },
+  participantRow: { flex: 1, marginEnd: 0 },
+  search: { marginVertical: spacing.sm },
+});

@@ -1,0 +1,66 @@
+import { spacing, type ColorRole } from '@inbox/design-tokens';
+import type { LucideIcon } from 'lucide-react-native';
+import { use, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from '../../../ui/controls/pressable';
+import { Icon } from '../../../ui/display/icon';
+import { Text } from '../../../ui/text/text';
+import { createThemedStyles } from '../../../ui/theme/theme';
+import { BubbleLongPressContext } from '../thread/thread-context';
+
+/** The distance of text from the edge of a bubble's content box. Pictures and panels reach that edge. */
+export const BUBBLE_TEXT_INSET = 9;
+const PANEL_ALPHA_HEX = 'BF';
+
+export function BubbleSection({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().section}>{children}</View>;
+}
+
+export interface IconLabelProps {
+  icon: LucideIcon;
+  label: string;
+  color?: ColorRole;
+}
+
+export function IconLabel({ icon, label, color = 'textSecondary' }: IconLabelProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.iconLabel}>
+      <Icon icon={icon} size={13} color={color} />
+      <Text variant="caption" weight={600} color={color} style={styles.labelText}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface BubblePanelProps {
+  onPress?: () => void;
+  accessibilityHint?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A tinted area inside a bubble. Its background is translucent, so it suits every bubble color. */
+export function BubblePanel({ onPress, style, ...props }: BubblePanelProps): ReactNode {
+  const styles = useStyles();
+  const openMenu = use(BubbleLongPressContext);
+  if (!onPress) {
+    return <View {...props} style={[styles.panel, style]} />;
+  }
+  return <Pressable {...props} role="link" onPress={onPress} onLongPress={openMenu} style={[styles.panel, style]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  section: { paddingHorizontal: BUBBLE_TEXT_INSET, paddingTop: spacing.xs },
+  iconLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 1 },
+  labelText: { flexShrink: 1 },
+  panel: {
+    marginBottom: spacing.xxs,
+    paddingHorizontal: BUBBLE_TEXT_INSET,
+    paddingVertical: spacing.sm,
+    borderRadius: 15,
+    backgroundColor: colors.backgroundGrouped + PANEL_ALPHA_HEX,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,63 @@
+import { size, spacing } from '@inbox/design-tokens';
+import { formatPhone } from '@inbox/domain';
+import type { LucideIcon } from 'lucide-react-native';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from '../../../../ui/controls/pressable';
+import { Avatar } from '../../../../ui/display/avatar';
+import { Icon } from '../../../../ui/display/icon';
+import { Text } from '../../../../ui/text/text';
+import { useOpenUrl } from '../../../../ui/use-open-url';
+import { CONTENT_WIDTH } from '../../../media/bubbles/visual-frame';
+import { BubblePanel } from '../../bubble/bubble-parts';
+import { createEmailUrl, createPhoneUrl } from '../external-links';
+
+interface ContactCardProps {
+  name: string | null;
+  phones: string[];
+  emails: string[];
+}
+
+export function ContactCard({ name, phones, emails }: ContactCardProps): ReactNode {
+  const { t } = useTranslation('conversation');
+  return (
+    <BubblePanel style={styles.card}>
+      <View style={styles.row}>
+        <Avatar id={name ?? ''} name={name ?? ''} size={size.avatarHeader} />
+        <Text variant="headline" style={styles.text}>
+          {name ?? t('kinds.contact_card')}
+        </Text>
+      </View>
+      {phones.map((phone, index) => (
+        <AddressRow key={index} icon={Phone} label={formatPhone(phone)} url={createPhoneUrl(phone)} />
+      ))}
+      {emails.map((email, index) => (
+        <AddressRow key={index} icon={Mail} label={email} url={createEmailUrl(email)} />
+      ))}
+    </BubblePanel>
+  );
+}
+
+function AddressRow({ icon, label, url }: { icon: LucideIcon; label: string; url: string }): ReactNode {
+  const openUrl = useOpenUrl();
+  return (
+    <Pressable role="link" onPress={() => openUrl(url)} style={styles.row}>
+      <View style={styles.icon}>
+        <Icon icon={icon} size={18} color="accentText" />
+      </View>
+      <Text variant="subhead" weight={500} color="accentText" style={styles.text}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minWidth: CONTENT_WIDTH, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: size.touchTarget },
+  icon: { width: size.avatarHeader, alignItems: 'center' },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,53 @@
+import { spacing } from '@inbox/design-tokens';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { ANIMATION_DURATION_MS, createThemedStyles } from '../../../ui/theme/theme';
+import { getSentAt } from '../thread/thread-message';
+import type { ThreadRow } from '../thread/thread-rows';
+import { DayDivider, UnreadDivider } from './dividers';
+import { InteractiveBubble } from './interactive-bubble';
+import { MessageFailure } from './message-failure';
+import { SystemMessage } from './system-message';
+
+const HIGHLIGHT_ALPHA_HEX = '33';
+
+interface MessageRowProps extends Omit<ThreadRow, 'key'> {
+  isHighlighted: boolean;
+}
+
+export const MessageRow = memo(function MessageRow({
+  message,
+  isFirstOfDay,
+  isFirstOfGroup,
+  isFirstUnread,
+  isHighlighted,
+}: MessageRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      {isFirstOfDay && <DayDivider date={getSentAt(message)} />}
+      {isFirstUnread && <UnreadDivider />}
+      <View style={[styles.message, isFirstOfGroup && styles.firstOfGroup]}>
+        {isHighlighted && (
+          <Animated.View
+            entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+            style={[StyleSheet.absoluteFill, styles.highlight]}
+          />
+        )}
+        {message.content?.type === 'system' ? (
+          <SystemMessage event={message.content.event} actorUserId={message.senderUserId} />
+        ) : (
+          <InteractiveBubble message={message} hasSenderName={isFirstOfGroup} />
+        )}
+        {message.status === 'failed' && <MessageFailure message={message} />}
+      </View>
+    </>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  message: { paddingHorizontal: spacing.md, paddingVertical: 1.5 },
+  firstOfGroup: { marginTop: 5 },
+  highlight: { backgroundColor: colors.accent + HIGHLIGHT_ALPHA_HEX },
+}));

@@ -1,0 +1,38 @@
+import { radius, spacing } from '@inbox/design-tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { selectIsOffline } from '../../../store/connection/connection-slice';
+import { useAppSelector } from '../../../store/hooks';
+import { ErrorState } from '../../../ui/feedback/error-state';
+import { Skeleton, SkeletonGroup } from '../../../ui/feedback/skeleton';
+import type { ThreadRequest } from './use-open-thread';
+
+const SKELETON_BUBBLES = [
+  { width: '58%', height: 52, alignSelf: 'flex-start' },
+  { width: '72%', height: 74, alignSelf: 'flex-end' },
+  { width: '40%', height: 52, alignSelf: 'flex-start' },
+  { width: '66%', height: 74, alignSelf: 'flex-start' },
+  { width: '52%', height: 52, alignSelf: 'flex-end' },
+] as const;
+
+/** Replaces a thread that has not loaded: a skeleton, or the error with Retry. */
+export function ThreadFallback({ request }: { request: ThreadRequest }): ReactNode {
+  const { t } = useTranslation('errors');
+  const isOffline = useAppSelector(selectIsOffline);
+
+  if (request.error) {
+    return <ErrorState message={t(`request.${request.error.code}`)} isOffline={isOffline} onRetry={request.retry} />;
+  }
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      {SKELETON_BUBBLES.map(({ width, height, alignSelf }) => (
+        <Skeleton key={width} width={width} height={height} radius={radius.bubble} style={{ alignSelf }} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.md, overflow: 'hidden' },
+});

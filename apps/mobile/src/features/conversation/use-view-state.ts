@@ -1,0 +1,63 @@
+import type { Conversation } from '@inbox/domain';
+import { useMemo, useState } from 'react';
+import { REPLY_MODE, type ComposerMode } from '../composer/composer-mode';
+import { useContactName } from './contact-name';
+import type { SheetName } from './header/header-props';
+import { useSendRestriction } from './send-restriction';
+import type { MessageMenuTarget, ThreadContextValue } from './thread/thread-context';
+import type { HighlightRequest } from './thread/use-message-highlight';
+
+export interface InitialViewState {
+  /** The message to scroll to and highlight. */
+  sequence: number | undefined;
+  sheet: SheetName | null;
+}
+
+interface ViewState {
+  composerMode: ComposerMode;
+  openSheet: SheetName | null;
+  menuTarget: MessageMenuTarget | null;
+  highlightRequest: HighlightRequest | null;
+  threadContext: ThreadContextValue;
+  setComposerMode: (mode: ComposerMode) => void;
+  setOpenSheet: (sheet: SheetName | null) => void;
+  setMenuTarget: (target: MessageMenuTarget | null) => void;
+}
+
+/** The state that the header, the thread and the composer share. */
+export function useViewState(conversation: Conversation, initialState: InitialViewState): ViewState {
+  const { id: conversationId, channelType, contact } = conversation;
+  const contactName = useContactName(contact);
+  const sendRestriction = useSendRestriction(conversation);
+  const [composerMode, setComposerMode] = useState(REPLY_MODE);
+  const [openSheet, setOpenSheet] = useState(initialState.sheet);
+  const [menuTarget, setMenuTarget] = useState<MessageMenuTarget | null>(null);
+  const [highlightRequest, setHighlightRequest] = useState(
+    initialState.sequence ? { conversationId, sequence: initialState.sequence } : null,
+  );
+
+  const threadContext = useMemo<ThreadContextValue>(
+    () => ({
+      channelType,
+      contactName,
+      sendRestriction,
+      startReply: (message) => setComposerMode({ type: 'reply', quote: message }),
+      startEdit: (message) => setComposerMode({ type: 'edit', message }),
+      showMessage: (sequence) => setHighlightRequest({ conversationId, sequence }),
+      openMessageMenu: setMenuTarget,
+      openTemplates: () => setOpenSheet('templates'),
+    }),
+    [conversationId, channelType, contactName, sendRestriction],
+  );
+
+  return {
+    composerMode,
+    openSheet,
+    menuTarget,
+    highlightRequest,
+    threadContext,
+    setComposerMode,
+    setOpenSheet,
+    setMenuTarget,
+  };
+}

@@ -1,0 +1,71 @@
+import { radius, spacing } from '@inbox/design-tokens';
+import { normalizeSearchText, TEMPLATE_VARIABLE_PATTERN, type Template } from '@inbox/domain';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Pressable } from '../../ui/controls/pressable';
+import { EmptyState } from '../../ui/feedback/empty-state';
+import { SearchField } from '../../ui/forms/search-field';
+import { Text } from '../../ui/text/text';
+import { createThemedStyles } from '../../ui/theme/theme';
+import { NoMatchText } from '../conversation-actions/sheet-texts';
+import { TemplateChips } from './template-chips';
+import { humanizeIdentifier } from './template-labels';
+
+/** The list is not virtualized, and Meta allows thousands of templates. Search reaches the others. */
+const MAX_ROW_COUNT = 100;
+
+interface TemplateListProps {
+  templates: Template[];
+  onSelect: (template: Template) => void;
+}
+
+export function TemplateList({ templates, onSelect }: TemplateListProps): ReactNode {
+  const { t } = useTranslation('templates');
+  const styles = useStyles();
+  const [searchText, setSearchText] = useState('');
+
+  if (templates.length === 0) {
+    return <EmptyState icon={LayoutTemplate} title={t('emptyTitle')} message={t('emptyMessage')} />;
+  }
+
+  const query = normalizeSearchText(searchText);
+  const matches = templates.filter(({ name, body }) =>
+    normalizeSearchText(`${name} ${humanizeIdentifier(name)} ${body}`).includes(query),
+  );
+  return (
+    <View style={styles.list}>
+      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+      {matches.slice(0, MAX_ROW_COUNT).map((template) => (
+        <Pressable key={template.id} feedback="highlight" onPress={() => onSelect(template)} style={styles.card}>
+          <View style={styles.titleRow}>
+            <Text variant="headline" style={styles.title}>
+              {humanizeIdentifier(template.name)}
+            </Text>
+            <TemplateChips template={template} />
+          </View>
+          <Text variant="subhead" color="textSecondary" align="content" numberOfLines={2}>
+            {template.body.replace(TEMPLATE_VARIABLE_PATTERN, '[…]')}
+          </Text>
+        </Pressable>
+      ))}
+      {matches.length === 0 && <NoMatchText>{t('noMatch')}</NoMatchText>}
+      {matches.length > MAX_ROW_COUNT && <NoMatchText>{t('searchForMore')}</NoMatchText>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { gap: 10 },
+  card: {
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+}));
