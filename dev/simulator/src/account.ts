@@ -21,12 +21,12 @@ export class SimulatedAccount {
   readonly address: string;
   readonly externalId: string;
   readonly businessAccountId: string;
-  readonly instagramLogin: 'facebook' | 'instagram';
-  readonly humanAgent: boolean;
   readonly customers: SimulatedCustomer[] = [];
   readonly calls: RecordedCall[] = [];
   /** Each send consumes the first fault. */
   faults: Fault[] = [];
+  instagramLogin: 'facebook' | 'instagram';
+  humanAgent: boolean;
   token: string;
   secret: string;
   webhookUrl: string | null;

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { SimulatedAccount } from './account';
 import { connectChannel, type AdminClient } from './connect-channel';
 import { registerControlRoutes } from './control/control-routes';
+import { BYTES_PER_MEGABYTE } from './media/file-format';
 import { registerPublicFileRoute } from './media/stored-files';
 import { ProviderError } from './provider-error';
 import { registerGraphRoutes } from './providers/meta/graph-routes';
@@ -12,27 +13,33 @@ import { registerTelegramRoutes } from './providers/telegram/routes';
 import type { AccountOptions, SimulatedFile } from './schemas';
 import type { SimulatorState } from './simulator-state';
 
-const MAX_UPLOAD_BYTES = 128 * 1024 * 1024;
-
-interface SimulatorOptions {
-  /** Defaults to a free port. */
-  port?: number;
-  registerRoutes?: (app: FastifyInstance) => Promise<void>;
-}
+const HOST = '127.0.0.1';
+const MAX_BODY_BYTES = 128 * BYTES_PER_MEGABYTE;
 
 export interface Simulator extends SimulatorState {
+  app: FastifyInstance;
   /** The variables that point an inbox server at this simulator. */
   environment: Record<string, string>;
   createAccount(options: AccountOptions): SimulatedAccount;
   /** Creates an account, and a channel for it through the admin API. */
   connectAccount(admin: AdminClient, options: AccountOptions): Promise<SimulatedAccount & { channelId: string }>;
+  listen(): Promise<void>;
   stop(): Promise<void>;
 }
 
-export async function startSimulator({ port = 0, registerRoutes }: SimulatorOptions = {}): Promise<Simulator> {
-  const app = fastify({ forceCloseConnections: true, routerOptions: { maxParamLength: 2000 } });
+/** Starts a simulator on a free loopback port. */
+export async function startSimulator(): Promise<Simulator> {
+  const simulator = await createSimulator(0);
+  await simulator.listen();
+  return simulator;
+}
+
+/** The caller can add routes to `app` before it calls `listen`. */
+export async function createSimulator(port: number): Promise<Simulator> {
+  const app = fastify({ forceCloseConnections: true, bodyLimit: MAX_BODY_BYTES, routerOptions: { maxParamLength: 2000 } });
   const simulator: Simulator = {
-    url: '',
+    app,
+    url: `http://${HOST}:${port}`,
     serverUrl: null,
     clock: { now: () => new Date() },
     accounts: [],
@@ -54,6 +61,9 @@ export async function startSimulator({ port = 0, registerRoutes }: SimulatorOpti
       const account = simulator.createAccount(options);
       return Object.assign(account, { channelId: await connectChannel(admin, account) });
     },
+    async listen() {
+      simulator.url = await app.listen({ host: HOST, port });
+    },
     async stop() {
       // Pending webhook retries must not reach whichever process gets the server's port next.
       for (const account of simulator.accounts) {
@@ -62,7 +72,11 @@ export async function startSimulator({ port = 0, registerRoutes }: SimulatorOpti
       await app.close();
     },
   };
+  await registerRoutes(app, simulator);
+  return simulator;
+}
 
+async function registerRoutes(app: FastifyInstance, simulator: Simulator): Promise<void> {
   app.setErrorHandler((error, _request, reply) => {
     if (error instanceof ProviderError) {
       return reply.status(error.statusCode).send(error.body);
@@ -74,7 +88,7 @@ export async function startSimulator({ port = 0, registerRoutes }: SimulatorOpti
   });
   await app.register(multipart, {
     attachFieldsToBody: 'keyValues',
-    limits: { fileSize: MAX_UPLOAD_BYTES },
+    limits: { fileSize: MAX_BODY_BYTES },
     onFile: attachFileValue,
   });
   registerGraphRoutes(app, simulator);
@@ -82,10 +96,6 @@ export async function startSimulator({ port = 0, registerRoutes }: SimulatorOpti
   await registerSignedHttpRoutes(app, simulator);
   registerPublicFileRoute(app, simulator);
   registerControlRoutes(app, simulator);
-  await registerRoutes?.(app);
-
-  simulator.url = await app.listen({ host: '127.0.0.1', port });
-  return simulator;
 }
 
 /** @fastify/multipart copies `part.value` into the request body. */

@@ -62,7 +62,7 @@ export function registerControlRoutes(app: FastifyInstance, simulator: Simulator
 
   app.get(MESSAGES_PATH, (request) => getCustomer(request).messages.map(serializeMessage));
 
-  app.post(MESSAGES_PATH, { bodyLimit: 64 * 1024 * 1024 }, async (request) => {
+  app.post(MESSAGES_PATH, async (request) => {
     const { content, ...options } = sendRequestSchema.parse(request.body);
     return serializeMessage(await getCustomer(request).sendMessage(content, options));
   });

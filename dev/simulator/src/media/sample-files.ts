@@ -38,6 +38,6 @@ export async function createSampleFile(kind: MediaKind): Promise<SimulatedFile> 
 }
 
 /** Audio and video are stored already encoded, so that the simulator and the demo data need no ffmpeg. */
-export function readSampleAsset(fileName: 'video.mp4' | 'voice.m4a' | 'voice.ogg'): Promise<Buffer> {
+function readSampleAsset(fileName: 'video.mp4' | 'voice.m4a' | 'voice.ogg'): Promise<Buffer> {
   return readFile(new URL(`../../assets/${fileName}`, import.meta.url));
 }

@@ -1,0 +1,90 @@
+import { expect } from '@playwright/test';
+import { i18n } from '../../apps/mobile/src/i18n/i18n';
+import { recordConsoleErrors } from './console-errors';
+import { serverTest } from './server-fixtures';
+
+const localesByLanguage = { en: 'en-GB', ar: 'ar-SA' };
+const standardPhone = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const narrowPhone = { viewport: { width: 320, height: 640 }, insets: { top: 20, bottom: 0 } };
+const desktopViewport = { width: 1280, height: 800 };
+
+export const test = serverTest.extend({
+  language: ['en', { option: true }],
+  theme: ['light', { option: true }],
+  isNarrow: [false, { option: true }],
+
+  /** Translates a key of the phone app, such as `common:cancel`, into the test's language. */
+  t: ({ language }, use) => use(i18n.getFixedT(language)),
+
+  /** Creates a page with its own storage. A console error or an uncaught exception in it fails the test. */
+  createPage: async ({ browser, language, theme, isNarrow }, use) => {
+    const contexts = [];
+    const consoleErrors = [];
+
+    await use(async (contextOptions = {}) => {
+      const context = await browser.newContext({
+        locale: localesByLanguage[language],
+        colorScheme: theme,
+        viewport: isNarrow ? narrowPhone.viewport : desktopViewport,
+        ...contextOptions,
+      });
+      contexts.push(context);
+      recordConsoleErrors(context, consoleErrors);
+      return context.newPage();
+    });
+
+    const errorsBeforeClosing = [...consoleErrors];
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errorsBeforeClosing, 'browser console errors').toEqual([]);
+  },
+
+  /** Opens the app on a new phone, signed in as `member` unless that is null. */
+  openApp: async ({ stack, createPage, isNarrow }, use) => {
+    await use(async (member, { path, permissions = [], pushPermission = 'granted' } = {}) => {
+      const { viewport, insets } = isNarrow ? narrowPhone : standardPhone;
+      const previewSettings = {
+        'preview.serverUrl': stack.url,
+        'preview.pushToken': member?.pushToken,
+        'preview.pushPermission': pushPermission,
+      };
+      const page = await createPage({
+        baseURL: process.env.PREVIEW_URL,
+        storageState: createStorageState(previewSettings),
+        viewport,
+        permissions,
+        hasTouch: true,
+        isMobile: true,
+      });
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+
+      await page.goto('/');
+      if (member) {
+        await signIn(page, member);
+      }
+      if (path) {
+        await page.goto(path);
+      }
+      return page;
+    });
+  },
+});
+
+export { expect };
+
+export async function submitSignIn(page, { email, password }) {
+  await page.getByTestId('sign-in-email').fill(email);
+  await page.getByTestId('sign-in-password').fill(password);
+  await page.getByTestId('sign-in-submit').tap();
+}
+
+/** Waits for the inbox, so a member of several workspaces needs `submitSignIn` instead. */
+export async function signIn(page, member) {
+  await submitSignIn(page, member);
+  await expect(page.getByTestId('tab-bar')).toBeVisible();
+}
+
+function createStorageState(items) {
+  const localStorage = Object.entries(items).flatMap(([name, value]) => (value ? [{ name, value }] : []));
+  return { cookies: [], origins: [{ origin: new URL(process.env.PREVIEW_URL).origin, localStorage }] };
+}

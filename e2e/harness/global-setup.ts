@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import { REPOSITORY_ROOT } from '@inbox/server/environment';
+import { expoEnvironment } from '@inbox/scripts/expo-environment';
+import { execa } from 'execa';
+import fastify from 'fastify';
+
+const previewDirectory = join(REPOSITORY_ROOT, 'dev/preview');
+
+/**
+ * Builds the targets in `E2E_BUILD` and serves the exported preview.
+ * `PREVIEW_URL` selects a preview that is already running instead.
+ */
+export default async function prepareBuilds() {
+  const buildTargets = (process.env.E2E_BUILD ?? 'preview,production').split(',');
+  if (buildTargets.includes('production')) {
+    console.log('Building the server and the web app');
+    await execa({ cwd: REPOSITORY_ROOT })`npm run build`;
+  }
+  if (process.env.PREVIEW_URL) {
+    return undefined;
+  }
+
+  if (buildTargets.includes('preview')) {
+    console.log('Exporting the preview');
+    await execa({ cwd: previewDirectory, env: expoEnvironment, preferLocal: true })`expo export --platform web`;
+  }
+  const previewServer = fastify({ forceCloseConnections: true });
+  await previewServer.register(fastifyStatic, { root: join(previewDirectory, 'dist') });
+  previewServer.setNotFoundHandler((_request, reply) => reply.status(200).sendFile('index.html'));
+  process.env.PREVIEW_URL = await previewServer.listen({ host: '127.0.0.1' });
+  return () => previewServer.close();
+}

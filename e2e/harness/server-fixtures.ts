@@ -1,0 +1,57 @@
+import { createLocalStack } from '@inbox/dev-server/local-stack';
+import { createTemporaryEnvironment } from '@inbox/dev-server/test/temporary-environment';
+import { REPOSITORY_ROOT } from '@inbox/server/environment';
+import { startServer } from '@inbox/server/start-server';
+import { startSimulator } from '@inbox/simulator';
+import { test as baseTest, expect } from '@playwright/test';
+import { execa } from 'execa';
+import { createIsolatedWorkspace } from './isolated-workspace';
+
+export const serverTest = baseTest.extend({
+  /** Overrides configuration variables of the server. */
+  serverEnvironment: [{}, { option: true, scope: 'worker' }],
+
+  /** One server with its simulator, recorded pushes and received mails. Tests share it, each in its own workspace. */
+  stack: [
+    async ({ serverEnvironment }, use) => {
+      const { environment, deleteData } = await createTemporaryEnvironment();
+      const stack = await createLocalStack(await startSimulator(), { ...environment, ...serverEnvironment });
+      const server = await startServer(stack.context);
+
+      await use({ ...stack, url: environment.PUBLIC_URL, database: stack.context.database });
+
+      await server.stop();
+      await stack.stopLocalServices();
+      await deleteData();
+    },
+    { scope: 'worker' },
+  ],
+
+  createWorkspace: ({ stack }, use) => use((overrides) => createIsolatedWorkspace(stack, overrides)),
+
+  workspace: async ({ createWorkspace }, use) => use(await createWorkspace()),
+
+  /** The output of `npm run build`, in its own process and on an empty database. It uses the services of `stack`. */
+  productionServer: async ({ stack }, use) => {
+    const { environment, deleteData } = await createTemporaryEnvironment();
+    const { SMTP_URL, MAIL_FROM } = stack.context.configuration;
+    const variables = { ...stack.simulator.environment, ...environment, SMTP_URL, MAIL_FROM };
+    const url = environment.PUBLIC_URL;
+
+    function runCli(cliArguments, extraVariables = {}) {
+      const options = { cwd: REPOSITORY_ROOT, env: { ...variables, ...extraVariables } };
+      return execa('npm', ['run', '--silent', 'cli', '--', ...cliArguments], options);
+    }
+
+    const serverOptions = { cwd: REPOSITORY_ROOT, env: variables, stdio: 'inherit', reject: false };
+    const serverProcess = execa('node', ['apps/server/dist/main.js'], serverOptions);
+    try {
+      await expect(async () => expect((await fetch(`${url}/health`)).status).toBe(200)).toPass({ timeout: 60_000 });
+      await use({ url, runCli });
+    } finally {
+      serverProcess.kill();
+      await serverProcess;
+      await deleteData();
+    }
+  },
+});

@@ -1,0 +1,21 @@
+import { findChromium } from '@inbox/scripts/find-chromium';
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'tests',
+  globalSetup: './harness/global-setup.ts',
+  // Each worker starts its own server, database and browser, and one of each already occupies two cores.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+    },
+  },
+});
