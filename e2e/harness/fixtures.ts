@@ -1,7 +1,10 @@
+import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
-import { i18n } from '../../apps/mobile/src/i18n/i18n';
 import { recordConsoleErrors } from './console-errors';
 import { serverTest } from './server-fixtures';
+
+// apps/mobile is a CommonJS package, so Playwright cannot import its named exports.
+const { i18n } = createRequire(import.meta.url)('../../apps/mobile/src/i18n/i18n');
 
 const localesByLanguage = { en: 'en-GB', ar: 'ar-SA' };
 const standardPhone = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };

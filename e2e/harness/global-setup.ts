@@ -28,6 +28,6 @@ export default async function prepareBuilds() {
   const previewServer = fastify({ forceCloseConnections: true });
   await previewServer.register(fastifyStatic, { root: join(previewDirectory, 'dist') });
   previewServer.setNotFoundHandler((_request, reply) => reply.status(200).sendFile('index.html'));
-  process.env.PREVIEW_URL = await previewServer.listen({ host: '127.0.0.1' });
+  process.env.PREVIEW_URL = await previewServer.listen({ host: '127.0.0.1', port: 0 });
   return () => previewServer.close();
 }

@@ -1,12 +1,8 @@
-import { createChannelAdapters } from '@inbox/server/channels/create-channel-adapters';
-import { systemClock } from '@inbox/server/clock';
 import { parseConfiguration } from '@inbox/server/configuration';
 import type { ServerContext } from '@inbox/server/context';
-import { createDatabase } from '@inbox/server/database/database';
+import { createServerContext } from '@inbox/server/create-context';
 import { migrateDatabase } from '@inbox/server/database/migrate-database';
 import { createLogger } from '@inbox/server/logger';
-import { createSmtpMailer } from '@inbox/server/modules/mail/smtp-mailer';
-import { createMediaServices } from '@inbox/server/modules/media/media-services';
 import { FakePushSender } from '@inbox/server/test/fake-push-sender';
 import type { Simulator } from '@inbox/simulator';
 import pretty from 'pino-pretty';
@@ -35,18 +31,10 @@ export async function createLocalStack(simulator: Simulator, environment: Record
   const logger = createLogger(configuration.LOG_LEVEL, pretty({ sync: true, ignore: 'pid,hostname' }));
   await migrateDatabase(configuration.DATABASE_URL, logger);
   const pushSender = new FakePushSender();
+  const realContext = await createServerContext(configuration, logger);
 
   return {
-    context: {
-      configuration,
-      logger,
-      pushSenders: { ios: pushSender, android: pushSender },
-      mailer: createSmtpMailer(configuration, logger),
-      channelAdapters: createChannelAdapters(configuration, logger),
-      database: createDatabase(configuration.DATABASE_URL, logger),
-      clock: systemClock,
-      ...(await createMediaServices(configuration, logger)),
-    },
+    context: { ...realContext, pushSenders: { ios: pushSender, android: pushSender } },
     simulator,
     pushes: pushSender.sentPushes,
     mails: mailServer.mails,

@@ -36,7 +36,11 @@ export async function startSimulator(): Promise<Simulator> {
 
 /** The caller can add routes to `app` before it calls `listen`. */
 export async function createSimulator(port: number): Promise<Simulator> {
-  const app = fastify({ forceCloseConnections: true, bodyLimit: MAX_BODY_BYTES, routerOptions: { maxParamLength: 2000 } });
+  const app = fastify({
+    forceCloseConnections: true,
+    bodyLimit: MAX_BODY_BYTES,
+    routerOptions: { maxParamLength: 2000 },
+  });
   const simulator: Simulator = {
     app,
     url: `http://${HOST}:${port}`,

@@ -71,14 +71,17 @@ it.each(contactNamesByChannel)('delivers a reply on %s after a restart', async (
   await expect.poll(() => customer.receivedTexts).toContain('Test reply');
 });
 
-it.each(contactNamesByChannel)('continues the same conversation on %s after a restart', async (_channel, contactName) => {
-  const { conversationId, customer } = findThread(contactName);
+it.each(contactNamesByChannel)(
+  'continues the same conversation on %s after a restart',
+  async (_channel, contactName) => {
+    const { conversationId, customer } = findThread(contactName);
 
-  await customer.sendText('Test message');
+    await customer.sendText('Test message');
 
-  const history = await admin.get(`/conversations/${conversationId}/messages`);
-  expect(history.body.items.map(({ body }) => body)).toContain('Test message');
-});
+    const history = await admin.get(`/conversations/${conversationId}/messages`);
+    expect(history.body.items.map(({ body }) => body)).toContain('Test message');
+  },
+);
 
 it('serves the history of every conversation', async () => {
   const responses = await Promise.all(conversations.map(({ id }) => admin.get(`/conversations/${id}/messages`)));

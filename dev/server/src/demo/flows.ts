@@ -25,7 +25,11 @@ export const welcomeFlow: FlowInput = {
         { label: 'التحدث مع موظف', nextStepId: 'staff-ar' },
       ],
     },
-    { id: 'delivery-ar', type: 'message', text: 'نوصّل إلى جميع دول الخليج خلال 3 إلى 5 أيام، وداخل الرياض خلال يومين.' },
+    {
+      id: 'delivery-ar',
+      type: 'message',
+      text: 'نوصّل إلى جميع دول الخليج خلال 3 إلى 5 أيام، وداخل الرياض خلال يومين.',
+    },
     { id: 'staff-ar', type: 'message', text: 'سيتابع معك أحد أعضاء الفريق خلال دقائق.', nextStepId: 'handoff' },
     {
       id: 'topic-en',

@@ -9,10 +9,22 @@ export function createAssignment(actor: MemberReference, assignee = actor): Mess
   return { from: actor, event: { type: 'assignee_changed', assigneeId: assignee.userId } };
 }
 
-export function createStatusChange(actor: MemberReference, status: ConversationStatus, minutesAgo: number): MessageSeed {
+export function createStatusChange(
+  actor: MemberReference,
+  status: ConversationStatus,
+  minutesAgo: number,
+): MessageSeed {
   return { from: actor, event: { type: 'status_changed', status }, minutesAgo };
 }
 
-export function createPrivateNote(author: MemberReference, body: string, mentionedMembers: MemberReference[] = []): MessageSeed {
-  return { from: author, body, content: { type: 'note', mentionedUserIds: mentionedMembers.map(({ userId }) => userId) } };
+export function createPrivateNote(
+  author: MemberReference,
+  body: string,
+  mentionedMembers: MemberReference[] = [],
+): MessageSeed {
+  return {
+    from: author,
+    body,
+    content: { type: 'note', mentionedUserIds: mentionedMembers.map(({ userId }) => userId) },
+  };
 }

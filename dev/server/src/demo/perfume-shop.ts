@@ -13,7 +13,10 @@ import { createDemoAttachments } from './demo-attachments';
 import { createReferenceData } from './reference-data';
 
 /** Returns the conversations by contact name. */
-export async function seedPerfumeShop(seeder: WorkspaceSeeder, team: DemoTeam): Promise<Record<string, SeededConversation>> {
+export async function seedPerfumeShop(
+  seeder: WorkspaceSeeder,
+  team: DemoTeam,
+): Promise<Record<string, SeededConversation>> {
   const { referenceData, welcomeFlowId: defaultFlowId } = createReferenceData();
   await seeder.seedReferenceData(referenceData);
 
@@ -21,7 +24,12 @@ export async function seedPerfumeShop(seeder: WorkspaceSeeder, team: DemoTeam): 
   const allowedOrigins = ['https://shop.example.com', shopOrigin, shopOrigin.replace('127.0.0.1', 'localhost')];
   const channels: ChannelSeed[] = [
     { type: 'whatsapp', name: 'Sales', defaultFlowId },
-    { type: 'instagram', name: 'Instagram', settings: { instagramLogin: 'instagram', humanAgent: true }, defaultFlowId },
+    {
+      type: 'instagram',
+      name: 'Instagram',
+      settings: { instagramLogin: 'instagram', humanAgent: true },
+      defaultFlowId,
+    },
     { type: 'messenger', name: 'Facebook page' },
     { type: 'webchat', name: 'Website chat', settings: { allowedOrigins }, defaultFlowId },
     { type: 'telegram', name: 'Telegram' },

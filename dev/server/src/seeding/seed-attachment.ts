@@ -9,7 +9,9 @@ import type { AttachmentSeed } from './seeds';
 
 const SAMPLE_AUDIO_DURATION_SEC = 12;
 const SAMPLE_VIDEO_DURATION_SEC = 4;
-const sampleWaveform = Array.from({ length: 30 }, (_, noteIndex) => Math.round(58 + 42 * Math.sin(1.7 * noteIndex + 1)));
+const sampleWaveform = Array.from({ length: 30 }, (_, noteIndex) =>
+  Math.round(58 + 42 * Math.sin(1.7 * noteIndex + 1)),
+);
 
 /** Stores the file without ffmpeg, so that seeding gives the same result on every machine. */
 export async function seedAttachment(
@@ -34,7 +36,11 @@ export async function seedAttachment(
 }
 
 /** Returns what ffmpeg would extract from the sample of `kind`. */
-async function createSampleDetails(context: ServerContext, mediaId: string, kind: MediaKind): Promise<Partial<MediaRow>> {
+async function createSampleDetails(
+  context: ServerContext,
+  mediaId: string,
+  kind: MediaKind,
+): Promise<Partial<MediaRow>> {
   if (kind === 'voice' || kind === 'audio') {
     return { durationSec: SAMPLE_AUDIO_DURATION_SEC, waveform: sampleWaveform };
   }

@@ -20,7 +20,11 @@ export async function seedChannel(
   const request = account?.channelInput ?? { type, name: name ?? 'Website chat', credentials: {}, settings };
   const connectedChannel = await createChannel(context, workspaceId, request);
   if (defaultFlowId) {
-    await context.database.updateTable('channels').set({ defaultFlowId }).where('id', '=', connectedChannel.id).execute();
+    await context.database
+      .updateTable('channels')
+      .set({ defaultFlowId })
+      .where('id', '=', connectedChannel.id)
+      .execute();
   }
   if (channelCapabilities[type].supportsTemplates) {
     await syncTemplates(context, connectedChannel);

@@ -62,7 +62,13 @@ async function insertConversation(
 
   const { id: contactChannelId } = await transaction
     .insertInto('contactChannels')
-    .values({ contactId, channelId, username, externalUserId: customer?.id ?? randomUUID(), externalPhone: customer?.phone })
+    .values({
+      contactId,
+      channelId,
+      username,
+      externalUserId: customer?.id ?? randomUUID(),
+      externalPhone: customer?.phone,
+    })
     .returning('id')
     .executeTakeFirstOrThrow();
 
@@ -80,7 +86,11 @@ async function insertConversation(
   return conversation;
 }
 
-async function seedReadStates(transaction: Transaction, conversation: ConversationRow, unreadCount: number): Promise<void> {
+async function seedReadStates(
+  transaction: Transaction,
+  conversation: ConversationRow,
+  unreadCount: number,
+): Promise<void> {
   const readInboundCount = conversation.inboundCount - unreadCount;
   await sql`
     insert into read_states (conversation_id, user_id, read_inbound_count, last_read_sequence)
@@ -92,7 +102,11 @@ async function seedReadStates(transaction: Transaction, conversation: Conversati
   `.execute(transaction);
 }
 
-async function startNamedFlow(transaction: Transaction, conversation: ConversationRow, flowName: string): Promise<ConversationRow> {
+async function startNamedFlow(
+  transaction: Transaction,
+  conversation: ConversationRow,
+  flowName: string,
+): Promise<ConversationRow> {
   const flow = await transaction
     .selectFrom('flows')
     .selectAll()

@@ -29,7 +29,9 @@ export async function seedMessages(
   for (const [index, seed] of seeds.entries()) {
     const message = createMessage(seed, subMinutes(now, getMinutesAgo(seeds, index)));
     const { attachments = [], quotedIndex } = seed;
-    const mediaRows = await Promise.all(attachments.map((attachment) => seedAttachment(context, conversation.workspaceId, attachment)));
+    const mediaRows = await Promise.all(
+      attachments.map((attachment) => seedAttachment(context, conversation.workspaceId, attachment)),
+    );
     const columns = {
       ...message,
       providerMessageId: isInternalKind(message.kind) || seed.errorCode ? null : generateProviderMessageId(),
@@ -37,7 +39,12 @@ export async function seedMessages(
       durationSec: mediaRows[0]?.durationSec,
     };
 
-    const result = await appendMessage(transaction, conversation, columns, getConversationChanges(conversation, message));
+    const result = await appendMessage(
+      transaction,
+      conversation,
+      columns,
+      getConversationChanges(conversation, message),
+    );
     const { messageId } = result;
     for (const [attachmentIndex, { id }] of mediaRows.entries()) {
       await transaction.updateTable('media').set({ messageId, attachmentIndex }).where('id', '=', id).execute();
@@ -59,7 +66,14 @@ function createMessage(seed: MessageSeed, createdAt: Date): NewMessage {
   const { from, event, body, content, origin, errorCode } = seed;
   const senderUserId = typeof from === 'string' ? null : from.userId;
   if (event) {
-    return { senderType: 'system', senderUserId, kind: 'system', content: { type: 'system', event }, status: 'sent', createdAt };
+    return {
+      senderType: 'system',
+      senderUserId,
+      kind: 'system',
+      content: { type: 'system', event },
+      status: 'sent',
+      createdAt,
+    };
   }
 
   const kind = seed.kind ?? seed.attachments?.[0]?.kind ?? messageKindSchema.catch('text').parse(content?.type);

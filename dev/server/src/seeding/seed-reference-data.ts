@@ -15,13 +15,22 @@ export async function seedReferenceData(
   { tags = [], customFields = [], savedReplies = [], flows = [] }: ReferenceData,
 ): Promise<void> {
   for (const tag of tags) {
-    await database.insertInto('tags').values({ ...tag, workspaceId }).execute();
+    await database
+      .insertInto('tags')
+      .values({ ...tag, workspaceId })
+      .execute();
   }
   for (const customField of customFields) {
-    await database.insertInto('customFields').values({ ...customField, workspaceId }).execute();
+    await database
+      .insertInto('customFields')
+      .values({ ...customField, workspaceId })
+      .execute();
   }
   for (const savedReply of savedReplies) {
-    await database.insertInto('savedReplies').values({ ...savedReply, workspaceId }).execute();
+    await database
+      .insertInto('savedReplies')
+      .values({ ...savedReply, workspaceId })
+      .execute();
   }
   for (const flow of flows) {
     await database

@@ -23,10 +23,16 @@ export function createInstagramConversations(
       contact: { name: 'جود الحربي' },
       username: 'joud.alharbi',
       unreadCount: 1,
-      messages: [{ from: 'customer', body: 'يجنن 😍 بكم الطقم؟', origin: { type: 'story_reply', url: null }, minutesAgo: 52 }],
+      messages: [
+        { from: 'customer', body: 'يجنن 😍 بكم الطقم؟', origin: { type: 'story_reply', url: null }, minutesAgo: 52 },
+      ],
     },
     {
-      contact: { name: 'Sofia Marin', tags: ['VIP'], notes: [{ author: rami, body: 'Reviews fragrances. Send her samples of each launch.', minutesAgo: 40 * DAYS }] },
+      contact: {
+        name: 'Sofia Marin',
+        tags: ['VIP'],
+        notes: [{ author: rami, body: 'Reviews fragrances. Send her samples of each launch.', minutesAgo: 40 * DAYS }],
+      },
       username: 'sofia.scents',
       assignee: rami,
       tracked: true,
@@ -57,7 +63,14 @@ export function createInstagramConversations(
       assignee: noor,
       status: 'resolved',
       messages: [
-        { from: 'customer', content: { type: 'link', url: 'https://shop.example.com/journal/layering', title: 'How to layer oud and rose' } },
+        {
+          from: 'customer',
+          content: {
+            type: 'link',
+            url: 'https://shop.example.com/journal/layering',
+            title: 'How to layer oud and rose',
+          },
+        },
         { from: 'customer', body: 'Which one goes on first?' },
         { from: noor, body: 'Oud first, then the rose after a minute or two.' },
         createStatusChange(noor, 'resolved', 9 * DAYS),

@@ -30,7 +30,10 @@ export function createMessengerConversations({ omar, noor }: DemoTeam, { musk }:
       messages: [
         { from: 'customer', body: 'I’m flying home next month. Can I pack bakhoor in my luggage?' },
         createAssignment(omar),
-        { from: omar, body: 'We seal it for travel. Just check the customs rules where you land. How many boxes would you like?' },
+        {
+          from: omar,
+          body: 'We seal it for travel. Just check the customs rules where you land. How many boxes would you like?',
+        },
         createStatusChange(omar, 'pending', 3 * DAYS),
       ],
     },

@@ -6,7 +6,12 @@ import { createAssignment, createStatusChange, DAYS, HOURS } from '../message-se
 export function createWebsiteConversations({ sara, omar, rami }: DemoTeam): ConversationSeed[] {
   const seeds: ConversationSeed[] = [
     {
-      contact: { name: 'Priya Nair', email: 'priya@example.com', tags: ['Delivery'], customValues: { last_order: 'SA-1038' } },
+      contact: {
+        name: 'Priya Nair',
+        email: 'priya@example.com',
+        tags: ['Delivery'],
+        customValues: { last_order: 'SA-1038' },
+      },
       assignee: sara,
       status: 'pending',
       messages: [
@@ -16,7 +21,11 @@ export function createWebsiteConversations({ sara, omar, rami }: DemoTeam): Conv
         { from: 'customer', body: 'SA-1038' },
         { from: 'bot', event: { type: 'flow_ended', flowName: ORDER_STATUS_FLOW_NAME, outcome: 'done' } },
         createAssignment(sara),
-        { from: sara, body: 'Hi Priya, it’s out for delivery, but the driver can’t find your building.', isEdited: true },
+        {
+          from: sara,
+          body: 'Hi Priya, it’s out for delivery, but the driver can’t find your building.',
+          isEdited: true,
+        },
         { from: sara, body: 'I’ve asked the courier to call you.' },
         createStatusChange(sara, 'pending', 35),
       ],
@@ -35,7 +44,12 @@ export function createWebsiteConversations({ sara, omar, rami }: DemoTeam): Conv
       messages: [
         { from: 'customer', body: 'We’d like 80 gift boxes with our company logo. What is your lead time?' },
         createAssignment(omar, rami),
-        { from: rami, body: 'Two weeks from the day you approve the design. I’ll email you our catalog.', status: 'delivered', minutesAgo: 28 * HOURS },
+        {
+          from: rami,
+          body: 'Two weeks from the day you approve the design. I’ll email you our catalog.',
+          status: 'delivered',
+          minutesAgo: 28 * HOURS,
+        },
       ],
     },
     {

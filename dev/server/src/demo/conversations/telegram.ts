@@ -11,7 +11,10 @@ export function createTelegramConversations({ sara, omar }: DemoTeam): Conversat
       messages: [
         { from: 'customer', body: 'وش الفرق بين العود الكمبودي والهندي؟' },
         createAssignment(sara),
-        { from: sara, body: 'الكمبودي: حلو وناعم، ويناسب الاستخدام اليومي.\nالهندي: أعمق وأقوى ثباتًا، ويناسب المجالس والمناسبات.' },
+        {
+          from: sara,
+          body: 'الكمبودي: حلو وناعم، ويناسب الاستخدام اليومي.\nالهندي: أعمق وأقوى ثباتًا، ويناسب المجالس والمناسبات.',
+        },
         { from: 'customer', body: 'ممتاز، احجزوا لي ربع تولة كمبودي', quotedIndex: 2, minutesAgo: 5 * HOURS },
       ],
     },
@@ -21,9 +24,17 @@ export function createTelegramConversations({ sara, omar }: DemoTeam): Conversat
       assignee: omar,
       messages: [
         { from: 'customer', body: 'I’m in Riyadh for two days. Which store is closest to me?' },
-        { from: 'customer', content: { type: 'location', latitude: 24.7114, longitude: 46.6744, name: null, address: null } },
+        {
+          from: 'customer',
+          content: { type: 'location', latitude: 24.7114, longitude: 46.6744, name: null, address: null },
+        },
         createAssignment(omar),
-        { from: omar, body: 'Our Olaya Street store is a five-minute walk from you.', status: 'sent', minutesAgo: 26 * HOURS },
+        {
+          from: omar,
+          body: 'Our Olaya Street store is a five-minute walk from you.',
+          status: 'sent',
+          minutesAgo: 26 * HOURS,
+        },
       ],
     },
     {

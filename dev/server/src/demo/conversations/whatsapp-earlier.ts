@@ -22,11 +22,19 @@ export function createEarlierWhatsappConversations({ sara, omar, noor, rami }: D
         createAssignment(sara),
         { from: sara, body: 'Not yet, but a new batch is due this week.' },
         { from: 'customer', body: 'Please let me know when it arrives.', minutesAgo: 2 * DAYS },
-        { ...createPrivateNote(omar, '@Sara Aziz the Musk arrived today. I put one aside for her.', [sara]), minutesAgo: 4 * HOURS },
+        {
+          ...createPrivateNote(omar, '@Sara Aziz the Musk arrived today. I put one aside for her.', [sara]),
+          minutesAgo: 4 * HOURS,
+        },
       ],
     },
     {
-      contact: { name: 'أحمد الغامدي', phone: '+966555010185', tags: ['Delivery'], customValues: { last_order: 'SA-1036' } },
+      contact: {
+        name: 'أحمد الغامدي',
+        phone: '+966555010185',
+        tags: ['Delivery'],
+        customValues: { last_order: 'SA-1036' },
+      },
       assignee: omar,
       status: 'pending',
       messages: [
@@ -56,7 +64,11 @@ export function createEarlierWhatsappConversations({ sara, omar, noor, rami }: D
         { from: 'customer', body: 'أنا مسافر حاليًا، ممكن تأجلون التوصيل ثلاثة أيام؟' },
         createAssignment(sara),
         { from: sara, body: 'أكيد، ترجع بالسلامة. نتواصل معك عند عودتك.' },
-        { from: sara, event: { type: 'snooze_changed', snoozedUntil: snoozedUntil.toISOString() }, minutesAgo: 5 * HOURS },
+        {
+          from: sara,
+          event: { type: 'snooze_changed', snoozedUntil: snoozedUntil.toISOString() },
+          minutesAgo: 5 * HOURS,
+        },
       ],
     },
     {
@@ -80,7 +92,12 @@ export function createEarlierWhatsappConversations({ sara, omar, noor, rami }: D
       ],
     },
     {
-      contact: { name: 'James Whitfield', phone: '+97455501023', tags: ['Gift'], customValues: { city: 'Doha', last_order: 'SA-0968' } },
+      contact: {
+        name: 'James Whitfield',
+        phone: '+97455501023',
+        tags: ['Gift'],
+        customValues: { city: 'Doha', last_order: 'SA-0968' },
+      },
       assignee: sara,
       status: 'archived',
       messages: [

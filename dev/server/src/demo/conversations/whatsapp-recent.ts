@@ -14,7 +14,13 @@ export function createRecentWhatsappConversations(
         phone: '+966555010142',
         email: 'layla@example.com',
         tags: ['VIP', 'Repeat buyer', 'Gift'],
-        customValues: { city: 'Riyadh', last_order: 'SA-1042', loyalty_points: 1280, birthday: '1991-03-14', accepts_offers: true },
+        customValues: {
+          city: 'Riyadh',
+          last_order: 'SA-1042',
+          loyalty_points: 1280,
+          birthday: '1991-03-14',
+          accepts_offers: true,
+        },
         notes: [
           { author: omar, body: 'Prefers delivery after 5 pm. Ask the courier to call first.', minutesAgo: 21 * DAYS },
           { author: sara, body: 'Loves rose and musk, and finds oud too strong.', minutesAgo: 25 * HOURS },
@@ -30,17 +36,29 @@ export function createRecentWhatsappConversations(
         { from: sara, body: 'Welcome back, Layla! Our new Taif Rose would be perfect.' },
         { from: sara, body: '100 ml for SAR 420, gift wrap included.', attachments: [rose], reaction: '😍' },
         { from: 'customer', body: 'Beautiful. I’ll take it. Please send it straight to her.', quotedIndex: 3 },
-        { from: 'customer', content: { type: 'contact_card', cards: [{ name: 'Mona Haddad', phones: ['+966555010143'], emails: [] }] } },
+        {
+          from: 'customer',
+          content: { type: 'contact_card', cards: [{ name: 'Mona Haddad', phones: ['+966555010143'], emails: [] }] },
+        },
         { from: sara, event: { type: 'participant_added', contactName: 'Mona Haddad' } },
         { from: sara, body: 'All set. Here is your invoice.', attachments: [invoice], minutesAgo: 25 * HOURS },
         { from: 'customer', body: 'Is my order shipped?' },
-        { from: sara, body: 'It left our warehouse an hour ago. You can follow it at https://shop.example.com/track/SA-1042', minutesAgo: 9 },
+        {
+          from: sara,
+          body: 'It left our warehouse an hour ago. You can follow it at https://shop.example.com/track/SA-1042',
+          minutesAgo: 9,
+        },
         { from: 'customer', body: 'Wonderful, thank you!' },
         { from: 'customer', body: 'Can it arrive before Thursday?', minutesAgo: 2 },
       ],
     },
     {
-      contact: { name: 'خالد العتيبي', phone: '+966555010117', tags: ['Repeat buyer'], customValues: { city: 'Riyadh', loyalty_points: 340 } },
+      contact: {
+        name: 'خالد العتيبي',
+        phone: '+966555010117',
+        tags: ['Repeat buyer'],
+        customValues: { city: 'Riyadh', loyalty_points: 340 },
+      },
       assignee: omar,
       unreadCount: 3,
       messages: [
@@ -49,7 +67,16 @@ export function createRecentWhatsappConversations(
         { from: omar, body: 'وعليكم السلام ورحمة الله، حياك أستاذ خالد. نعم متوفر بحجمين.' },
         { from: omar, body: '50 مل بسعر 390 ريال، و100 مل بسعر 650 ريال.', attachments: [oud], minutesAgo: 26 },
         { from: 'customer', attachments: [{ kind: 'voice' }] },
-        { from: 'customer', content: { type: 'location', latitude: 24.8126, longitude: 46.6114, name: 'حي الملقا', address: 'طريق أنس بن مالك، الرياض' } },
+        {
+          from: 'customer',
+          content: {
+            type: 'location',
+            latitude: 24.8126,
+            longitude: 46.6114,
+            name: 'حي الملقا',
+            address: 'طريق أنس بن مالك، الرياض',
+          },
+        },
         { from: 'customer', body: 'هل يتوفر الدفع عند الاستلام؟', minutesAgo: 14 },
       ],
     },
@@ -82,7 +109,12 @@ export function createRecentWhatsappConversations(
         {
           from: 'customer',
           body: 'Is this offer still on?',
-          origin: { type: 'ad', headline: '20% off gift sets', body: 'Free delivery this week.', url: 'https://shop.example.com/offers' },
+          origin: {
+            type: 'ad',
+            headline: '20% off gift sets',
+            body: 'Free delivery this week.',
+            url: 'https://shop.example.com/offers',
+          },
         },
         {
           from: 'customer',
@@ -98,7 +130,12 @@ export function createRecentWhatsappConversations(
       ],
     },
     {
-      contact: { name: 'فاطمة الزهراني', phone: '+966555010151', tags: ['Return'], customValues: { city: 'Jeddah', last_order: 'SA-1029' } },
+      contact: {
+        name: 'فاطمة الزهراني',
+        phone: '+966555010151',
+        tags: ['Return'],
+        customValues: { city: 'Jeddah', last_order: 'SA-1029' },
+      },
       assignee: sara,
       messages: [
         { from: 'customer', body: 'وصلني الطلب SA-1029 لكن البخاخ ما يشتغل', isEdited: true },
@@ -119,7 +156,11 @@ export function createRecentWhatsappConversations(
       username: 'tariq.travels',
       assignee: omar,
       messages: [
-        { from: 'customer', body: 'Does this come in a travel size?', origin: { type: 'product', productId: 'ROYAL-OUD-100' } },
+        {
+          from: 'customer',
+          body: 'Does this come in a travel size?',
+          origin: { type: 'product', productId: 'ROYAL-OUD-100' },
+        },
         createAssignment(omar),
         { from: omar, body: 'It does: 15 ml for SAR 140, in a leather sleeve.' },
         { from: 'customer', attachments: [{ kind: 'sticker' }], minutesAgo: 7 * HOURS },
