@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createErrorResponse, setUpMessagingServer } from '../../../test/messaging-server';
 
 const { createInbox, createThread } = await setUpMessagingServer();
@@ -14,7 +14,7 @@ describe.each(['a restricted agent', 'a member of another workspace'])('%s', (vi
   let thread;
   let viewer;
 
-  beforeAll(async () => {
+  beforeEach(async () => {
     thread = await createColleagueThread('own_and_unassigned');
     viewer = viewerType === 'a restricted agent' ? thread.agent : (await createInbox()).admin;
   });

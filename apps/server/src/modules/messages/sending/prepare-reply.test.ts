@@ -22,7 +22,7 @@ async function createClosedThread() {
   const { body: templatePage } = await thread.agent.get('/templates');
 
   function createTemplateRequest(templateName, templateVars) {
-    const template = templatePage.items.findLast(({ name }) => name === templateName);
+    const template = templatePage.items.find(({ name, language }) => name === templateName && language === 'en');
     return { kind: 'template', templateId: template.id, templateVars };
   }
   return { ...thread, createTemplateRequest, shippingRequest: createTemplateRequest('order_shipped', shippingValues) };
