@@ -14,6 +14,7 @@ export const SERVER_URL = 'https://inbox.test';
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const COLLEAGUE_ID = '00000000-0000-4000-8000-000000000002';
 export const WORKSPACE_ID = '00000000-0000-4000-8000-000000000010';
+export const OTHER_WORKSPACE_ID = '00000000-0000-4000-8000-000000000011';
 export const CHANNEL_ID = '00000000-0000-4000-8000-000000000020';
 
 /** Returns an ISO 8601 time. A negative `minuteCount` is in the past. */

@@ -28,6 +28,7 @@ export function createServices(device: Device, createSocket: SocketFactory, getS
     realtime: new RealtimeClient(createSocket),
     persistence: new Persistence(device.keyValueStorage, () => getStore().getState()),
     conversationChangeQueue: new SerialQueue(),
+    workspaceRequestNumbers: { lastStarted: 0, lastApplied: 0 },
     uploadControllersByClientId: new Map(),
   };
 }

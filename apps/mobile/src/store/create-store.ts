@@ -39,6 +39,8 @@ export async function createStore({
       getDefaultMiddleware({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(serverApi.middleware),
+    // The default waits for an animation frame, which delays query results and outlives `stop`.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
   if (selectAuthStatus(store.getState()) === 'signed_in' && !(await sessions.restoreSession())) {

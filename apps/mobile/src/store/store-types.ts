@@ -15,6 +15,8 @@ export interface StoreServices {
   device: Device;
   persistence: Persistence;
   conversationChangeQueue: SerialQueue;
+  /** Workspaces have no version, so their responses are ordered by the number of the request. */
+  workspaceRequestNumbers: { lastStarted: number; lastApplied: number };
   uploadControllersByClientId: Map<string, AbortController>;
 }
 

@@ -4,8 +4,14 @@ import type { AppThunk } from '../store-types';
 import { selectCurrentWorkspaceId, selectWorkspaces, workspaceRemoved, workspacesReceived } from './workspaces-slice';
 
 export function refreshWorkspaces(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api }) => {
+  return async (dispatch, getState, { api, workspaceRequestNumbers }) => {
+    workspaceRequestNumbers.lastStarted += 1;
+    const requestNumber = workspaceRequestNumbers.lastStarted;
     const workspaces = await api.requestAllPages<Workspace>({ path: '/workspaces' });
+    if (requestNumber < workspaceRequestNumbers.lastApplied) {
+      return;
+    }
+    workspaceRequestNumbers.lastApplied = requestNumber;
 
     const removedWorkspaces = selectWorkspaces(getState()).filter(
       (cachedWorkspace) => !workspaces.some(({ id }) => id === cachedWorkspace.id),

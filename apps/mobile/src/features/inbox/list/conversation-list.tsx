@@ -1,6 +1,7 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { selectIsOffline } from '../../../store/connection/connection-slice';
@@ -28,6 +29,8 @@ export function ConversationList(): ReactNode {
   const { hasNextPage, hasFailed, requestMoreRows } = useNextPage(conversationIds.length);
   const [isPullRefreshing, setIsPullRefreshing] = useState(false);
   const hasRows = conversationIds.length > 0;
+  const listRef = useRef<FlashListRef<string>>(null);
+  useScrollToTop(listRef);
 
   function refreshList(): Promise<void> {
     return dispatch(runInBackground(refreshInbox(), refreshWorkspaces()));
@@ -50,6 +53,7 @@ export function ConversationList(): ReactNode {
         />
       )}
       <FlashList
+        ref={listRef}
         testID="conversation-list"
         data={conversationIds}
         renderItem={renderRow}

@@ -14,8 +14,8 @@ import type { ConversationSheetContentProps } from '../../conversation-actions/c
 import { SnoozeSheet } from '../../conversation-actions/snooze-sheet';
 import { STATUS_APPEARANCE } from '../../conversation-actions/status-appearance';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
-import { useOfflineReason } from '../../conversation-actions/use-server-action';
 import { useContactName } from '../../conversation/contact-name';
+import { useOfflineReason } from '../../requests/use-offline-reason';
 import { useTriageActions } from './use-triage-actions';
 
 function MenuSheets({ conversation, onClose }: ConversationSheetContentProps): ReactNode {

@@ -1,0 +1,79 @@
+import { SERVER_URL, WORKSPACE_ID } from '../../test/factories';
+import { createFakeServer } from '../../test/fake-server/fake-server';
+import { getBackoffDelayMs } from './backoff';
+import { RealtimeClient } from './realtime-client';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+async function connectClient() {
+  const server = createFakeServer();
+  const createSocket = jest.fn(server.createSocket);
+  const client = new RealtimeClient(createSocket);
+  client.connect({
+    serverUrl: SERVER_URL,
+    workspaceId: WORKSPACE_ID,
+    getAccessToken: () => server.createSession().accessToken,
+    onFrame: jest.fn(),
+    onDisconnect: jest.fn(),
+  });
+  await jest.advanceTimersByTimeAsync(0);
+  return { server, client, createSocket };
+}
+
+it('opens a secure socket without the token in its URL', async () => {
+  const { createSocket } = await connectClient();
+
+  expect(createSocket).toHaveBeenCalledWith('wss://inbox.test/ws');
+});
+
+it('keeps a socket that answers heartbeats', async () => {
+  const { server } = await connectClient();
+
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(server.sockets).toHaveLength(1);
+});
+
+it('replaces a socket that stalls without a close event', async () => {
+  const { server } = await connectClient();
+
+  server.getSocket().isStalled = true;
+  await jest.advanceTimersByTimeAsync(32_000);
+
+  expect(server.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+});
+
+it('subscribes with the current access token after a close', async () => {
+  const { server } = await connectClient();
+
+  server.revokeSessions();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(server.sockets[1].workspaceId).toBe(WORKSPACE_ID);
+});
+
+it('does not reconnect after disconnect', async () => {
+  const { server, client } = await connectClient();
+  server.getSocket().closeFromServer();
+
+  client.disconnect();
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(server.sockets).toHaveLength(1);
+});
+
+it.each([
+  [0, 0, 500],
+  [0, 1, 1000],
+  [3, 1, 8000],
+  [2000, 0, 15_000],
+  [2000, 1, 30_000],
+])('delays retryIndex=%i with random=%i by %i ms', (retryIndex, random, expectedDelayMs) => {
+  jest.spyOn(Math, 'random').mockReturnValueOnce(random);
+
+  expect(getBackoffDelayMs(retryIndex)).toBe(expectedDelayMs);
+});
