@@ -4,9 +4,6 @@ import type { InboundCustomer } from '../../../channels/inbound-event';
 import { getContactPhones } from '../../../channels/whatsapp/phone-forms';
 import type { Tables, Transaction } from '../../../database/database';
 import type { ContactRow } from '../../../database/tables/contacts';
-import { createPublishExpression } from '../../realtime/publish-changes';
-
-export type ContactChanges = Partial<Pick<ContactRow, 'name' | 'normalizedName' | 'phone' | 'updatedAt'>>;
 
 /** Returns the locked contact that has the customer's phone number, or else a new contact. */
 export async function findOrCreateContact(
@@ -21,11 +18,13 @@ export async function findOrCreateContact(
     return savedContact;
   }
 
+  const name = toContactName(customer.name ?? customer.username);
   return transaction
     .insertInto('contacts')
     .values({
       workspaceId,
-      ...toNameColumns(customer.name ?? customer.username ?? ''),
+      name,
+      normalizedName: normalizeSearchText(name),
       phone: phones[0],
       email: customer.email,
       createdAt: now,
@@ -46,22 +45,8 @@ export async function findUnusedPhone(
   return owner === undefined ? phones[0] : undefined;
 }
 
-export async function updateContact(
-  transaction: Transaction,
-  { id: contactId, workspaceId }: Pick<ContactRow, 'id' | 'workspaceId'>,
-  changes: ContactChanges,
-): Promise<void> {
-  await transaction
-    .updateTable('contacts')
-    .set({ ...changes, version: sql`version + 1` })
-    .where('id', '=', contactId)
-    .returning(createPublishExpression([{ type: 'contact.updated', workspaceId, contactId }]).as('publishedCount'))
-    .execute();
-}
-
-export function toNameColumns(profileName: string): Pick<ContactRow, 'name' | 'normalizedName'> {
-  const name = truncateText(profileName.trim(), MAX_NAME_LENGTH);
-  return { name, normalizedName: normalizeSearchText(name) };
+export function toContactName(profileName = ''): string {
+  return truncateText(profileName.trim(), MAX_NAME_LENGTH);
 }
 
 function selectContactByPhone(

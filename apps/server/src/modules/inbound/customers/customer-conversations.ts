@@ -6,7 +6,7 @@ import type { Transaction } from '../../../database/database';
 import type { ContactChannelRow } from '../../../database/tables/channels';
 import type { ContactRow } from '../../../database/tables/contacts';
 import type { ConversationRow } from '../../../database/tables/conversations';
-import { updateContact } from './customer-contacts';
+import { applyContactChanges } from '../../contacts/contact-changes';
 
 type ChannelKey = Pick<ConnectedChannel, 'id' | 'workspaceId'>;
 
@@ -53,9 +53,10 @@ export async function lockCustomer(
 export async function createConversation(
   transaction: Transaction,
   { id: channelId, workspaceId }: ChannelKey,
-  { contactId, customer }: { contactId: string; customer: InboundCustomer },
+  { contact, customer }: { contact: ContactRow; customer: InboundCustomer },
   now: Date,
-): Promise<Omit<CustomerRecord, 'contact'>> {
+): Promise<CustomerRecord> {
+  const contactId = contact.id;
   const { externalUserId, externalPhone, username } = customer;
   const identity = await transaction
     .insertInto('contactChannels')
@@ -69,20 +70,24 @@ export async function createConversation(
     .executeTakeFirstOrThrow();
 
   // A contact's response lists its channels, so it needs a new version.
-  await updateContact(transaction, { id: contactId, workspaceId }, { updatedAt: now });
-  return { identity, conversation };
+  await applyContactChanges(transaction, contact, {}, now);
+  return { contact, identity, conversation };
 }
 
 /** Returns the conversation with the E.164 number of a locked contact, and creates it if there is none. */
 export async function openPhoneConversation(
   transaction: Transaction,
   channel: ChannelKey,
-  contact: { id: string; phone: string },
+  { id, phone }: { id: string; phone: string },
   now: Date,
 ): Promise<ConversationRow> {
-  const customer = { externalUserId: null, externalPhone: contact.phone.replace('+', '') };
-  const { conversation } =
-    (await lockCustomer(transaction, channel.id, customer)) ??
-    (await createConversation(transaction, channel, { contactId: contact.id, customer }, now));
+  const customer = { externalUserId: null, externalPhone: phone.replace('+', '') };
+  const knownCustomer = await lockCustomer(transaction, channel.id, customer);
+  if (knownCustomer !== undefined) {
+    return knownCustomer.conversation;
+  }
+
+  const contact = await transaction.selectFrom('contacts').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const { conversation } = await createConversation(transaction, channel, { contact, customer }, now);
   return conversation;
 }

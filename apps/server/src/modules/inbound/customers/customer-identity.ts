@@ -2,9 +2,9 @@ import type { CustomerIdentity } from '../../../channels/channel-adapter';
 import type { IdentityChangeEvent } from '../../../channels/inbound-event';
 import { getContactPhones } from '../../../channels/whatsapp/phone-forms';
 import type { Database, Transaction } from '../../../database/database';
-import { refreshContactConversations } from '../../conversations/contact-conversations';
+import { applyContactChanges } from '../../contacts/contact-changes';
 import { appendSystemMessage } from '../../messages/append-message';
-import { findUnusedPhone, updateContact } from './customer-contacts';
+import { findUnusedPhone } from './customer-contacts';
 import { lockCustomer, type CustomerRecord } from './customer-conversations';
 
 /** Stores the identifiers that a provider reported for the recipient of a message. */
@@ -38,8 +38,7 @@ export async function updateIdentifiers(
   const isPhoneFromChannel = contact.phone === null || getContactPhones(identity.externalPhone).includes(contact.phone);
   const phone = await findUnusedPhone(transaction, contact.workspaceId, current.externalPhone);
   if (isPhoneFromChannel && phone !== undefined) {
-    await updateContact(transaction, contact, { phone, updatedAt: now });
-    await refreshContactConversations(transaction, contact.id);
+    await applyContactChanges(transaction, contact, { phone }, now);
   }
   return true;
 }

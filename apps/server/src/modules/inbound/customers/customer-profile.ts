@@ -5,8 +5,8 @@ import type { ServerContext } from '../../../context';
 import type { Transaction } from '../../../database/database';
 import { enqueueJob } from '../../../jobs/job-queue';
 import { findConnectedChannel } from '../../channels/connected-channels';
-import { refreshContactConversations } from '../../conversations/contact-conversations';
-import { toNameColumns, updateContact } from './customer-contacts';
+import { applyContactChanges } from '../../contacts/contact-changes';
+import { toContactName } from './customer-contacts';
 import { lockCustomer, type CustomerRecord } from './customer-conversations';
 
 export const PROFILE_LOOKUP_JOB = 'look_up_profile';
@@ -46,13 +46,12 @@ export async function updateProfile(
 ): Promise<void> {
   if (username !== undefined && username !== identity.username) {
     await transaction.updateTable('contactChannels').set({ username }).where('id', '=', identity.id).execute();
-    await updateContact(transaction, contact, { updatedAt: now });
+    await applyContactChanges(transaction, contact, {}, now);
   }
 
   const fallbackName = contact.name === '' ? username : undefined;
-  const nameColumns = toNameColumns(name ?? fallbackName ?? '');
-  if (!contact.isNameEdited && nameColumns.name !== '' && nameColumns.name !== contact.name) {
-    await updateContact(transaction, contact, { ...nameColumns, updatedAt: now });
-    await refreshContactConversations(transaction, contact.id);
+  const contactName = toContactName(name ?? fallbackName);
+  if (!contact.isNameEdited && contactName !== '' && contactName !== contact.name) {
+    await applyContactChanges(transaction, contact, { name: contactName }, now);
   }
 }

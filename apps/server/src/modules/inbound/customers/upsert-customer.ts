@@ -24,5 +24,5 @@ async function createCustomer(
   customer: InboundCustomer,
 ): Promise<CustomerRecord> {
   const contact = await findOrCreateContact(transaction, channel.workspaceId, customer, now);
-  return { contact, ...(await createConversation(transaction, channel, { contactId: contact.id, customer }, now)) };
+  return createConversation(transaction, channel, { contact, customer }, now);
 }
