@@ -1,11 +1,9 @@
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { REPOSITORY_ROOT } from '@inbox/server/environment';
-import { expoEnvironment } from '@inbox/scripts/expo-environment';
+import { runExpo } from '@inbox/scripts/expo-cli';
 import { execa } from 'execa';
 import fastify from 'fastify';
-
-const previewDirectory = join(REPOSITORY_ROOT, 'dev/preview');
 
 /**
  * Builds the targets in `E2E_BUILD` and serves the exported preview.
@@ -23,10 +21,10 @@ export default async function prepareBuilds() {
 
   if (buildTargets.includes('preview')) {
     console.log('Exporting the preview');
-    await execa({ cwd: previewDirectory, env: expoEnvironment, preferLocal: true })`expo export --platform web`;
+    await runExpo('dev/preview', ['export', '--platform=web']);
   }
   const previewServer = fastify({ forceCloseConnections: true });
-  await previewServer.register(fastifyStatic, { root: join(previewDirectory, 'dist') });
+  await previewServer.register(fastifyStatic, { root: join(REPOSITORY_ROOT, 'dev/preview/dist') });
   previewServer.setNotFoundHandler((_request, reply) => reply.status(200).sendFile('index.html'));
   process.env.PREVIEW_URL = await previewServer.listen({ host: '127.0.0.1', port: 0 });
   return () => previewServer.close();

@@ -4,9 +4,9 @@ import { createServerContext } from '@inbox/server/create-context';
 import { migrateDatabase } from '@inbox/server/database/migrate-database';
 import { createLogger } from '@inbox/server/logger';
 import { FakePushSender } from '@inbox/server/test/fake-push-sender';
-import type { Simulator } from '@inbox/simulator';
+import type { ReceivedMail, Simulator } from '@inbox/simulator';
 import pretty from 'pino-pretty';
-import { startMailServer, type ReceivedMail } from './mail-server';
+import { startMailServer } from './mail-server';
 
 /** The real server's dependencies, with every external service replaced by a local one. */
 export interface LocalStack {

@@ -1,15 +1,9 @@
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
+import type { ReceivedMail } from '@inbox/simulator';
 import getPort from 'get-port';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-
-export interface ReceivedMail {
-  to: string;
-  subject: string;
-  text: string;
-  html: string;
-}
 
 interface MailServer {
   url: string;

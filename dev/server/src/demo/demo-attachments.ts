@@ -1,7 +1,5 @@
-import { createPdf, drawPerfumeBottle } from '@inbox/simulator';
+import { createPdf, drawPerfumeBottle, type Scent } from '@inbox/simulator';
 import type { AttachmentSeed } from '../seeding/seeds';
-
-type Scent = Parameters<typeof drawPerfumeBottle>[0];
 
 export type DemoAttachments = Record<Scent | 'invoice' | 'quotation', AttachmentSeed>;
 

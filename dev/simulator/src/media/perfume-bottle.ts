@@ -1,4 +1,8 @@
 import sharp from 'sharp';
+import { z } from 'zod';
+
+export const scentSchema = z.enum(['amber', 'oud', 'rose', 'musk']);
+export type Scent = z.infer<typeof scentSchema>;
 
 const palettes = {
   amber: { wall: '#F3E2C7', arch: '#E7C896', table: '#C99F68', liquid: '#F0A93B', shade: '#9A4E12', label: 'AMBER' },
@@ -8,7 +12,7 @@ const palettes = {
 };
 
 /** Returns a 1200 × 900 JPEG of a perfume bottle on a table. */
-export function drawPerfumeBottle(scent: keyof typeof palettes): Promise<Buffer> {
+export function drawPerfumeBottle(scent: Scent): Promise<Buffer> {
   const { wall, arch, table, liquid, shade, label } = palettes[scent];
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">
