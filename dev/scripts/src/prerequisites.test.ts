@@ -11,7 +11,9 @@ function runScript(fileName, env) {
 it('reports an unreachable database in one line', async () => {
   const port = await getPort({ host: '127.0.0.1' });
 
-  const result = await runScript('start-development.ts', { DATABASE_URL: `postgres://inbox@127.0.0.1:${port}/postgres` });
+  const result = await runScript('start-development.ts', {
+    DATABASE_URL: `postgres://inbox@127.0.0.1:${port}/postgres`,
+  });
 
   expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringMatching(/^Cannot reach PostgreSQL .*$/) });
 });

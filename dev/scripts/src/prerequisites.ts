@@ -18,7 +18,9 @@ export async function checkPortsAreFree(portsByVariableName: Record<string, numb
     try {
       await once(server.listen(port, '127.0.0.1'), 'listening');
     } catch {
-      throw new StartupError(`Port ${port} is not available. Stop the program that uses it, or set ${variableName} to another port.`);
+      throw new StartupError(
+        `Port ${port} is not available. Stop the program that uses it, or set ${variableName} to another port.`,
+      );
     }
     await once(server.close(), 'close');
   }

@@ -12,7 +12,13 @@ async function readJson(relativePath) {
 }
 
 beforeAll(() =>
-  runExpo('apps/mobile', ['export', '--platform=ios', '--platform=android', '--source-maps', `--output-dir=${outputDirectory}`]),
+  runExpo('apps/mobile', [
+    'export',
+    '--platform=ios',
+    '--platform=android',
+    '--source-maps',
+    `--output-dir=${outputDirectory}`,
+  ]),
 );
 
 afterAll(() => rm(outputDirectory, { recursive: true, force: true }));

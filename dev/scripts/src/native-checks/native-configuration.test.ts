@@ -12,12 +12,15 @@ function getMergeRules(permissionName) {
 }
 
 describe('the Android manifest', () => {
-  it.each(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO', 'READ_MEDIA_AUDIO'])(
-    'removes the %s permission',
-    (permissionName) => {
-      expect(getMergeRules(permissionName)).toEqual(['remove']);
-    },
-  );
+  it.each([
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+    'READ_MEDIA_IMAGES',
+    'READ_MEDIA_VIDEO',
+    'READ_MEDIA_AUDIO',
+  ])('removes the %s permission', (permissionName) => {
+    expect(getMergeRules(permissionName)).toEqual(['remove']);
+  });
 
   it.each(['CAMERA', 'RECORD_AUDIO'])('requests the %s permission', (permissionName) => {
     expect(getMergeRules(permissionName)).toEqual(['merge']);

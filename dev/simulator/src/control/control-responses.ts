@@ -27,7 +27,6 @@ export interface AccountResponse {
   name: string;
   address: string;
   channelInput: SimulatedAccount['channelInput'];
-  isConnected: boolean;
   isTokenRevoked: boolean;
   faults: Fault[];
   contentKinds: CustomerContentKind[];
@@ -60,7 +59,6 @@ export function serializeAccount(account: SimulatedAccount): AccountResponse {
     name: account.name,
     address: account.address,
     channelInput: account.channelInput,
-    isConnected: account.webhookUrl !== null,
     isTokenRevoked: account.isTokenRevoked,
     faults: account.faults,
     contentKinds: account.provider.contentKinds,

@@ -16,12 +16,15 @@ export interface ServerOverview {
   previewUrl: string;
   consoleUrl: string;
   embedSnippet: string | null;
-  pushes: { token: string; title: string; body: string; badgeCount: number }[];
+  pushes: { token: string; title: string; body: string; badgeCount: number; data: object | null }[];
   mails: ReceivedMail[];
 }
 
 /** Serves the output of this package's `build` script. */
-export async function registerPageRoutes(app: FastifyInstance, getOverview: () => Promise<ServerOverview>): Promise<void> {
+export async function registerPageRoutes(
+  app: FastifyInstance,
+  getOverview: () => Promise<ServerOverview>,
+): Promise<void> {
   await app.register(fastifyStatic, { root: fileURLToPath(new URL('../../dist', import.meta.url)) });
 
   app.get('/control/server', getOverview);
