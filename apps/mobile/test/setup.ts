@@ -8,8 +8,10 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
-// The bottom sheet calls two functions that the Reanimated mock does not implement.
-jest.mock('react-native-reanimated', () => {
-  const reanimatedMock = require('react-native-reanimated/mock');
+// The bottom sheet calls two functions that the Reanimated mock does not implement. The mock module itself is
+// extended, because expo-router/testing-library registers it again.
+jest.mock('react-native-reanimated/mock', () => {
+  const reanimatedMock = jest.requireActual('react-native-reanimated/mock');
   return { ...reanimatedMock, makeMutable: reanimatedMock.useSharedValue, useReducedMotion: () => false };
 });
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
