@@ -23,7 +23,7 @@ const arabicStrings: typeof englishStrings = {
   NSPhotoLibraryAddUsageDescription: 'تُضاف الصور والفيديوهات إلى مكتبتك فقط عند اختيار حفظها.',
 };
 
-/** Attachments come through the system picker, which needs none of these. */
+/** Libraries declare these, but attachments come through the system picker and the app draws no overlay. */
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_MEDIA_LOCATION',
   'android.permission.READ_EXTERNAL_STORAGE',
@@ -31,6 +31,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_MEDIA_IMAGES',
   'android.permission.READ_MEDIA_VIDEO',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
@@ -52,7 +53,11 @@ const configuration: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     // The camera, audio and image picker plugins keep the usage descriptions that are set here.
-    infoPlist: { ...englishStrings, CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      ...englishStrings,
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,

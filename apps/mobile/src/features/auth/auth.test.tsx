@@ -1,9 +1,252 @@
-import { screen } from '@testing-library/react-native';
-import { setUpFakeApi } from '../../../test/fake-api';
-import { getPathname, renderApp } from '../../../test/render-app';
+import { act, screen } from '@testing-library/react-native';
+import { HttpResponse } from 'msw';
+import { createWorkspace, WORKSPACE_ID } from '../../../test/factories';
+import { createErrorResponse, PASSWORD, setUpFakeApi } from '../../../test/fake-api';
+import { renderApp } from '../../../test/render-app';
+import { stubRoute } from '../../../test/stub-route';
+import { fillField, pressButton, waitForPathname } from '../../../test/user-actions';
+
+const EMAIL = 'sara@example.com';
+const CODE = '12345678';
+
 const fakeApi = setUpFakeApi();
-it('opens sign-in', async () => {
-  await renderApp(fakeApi, { isSignedIn: false });
-  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
-  expect(getPathname()).toBe('/sign-in');
+
+async function submitSignIn({ email = EMAIL, password = PASSWORD } = {}) {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
+describe('sign-in', () => {
+  beforeEach(() => renderApp(fakeApi, { isSignedIn: false }));
+
+  it('opens the inbox of the only workspace', async () => {
+    await submitSignIn();
+
+    await waitForPathname('/');
+  });
+
+  it('opens the switcher for a member of several workspaces', async () => {
+    fakeApi.workspaces.push(createWorkspace({ id: 'second-workspace', name: 'Palm Dental Clinic' }));
+
+    await submitSignIn();
+
+    expect(await screen.findByText('Choose a workspace')).toBeOnTheScreen();
+  });
+
+  it('accepts an email as a phone keyboard completes it', async () => {
+    await submitSignIn({ email: 'Sara@Example.com ' });
+
+    await waitForPathname('/');
+  });
+
+  it('stays on the screen with an error after a wrong password', async () => {
+    await submitSignIn({ password: 'wrong-password' });
+
+    expect(await screen.findByText('Account not found or wrong password')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ email: 'sara' }, 'Enter a valid email address.'],
+    [{ password: '' }, 'Enter your password.'],
+  ])('explains the invalid input %j', async (credentials, expectedMessage) => {
+    await submitSignIn(credentials);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a network error', () => HttpResponse.error(), "Can't reach sign-in service"],
+    ['a web page', () => HttpResponse.html('<p>Wi-Fi login</p>'), "Can't reach sign-in service"],
+    ['a rate limit', () => createErrorResponse(429, 'rate_limited'), /Too many attempts/],
+  ])('explains %s in response', async (_description, respond, expectedMessage) => {
+    stubRoute(fakeApi, 'post', '/auth/sign-in', respond);
+
+    await submitSignIn();
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('disables the button during the request', async () => {
+    stubRoute(fakeApi, 'post', '/auth/sign-in', () => new Promise(() => undefined));
+
+    await submitSignIn();
+
+    expect(await screen.findByRole('button', { name: 'Sign in', busy: true })).toBeDisabled();
+  });
+
+  it('reveals the password on request', async () => {
+    await pressButton('Show password');
+
+    expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+  });
+
+  it('switches the language before sign-in', async () => {
+    await pressButton('العربية');
+
+    expect(await screen.findByRole('button', { name: 'تسجيل الدخول' })).toBeOnTheScreen();
+  });
+});
+
+describe('an expired session', () => {
+  beforeEach(async () => {
+    await renderApp(fakeApi);
+    await act(async () => fakeApi.revokeSessions());
+  });
+
+  it('returns to sign-in with an explanation', async () => {
+    expect(await screen.findByText(/your drafts are saved/)).toBeOnTheScreen();
+  });
+
+  it('keeps the email', async () => {
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(EMAIL);
+  });
+});
+
+describe('server address', () => {
+  async function saveServerAddress(address: string) {
+    await pressButton('Set server address');
+    await fillField('Server address', address);
+    await pressButton('Save');
+  }
+
+  beforeEach(() => renderApp(fakeApi, { isSignedIn: false, defaultServerUrl: '' }));
+
+  it('is requested at sign-in when the build has no default', async () => {
+    await submitSignIn();
+
+    expect(await screen.findByLabelText('Server address')).toBeOnTheScreen();
+  });
+
+  it('is used for the next sign-in', async () => {
+    await saveServerAddress('inbox.test');
+
+    await submitSignIn();
+
+    await waitForPathname('/');
+  });
+
+  it('is refused without HTTPS', async () => {
+    await saveServerAddress('http://inbox.test');
+
+    expect(await screen.findByText(/Use a secure address/)).toBeOnTheScreen();
+  });
+});
+
+describe('password reset', () => {
+  let resetRequests;
+  let confirmations;
+
+  async function submitCode(code = CODE) {
+    await fillField('Code', code);
+    await pressButton('Continue');
+  }
+
+  async function submitNewPassword(password = PASSWORD) {
+    await fillField('New password', password);
+    await pressButton('Save password');
+  }
+
+  beforeEach(async () => {
+    resetRequests = stubRoute(fakeApi, 'post', '/auth/reset');
+    confirmations = stubRoute(fakeApi, 'post', '/auth/reset/confirm');
+    stubRoute(fakeApi, 'post', '/auth/reset/verify');
+    await renderApp(fakeApi, { isSignedIn: false });
+    await fillField('Email', EMAIL);
+    await pressButton('Forgot password?');
+    await pressButton('Send code');
+    await screen.findByText('Check your email');
+  });
+
+  it('requests a code for the email of the sign-in form', () => {
+    expect(resetRequests).toEqual([{ email: EMAIL, locale: 'en' }]);
+  });
+
+  it('requests another code', async () => {
+    await pressButton('Send a new code');
+
+    await screen.findByText('A new code is on its way');
+    expect(resetRequests).toHaveLength(2);
+  });
+
+  it('explains a wrong code', async () => {
+    stubRoute(fakeApi, 'post', '/auth/reset/verify', () => createErrorResponse(400, 'invalid_code'));
+
+    await submitCode();
+
+    expect(await screen.findByText('This code is wrong or has expired.')).toBeOnTheScreen();
+  });
+
+  it('accepts a code in Arabic-Indic digits', async () => {
+    await submitCode('١٢٣٤ ٥٦٧٨');
+    await submitNewPassword();
+
+    await screen.findByText('Password changed');
+    expect(confirmations).toEqual([{ email: EMAIL, code: CODE, password: PASSWORD }]);
+  });
+
+  it.each([
+    ['short', 'Use at least 8 characters.'],
+    ['ك'.repeat(37), 'This password is too long. Choose a shorter one.'],
+  ])('refuses the password %s', async (password, expectedMessage) => {
+    await submitCode();
+
+    await submitNewPassword(password);
+
+    expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+  });
+
+  it('restarts when the code expires before the password is saved', async () => {
+    stubRoute(fakeApi, 'post', '/auth/reset/confirm', () => createErrorResponse(400, 'invalid_code'));
+    await submitCode();
+    await submitNewPassword();
+
+    await pressButton('Start again');
+
+    expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  });
+
+  it('signs in with the new password', async () => {
+    await submitCode();
+    await submitNewPassword();
+
+    await pressButton('Continue');
+
+    await waitForPathname('/');
+  });
+});
+
+describe('invitation', () => {
+  async function submitInvitation({ requiresPassword }) {
+    stubRoute(fakeApi, 'post', '/auth/invitation/verify', () =>
+      HttpResponse.json({ workspaceId: WORKSPACE_ID, workspaceName: 'Oud & Amber', requiresPassword }),
+    );
+    const acceptances = stubRoute(fakeApi, 'post', '/auth/invitation/accept');
+    await fillField('Code', CODE);
+    await pressButton('Continue');
+    return acceptances;
+  }
+
+  it('sets the password of a new account', async () => {
+    await renderApp(fakeApi, { isSignedIn: false });
+    await pressButton('I have an invitation code');
+    await fillField('Email', EMAIL);
+    const acceptances = await submitInvitation({ requiresPassword: true });
+
+    await fillField('New password', PASSWORD);
+    await pressButton('Join workspace');
+
+    await screen.findByText('Welcome to the team');
+    expect(acceptances).toEqual([{ email: EMAIL, code: CODE, password: PASSWORD }]);
+  });
+
+  it('adds a signed-in account without asking for a password', async () => {
+    await renderApp(fakeApi, { path: '/workspaces' });
+    await pressButton('Join with an invitation code');
+
+    const acceptances = await submitInvitation({ requiresPassword: false });
+
+    await screen.findByText('Welcome to the team');
+    expect(acceptances).toEqual([{ email: EMAIL, code: CODE }]);
+  });
 });

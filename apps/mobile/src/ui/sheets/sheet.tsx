@@ -1,9 +1,10 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { spacing } from '@inbox/design-tokens';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '../use-hardware-back';
 import { IsInsideSheetContext } from './sheet-context';
 import {
   SHEET_PADDING,
@@ -49,16 +50,11 @@ function PresentedSheet({
 }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  const goBack = useEffectEvent(headerProps.onBack ?? onClose);
+  useHardwareBack(headerProps.onBack ?? onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
 
   function handleDismiss(): void {

@@ -1,0 +1,217 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createWorkspace, WORKSPACE_ID } from '../../../test/factories';
+import { PASSWORD, setUpFakeApi } from '../../../test/fake-api';
+import { createFakeDevice, type FakeDevice } from '../../../test/fake-device';
+import { renderApp } from '../../../test/render-app';
+import { stubRoute } from '../../../test/stub-route';
+import { fillField, pressButton, returnToForeground, waitForPathname } from '../../../test/user-actions';
+import { signOut } from '../../store/auth/auth-thunks';
+import { preferencesChanged } from '../../store/preferences/preferences-slice';
+
+const CLINIC_ID = '00000000-0000-4000-8000-000000000011';
+
+const fakeApi = setUpFakeApi();
+let device: FakeDevice;
+let registrations: unknown[];
+
+beforeEach(() => {
+  device = createFakeDevice();
+  registrations = stubRoute(fakeApi, 'post', '/devices');
+});
+
+function waitForRegistration(expectedFields) {
+  return waitFor(() => expect(registrations.at(-1)).toMatchObject(expectedFields));
+}
+
+describe('permission', () => {
+  it('is explained before the system asks', async () => {
+    device.push.permission = 'undetermined';
+
+    await renderApp(fakeApi, { device });
+
+    await screen.findByText('Know when a customer writes');
+    expect(device.push.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('registers the device once it is granted', async () => {
+    device.push.permission = 'undetermined';
+    await renderApp(fakeApi, { device });
+
+    await pressButton('Turn on notifications');
+
+    await waitForRegistration({ token: 'push-token-1', platform: 'ios', locale: 'en' });
+  });
+
+  it('can be requested from Settings after "Not now"', async () => {
+    device.push.permission = 'undetermined';
+    await renderApp(fakeApi, { device, path: '/settings' });
+    await pressButton('Not now');
+
+    await pressButton('Turn on');
+
+    expect(device.push.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('links to the system settings when it is denied', async () => {
+    device.push.permission = 'denied';
+    await renderApp(fakeApi, { device, path: '/settings' });
+
+    await pressButton('Open Settings');
+
+    expect(device.links.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('registers the device after a grant in the system settings', async () => {
+    device.push.permission = 'denied';
+    await renderApp(fakeApi, { device, path: '/settings' });
+    device.push.permission = 'granted';
+
+    await returnToForeground();
+
+    await waitForRegistration({ token: 'push-token-1' });
+  });
+});
+
+describe('registration', () => {
+  it('sends a replaced token', async () => {
+    await renderApp(fakeApi, { device });
+    await waitForRegistration({ token: 'push-token-1' });
+
+    device.push.changeToken('push-token-2');
+
+    await waitForRegistration({ token: 'push-token-2' });
+  });
+
+  it('sends a changed language', async () => {
+    const { store } = await renderApp(fakeApi, { device });
+
+    act(() => void store.dispatch(preferencesChanged({ locale: 'ar' })));
+
+    await waitForRegistration({ locale: 'ar' });
+  });
+
+  it('invalidates the token on reconnection after an offline sign-out', async () => {
+    const { store } = await renderApp(fakeApi, { device });
+    device.push.unregister.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+    act(() => device.network.setOnline(false));
+    await act(() => store.dispatch(signOut()));
+
+    act(() => device.network.setOnline(true));
+
+    expect(device.push.unregister).toHaveBeenCalledTimes(2);
+  });
+
+  it('sends a test notification', async () => {
+    const testRequests = stubRoute(fakeApi, 'post', '/devices/test');
+    await renderApp(fakeApi, { device, path: '/settings' });
+
+    await pressButton('Send a test notification');
+
+    await screen.findByText('Test notification sent');
+    expect(testRequests).toHaveLength(1);
+  });
+
+  it('explains a test notification on a phone without a token', async () => {
+    device.push.register.mockRejectedValue(new Error('MISSING_INSTANCEID_SERVICE'));
+    await renderApp(fakeApi, { device, path: '/settings' });
+
+    await pressButton('Send a test notification');
+
+    expect(await screen.findByText(/couldn’t register for notifications/)).toBeOnTheScreen();
+  });
+});
+
+describe('a tap on a notification of another workspace', () => {
+  let tap;
+
+  beforeEach(() => {
+    fakeApi.workspaces.push(createWorkspace({ id: CLINIC_ID, name: 'Palm Dental' }));
+    const conversation = fakeApi.addConversation({ workspaceId: CLINIC_ID });
+    tap = { type: 'new_message', workspaceId: CLINIC_ID, conversationId: conversation.id };
+  });
+
+  it('opens the conversation in the running app', async () => {
+    await renderApp(fakeApi, { device });
+
+    act(() => device.push.tapNotification(tap));
+
+    await waitForPathname(`/conversations/${tap.conversationId}`);
+  });
+
+  it('opens the conversation on a cold start', async () => {
+    device.push.launchTap = tap;
+
+    await renderApp(fakeApi, { device });
+
+    await waitForPathname(`/conversations/${tap.conversationId}`);
+  });
+
+  it('opens the conversation after sign-in', async () => {
+    device.push.launchTap = tap;
+    await renderApp(fakeApi, { device, isSignedIn: false });
+
+    await fillField('Email', fakeApi.user.email);
+    await fillField('Password', PASSWORD);
+    await pressButton('Sign in');
+
+    await waitForPathname(`/conversations/${tap.conversationId}`);
+  });
+
+  it.each(['/settings', '/workspaces'])('leads Back to the inbox of that workspace, not to %s', async (path) => {
+    await renderApp(fakeApi, { device, path });
+    act(() => device.push.tapNotification(tap));
+    await waitForPathname(`/conversations/${tap.conversationId}`);
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Palm Dental, switch workspace' })).toBeOnTheScreen();
+  });
+
+  it('shows a message without a membership', async () => {
+    fakeApi.workspaces = fakeApi.workspaces.filter(({ id }) => id === WORKSPACE_ID);
+    await renderApp(fakeApi, { device });
+
+    act(() => device.push.tapNotification(tap));
+
+    expect(await screen.findByText('You don’t have access to this conversation.')).toBeOnTheScreen();
+  });
+});
+
+describe('an open conversation', () => {
+  let conversation;
+
+  beforeEach(async () => {
+    conversation = fakeApi.addConversation();
+    await renderApp(fakeApi, { device, path: `/conversations/${conversation.id}` });
+  });
+
+  it('clears its notifications', () => {
+    expect(device.push.dismissConversationNotifications).toHaveBeenCalledWith(conversation.id);
+  });
+
+  it('suppresses its banners', () => {
+    expect(device.push.setVisibleConversation).toHaveBeenLastCalledWith(conversation.id);
+  });
+
+  it('stops suppressing banners when it closes', async () => {
+    await pressButton('Back');
+
+    await waitFor(() => expect(device.push.setVisibleConversation).toHaveBeenLastCalledWith(null));
+  });
+});
+
+it('sets the app badge to the unread count of all workspaces', async () => {
+  fakeApi.workspaces = [createWorkspace({ unreadCount: 7 }), createWorkspace({ id: CLINIC_ID, unreadCount: 23 })];
+
+  await renderApp(fakeApi, { device });
+
+  expect(device.push.setBadgeCount).toHaveBeenLastCalledWith(30);
+});
+
+it('clears every notification at sign-out', async () => {
+  const { store } = await renderApp(fakeApi, { device });
+
+  await act(() => store.dispatch(signOut()));
+
+  expect(device.push.dismissAllNotifications).toHaveBeenCalled();
+});

@@ -1,0 +1,31 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { getPathname } from './render-app';
+
+export async function pressControl(role: string, name: string | RegExp) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** An open sheet is modal, so only its own buttons match. */
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export function waitForPathname(pathname: string) {
+  return waitFor(() => expect(getPathname()).toBe(pathname));
+}
+
+/** Calls the `change` listeners that are still subscribed to the preset's AppState mock. */
+export async function returnToForeground() {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(
+    ([type], index) => type === 'change' && results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener('active')));
+}
