@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { getEmailedCode, NEW_PASSWORD, signIn } from '../test/account-fixtures';
+import { createApiClient } from '../test/api-client';
 import { createChannelRequest, createTestChannel } from '../test/channel-fixtures';
 import { createTestConversation } from '../test/conversation-fixtures';
 import { setUpTestServer } from '../test/test-server';
@@ -85,6 +86,15 @@ describe('the log', () => {
     await sendText('private-row');
 
     expect(findLoggedValues(['injected_failure', 'private-row'])).toEqual(['injected_failure']);
+  });
+});
+
+describe('a request without a body', () => {
+  it('may declare a JSON content type', async () => {
+    const { agent } = await createTestWorkspace(server);
+    const client = createApiClient(server.url, { ...agent.headers, 'Content-Type': 'application/json' });
+
+    expect((await client.delete('/me')).status).toBe(204);
   });
 });
 

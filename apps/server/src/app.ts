@@ -6,6 +6,7 @@ import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fas
 import type { ServerContext } from './context';
 import { NotFoundError } from './http/api-errors';
 import type { ApiServer } from './http/api-server';
+import { ignoreContentTypeWithoutBody } from './http/empty-body';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
 import { registerAccessControl } from './http/route-access';
@@ -25,6 +26,7 @@ export async function createApp(context: ServerContext): Promise<ApiServer> {
 
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  app.addHook('onRequest', ignoreContentTypeWithoutBody);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request) => {
     throw new NotFoundError('not_found', `No route matches the path for method=${request.method}`);
