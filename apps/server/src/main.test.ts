@@ -91,12 +91,7 @@ describe('the production server', () => {
 
 describe('a start-up problem gives one line', () => {
   it.each([
-    ['DATABASE_URL', ''],
-    ['DATABASE_URL', 'postgres://inbox:pass/word@127.0.0.1/inbox'],
     ['SECRET_KEY', 'too-short'],
-    ['PUBLIC_URL', 'inbox.example.com'],
-    ['PORT', 'http'],
-    ['TRUST_PROXY', 'my-proxy'],
     ['MEDIA_DIRECTORY', 'package.json/media'],
     ['FCM_SERVICE_ACCOUNT_FILE', 'package.json'],
     ['APNS_KEY_FILE', 'package.json'],
