@@ -24,12 +24,12 @@ async function startRecording(): Promise<Recording> {
     recorder.ondataavailable = ({ data }) => resolve(data);
   });
   recorder.start();
-  const startTimeMs = performance.now();
+  const startTimeMs = Date.now();
 
   return {
     getStatus: () => ({
       isRecording: recorder.state === 'recording',
-      durationMs: performance.now() - startTimeMs,
+      durationMs: Date.now() - startTimeMs,
       amplitude: measureAmplitude(analyser),
     }),
     async stop() {

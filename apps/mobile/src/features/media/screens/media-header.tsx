@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { navigateBack, NavigationHeader } from '../../../ui/layout/headers';
+import { useContactName } from '../../conversation/contact-name';
 
-export function MediaHeader({ title, trailing }: { title?: string; trailing?: ReactNode }): ReactNode {
+export function MediaHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const closeButton = <IconButton icon={X} variant="muted" label={t('close')} onPress={navigateBack} />;
   return <NavigationHeader title={title} leading={closeButton} trailing={trailing} />;
@@ -19,6 +20,6 @@ export function RecipientHeader({
   trailing?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation('media');
-  const name = contact.name || contact.phone;
-  return <MediaHeader title={name ? t('preview.recipient', { name }) : undefined} trailing={trailing} />;
+  const name = useContactName(contact);
+  return <MediaHeader title={t('preview.recipient', { name })} trailing={trailing} />;
 }
