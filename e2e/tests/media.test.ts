@@ -14,9 +14,9 @@ test('a photo from the camera moves from pending to sent', async ({ workspace, o
   await page.getByRole('button', { name: 'Take photo' }).tap();
   await page.getByRole('button', { name: 'Send', exact: true }).tap();
 
-  await expect(page.getByLabel('Sending', { exact: true })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Sending' })).toBeVisible();
   await (await suspendedUpload).continue();
-  await expect(page.getByLabel('Sent', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Sent' })).toBeVisible();
   expect(customer.receivedMessages).toMatchObject([{ kind: 'image', file: { mime: 'image/jpeg' } }]);
 });
 
@@ -28,7 +28,9 @@ test('a recorded voice message reaches the customer', async ({ workspace, openAp
   await expect(page.getByRole('timer')).toHaveText(/[1-9]/);
   await touch.release();
 
-  await expect.poll(() => customer.receivedMessages).toMatchObject([{ file: { mime: expect.stringMatching(/^audio/) } }]);
+  await expect
+    .poll(() => customer.receivedMessages)
+    .toMatchObject([{ file: { mime: expect.stringMatching(/^audio/) } }]);
 });
 
 test('a customer’s voice message plays', async ({ workspace, openApp }) => {
