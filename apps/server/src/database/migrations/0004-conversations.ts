@@ -54,6 +54,14 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on read_states (user_id, forced_unread, conversation_id) include (read_inbound_count);
 
+    create table unread_snapshots (
+      workspace_id uuid not null references workspaces on delete cascade,
+      user_id uuid not null references users,
+      complete_until timestamptz(3) not null,
+      conversation_ids uuid[] not null,
+      primary key (workspace_id, user_id)
+    );
+
     create table messages (
       id uuid primary key default gen_random_uuid(),
       conversation_id uuid not null references conversations on delete cascade,

@@ -52,6 +52,14 @@ export interface ConversationTables {
     forcedUnread: Generated<boolean>;
     version: Generated<number>;
   };
+  /** A cache that can be deleted at any time. See `unread-snapshots.ts`. */
+  unreadSnapshots: {
+    workspaceId: string;
+    userId: string;
+    /** `conversationIds` has every conversation with an unread message whose `lastMessageAt` precedes this time. */
+    completeUntil: Date;
+    conversationIds: string[];
+  };
   messages: {
     id: Generated<string>;
     conversationId: string;

@@ -16,7 +16,7 @@ import { createContactSearchPredicate } from '../contacts/contact-search';
 import { createContactPredicate } from './contact-conversations';
 import { createVisibilityPredicate, type WorkspaceViewer } from './conversation-access';
 import { loadConversationDetails, toConversation } from './conversation-details';
-import { createUnreadPredicate } from './unread';
+import { loadUnreadPredicate } from './unread-predicate';
 
 type ConversationQuery = SelectQueryBuilder<Tables, 'conversations', ConversationRow>;
 
@@ -29,12 +29,15 @@ const longestWaitFirstOrder = sql`conversations.needs_reply_since, conversations
 export async function listConversations(
   database: Database,
   viewer: WorkspaceViewer,
-  { limit, cursor, ...filters }: ConversationListQuery,
+  { limit, cursor, unread, ...filters }: ConversationListQuery,
 ): Promise<Page<Conversation>> {
   const isOrderedByWait = filters.needsReply === true;
   const sortOrder = isOrderedByWait ? longestWaitFirstOrder : newestFirstOrder;
 
   let query = selectFilteredConversations(database, viewer, filters);
+  if (unread) {
+    query = query.where(await loadUnreadPredicate(database, viewer));
+  }
   if (cursor !== undefined) {
     const [time, id] = decodeCursor(cursor, timeSortKeySchema);
     query = query.where(
@@ -53,7 +56,7 @@ export async function listConversations(
 function selectFilteredConversations(
   database: Database,
   viewer: WorkspaceViewer,
-  { channelId, status, assignee, unread, tracked, needsReply, snoozed, contactId, search = '' }: ConversationFilters,
+  { channelId, status, assignee, tracked, needsReply, snoozed, contactId, search = '' }: ConversationFilters,
 ): ConversationQuery {
   const hasSearch = normalizeSearchText(search) !== '';
   const isContactLookup = hasSearch || contactId !== undefined;
@@ -91,9 +94,6 @@ function selectFilteredConversations(
 
   if (channelId !== undefined) {
     query = query.where('channelId', 'in', channelId);
-  }
-  if (unread) {
-    query = query.where(createUnreadPredicate(viewer.userId));
   }
   if (tracked) {
     query = query.where('tracked', '=', true);

@@ -1,9 +1,10 @@
 import type { ServerModule } from '../server-module';
 import { endExpiredSnoozes } from './actions/snooze';
 import { registerConversationRoutes } from './routes';
+import { refreshUnreadSnapshots } from './unread-snapshots';
 import { sendWindowReminders } from './window-reminders';
 
 export const conversationsModule: ServerModule = {
   registerRoutes: registerConversationRoutes,
-  periodicTasks: { end_expired_snoozes: endExpiredSnoozes, send_window_reminders: sendWindowReminders },
+  periodicTasks: { end_expired_snoozes: endExpiredSnoozes, refresh_unread_snapshots: refreshUnreadSnapshots, send_window_reminders: sendWindowReminders },
 };

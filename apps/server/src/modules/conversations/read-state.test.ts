@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createTestConversation } from '../../../test/conversation-fixtures';
-import { setUpMessagingServer } from '../../../test/messaging-server';
+import { HOUR_MS, setUpMessagingServer } from '../../../test/messaging-server';
+import { refreshUnreadSnapshot } from './unread-snapshots';
 
 const { server, createInbox, createThread } = await setUpMessagingServer();
 
@@ -104,6 +105,25 @@ describe('POST /conversations/mark-all-read', () => {
     await thread.agent.post('/conversations/mark-all-read');
 
     expect(await getWorkspaceUnreadCount(thread[memberName])).toBe(expectedCount);
+  });
+});
+
+describe('the unread count with an unread snapshot', () => {
+  it.each([
+    ['nothing changes', 1, () => undefined],
+    ['the unread conversation is read', 0, ({ agent }) => agent.post('/conversations/mark-all-read')],
+    ['the read conversation gets a message', 2, ({ customer }) => customer.sendText('Fourth')],
+    ['the read conversation is marked as unread', 2, ({ putReadState }) => putReadState({ forcedUnread: true })],
+  ])('after %s is %i', async (_title, expectedCount, applyChange) => {
+    const thread = await createUnreadThread();
+    await thread.putReadState({ lastReadSequence: 3 });
+    await createTestConversation(server, thread.channel);
+    await server.advanceClock(HOUR_MS);
+    await refreshUnreadSnapshot(server.context, thread.agent);
+
+    await applyChange(thread);
+
+    expect(await getWorkspaceUnreadCount(thread.agent)).toBe(expectedCount);
   });
 });
 

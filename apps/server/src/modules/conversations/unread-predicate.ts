@@ -1,0 +1,34 @@
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database';
+import type { MembershipKey } from '../workspaces/memberships';
+
+/**
+ * Returns the SQL form of `getUnreadCount(…) > 0`, for a query on `conversations`.
+ * The member's unread snapshot, if there is one, narrows the rows to examine without changing the result.
+ */
+export async function loadUnreadPredicate(
+  database: Database,
+  { workspaceId, userId }: MembershipKey,
+): Promise<RawBuilder<SqlBool>> {
+  const forcedUnreadIds = sql`(select conversation_id from read_states where user_id = ${userId} and forced_unread)`;
+  const isUnread = sql<SqlBool>`(
+    not exists (
+      select from read_states
+      where conversation_id = conversations.id and user_id = ${userId}
+        and read_inbound_count >= conversations.inbound_count and not forced_unread
+    )
+    and (conversations.inbound_count > 0 or conversations.id in ${forcedUnreadIds})
+  )`;
+
+  const snapshot = await database
+    .selectFrom('unreadSnapshots')
+    .select(['completeUntil', sql<string[]>`conversation_ids || array${forcedUnreadIds}`.as('candidateIds')])
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (snapshot === undefined) {
+    return isUnread;
+  }
+  const { completeUntil, candidateIds } = snapshot;
+  return sql`(${isUnread} and (last_message_at >= ${completeUntil} or conversations.id = any(${candidateIds})))`;
+}
