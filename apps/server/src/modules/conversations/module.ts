@@ -6,5 +6,9 @@ import { sendWindowReminders } from './window-reminders';
 
 export const conversationsModule: ServerModule = {
   registerRoutes: registerConversationRoutes,
-  periodicTasks: { end_expired_snoozes: endExpiredSnoozes, refresh_unread_snapshots: refreshUnreadSnapshots, send_window_reminders: sendWindowReminders },
+  periodicTasks: {
+    end_expired_snoozes: endExpiredSnoozes,
+    refresh_unread_snapshots: refreshUnreadSnapshots,
+    send_window_reminders: sendWindowReminders,
+  },
 };

@@ -31,10 +31,7 @@ export async function markAllConversationsRead(database: Database, viewer: Works
 }
 
 /** A new member starts with the resolved and archived history read. */
-export async function markClosedConversationsRead(
-  database: Database,
-  member: MembershipKey,
-): Promise<void> {
+export async function markClosedConversationsRead(database: Database, member: MembershipKey): Promise<void> {
   await markConversationsRead(
     database,
     member,
