@@ -20,6 +20,11 @@ textarea {
   field-sizing: content;
 }
 
+/* A browser scrolls `overflow: hidden` to reveal a focused element, which displaces a sheet that is still opening. */
+div[style*='overflow: hidden;'] {
+  overflow: clip !important;
+}
+
 .date-input {
   padding: 14px;
   border: 1px solid #8884;

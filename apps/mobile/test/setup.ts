@@ -15,3 +15,9 @@ jest.mock('react-native-reanimated/mock', () => {
   return { ...reanimatedMock, makeMutable: reanimatedMock.useSharedValue, useReducedMotion: () => false };
 });
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// The sheet's own scroll view needs a native view handle, which the test renderer does not have.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetScrollView: require('react-native').ScrollView,
+}));

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ColorScheme } from '@inbox/design-tokens';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useLanguage } from '../i18n/i18n';
 import { ToastProvider } from './feedback/toast-provider';
+import { SheetProvider } from './sheets/sheet-provider';
 import { DirectionContext, DirectionRoot } from './theme/direction';
 import { ColorSchemeContext } from './theme/theme';
 
@@ -23,7 +23,7 @@ export function UiProvider({ colorScheme, children }: UiProviderProps): ReactNod
           <KeyboardProvider>
             <DirectionRoot>
               <ToastProvider>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SheetProvider>{children}</SheetProvider>
               </ToastProvider>
             </DirectionRoot>
           </KeyboardProvider>

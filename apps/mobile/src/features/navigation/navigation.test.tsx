@@ -102,7 +102,7 @@ describe('links', () => {
     async (path) => {
       await renderApp(fakeApi, { path, isSignedIn: false });
 
-      await waitForPathname('/sign-in');
+      expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
     },
   );
 

@@ -4,7 +4,8 @@ import { PASSWORD, setUpFakeApi } from '../../../test/fake-api';
 import { createFakeDevice, type FakeDevice } from '../../../test/fake-device';
 import { renderApp } from '../../../test/render-app';
 import { stubRoute } from '../../../test/stub-route';
-import { fillField, pressButton, returnToForeground, waitForPathname } from '../../../test/user-actions';
+import { setAppState } from '../../../test/test-store';
+import { fillField, pressButton, waitForPathname } from '../../../test/user-actions';
 import { signOut } from '../../store/auth/auth-thunks';
 import { preferencesChanged } from '../../store/preferences/preferences-slice';
 
@@ -64,9 +65,10 @@ describe('permission', () => {
   it('registers the device after a grant in the system settings', async () => {
     device.push.permission = 'denied';
     await renderApp(fakeApi, { device, path: '/settings' });
+    act(() => setAppState('background'));
     device.push.permission = 'granted';
 
-    await returnToForeground();
+    act(() => setAppState('active'));
 
     await waitForRegistration({ token: 'push-token-1' });
   });

@@ -1,7 +1,8 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../../device/device';
 import type { PushPermission } from '../../device/push-service';
-import { subscribeToForeground } from './subscribe-to-foreground';
+import { selectIsForeground } from '../../store/connection/connection-slice';
+import { useAppSelector } from '../../store/hooks';
 
 interface PushPermissionState {
   /** Null until the system has answered. */
@@ -22,9 +23,14 @@ export function usePushPermission(): PushPermissionState {
 /** Reads the permission again in the foreground, because the user can change it in the system settings. */
 export function useSystemPushPermission(): PushPermissionState {
   const { push } = useDevice();
+  const isForeground = useAppSelector(selectIsForeground);
   const [permission, setPermission] = useState<PushPermission | null>(null);
 
-  useEffect(() => subscribeToForeground(() => void push.getPermission().then(setPermission)), [push]);
+  useEffect(() => {
+    if (isForeground) {
+      void push.getPermission().then(setPermission);
+    }
+  }, [push, isForeground]);
 
   return useMemo(
     () => ({ permission, requestPermission: () => void push.requestPermission().then(setPermission) }),

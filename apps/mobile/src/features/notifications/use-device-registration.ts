@@ -4,10 +4,9 @@ import { useDevice } from '../../device/device';
 import type { PushPermission } from '../../device/push-service';
 import { useLanguage } from '../../i18n/i18n';
 import { selectAuthStatus } from '../../store/auth/auth-slice';
-import { selectIsOffline } from '../../store/connection/connection-slice';
+import { selectIsForeground, selectIsOffline } from '../../store/connection/connection-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { registerDevice } from './notification-thunks';
-import { subscribeToForeground } from './subscribe-to-foreground';
 
 /** The effects below repeat their request on the next reconnection, so a failure needs no other handling. */
 function ignoreFailure(): void {
@@ -22,7 +21,8 @@ export function useDeviceRegistration(permission: PushPermission | null): void {
   const language = useLanguage();
   const authStatus = useAppSelector(selectAuthStatus);
   const isOffline = useAppSelector(selectIsOffline);
-  const canRegister = authStatus === 'signed_in' && permission === 'granted' && !isOffline;
+  const isForeground = useAppSelector(selectIsForeground);
+  const canRegister = authStatus === 'signed_in' && permission === 'granted' && isForeground && !isOffline;
   const channelName = t('channelName');
 
   useEffect(() => {
@@ -34,12 +34,8 @@ export function useDeviceRegistration(permission: PushPermission | null): void {
       return;
     }
     const sendRegistration = (): void => void dispatch(registerDevice(language)).catch(ignoreFailure);
-    const unsubscribeFromTokenChanges = push.subscribeToTokenChanges(sendRegistration);
-    const unsubscribeFromForeground = subscribeToForeground(sendRegistration);
-    return () => {
-      unsubscribeFromTokenChanges();
-      unsubscribeFromForeground();
-    };
+    sendRegistration();
+    return push.subscribeToTokenChanges(sendRegistration);
   }, [canRegister, dispatch, language, push]);
 
   // After a sign-out while offline the server still holds the token, and Android needs a connection to invalidate it.

@@ -2,10 +2,10 @@ import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useDevice } from '../../device/device';
 import { selectAuthStatus } from '../../store/auth/auth-slice';
+import { selectIsForeground } from '../../store/connection/connection-slice';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/store-types';
 import { selectWorkspaces } from '../../store/workspaces/workspaces-slice';
-import { subscribeToForeground } from './subscribe-to-foreground';
 
 const CONVERSATION_PATH_PATTERN = /^\/conversations\/([^/]+)$/;
 
@@ -18,17 +18,22 @@ export function usePresentedNotifications(): void {
   const { push } = useDevice();
   const totalUnreadCount = useAppSelector(selectTotalUnreadCount);
   const isSignedOut = useAppSelector(selectAuthStatus) === 'signed_out';
-  const visibleConversationId = CONVERSATION_PATH_PATTERN.exec(usePathname())?.[1] ?? null;
+  const isForeground = useAppSelector(selectIsForeground);
+  const openConversationId = CONVERSATION_PATH_PATTERN.exec(usePathname())?.[1] ?? null;
+  const visibleConversationId = isForeground ? openConversationId : null;
 
   // A push sets the badge while the app is in the background.
-  useEffect(() => subscribeToForeground(() => void push.setBadgeCount(totalUnreadCount)), [push, totalUnreadCount]);
+  useEffect(() => {
+    if (isForeground) {
+      void push.setBadgeCount(totalUnreadCount);
+    }
+  }, [push, isForeground, totalUnreadCount]);
 
   useEffect(() => {
     push.setVisibleConversation(visibleConversationId);
-    if (visibleConversationId === null) {
-      return;
+    if (visibleConversationId !== null) {
+      void push.dismissConversationNotifications(visibleConversationId);
     }
-    return subscribeToForeground(() => void push.dismissConversationNotifications(visibleConversationId));
   }, [push, visibleConversationId]);
 
   useEffect(() => {

@@ -14,6 +14,7 @@ import {
   SheetHeader,
   type SheetHeaderProps,
 } from './sheet-parts';
+import { useOpenSheetRegistration } from './sheet-provider';
 
 const TALL_SNAP_POINTS = ['88%'];
 const ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
@@ -50,6 +51,7 @@ function PresentedSheet({
 }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  useOpenSheetRegistration();
   useHardwareBack(headerProps.onBack ?? onClose);
 
   useEffect(() => {

@@ -3,14 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../ui/controls/button';
 import { IconCircle } from '../../../ui/display/icon-circle';
-import { ErrorBanner } from '../../../ui/feedback/banner';
 import { AuthScreen } from '../auth-screen';
 import { CodeField, EmailField } from '../credential-fields';
 import { selectCurrentUser } from '../../../store/auth/auth-slice';
 import { useAppSelector } from '../../../store/hooks';
 import { useIsSignedIn } from '../use-is-signed-in';
+import { FormSubmit } from '../../requests/form-submit';
 import { useRequestForm } from '../../requests/use-request-form';
 import { DoneStep } from './done-step';
 import { useAcceptInvitationMutation, useVerifyInvitationMutation } from './email-code-api';
@@ -101,8 +100,7 @@ function InvitationCodeStep({
         onSubmitEditing={() => form.setFocus('code')}
       />
       <CodeField control={form.control} name="code" onSubmitEditing={form.submit} />
-      <ErrorBanner message={form.errorMessage} />
-      <Button label={t('common:continue')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <FormSubmit form={form} label={t('common:continue')} />
     </AuthScreen>
   );
 }

@@ -2,11 +2,10 @@ import { confirmPasswordResetSchema } from '@inbox/domain';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../ui/controls/button';
 import { IconCircle } from '../../../ui/display/icon-circle';
-import { ErrorBanner } from '../../../ui/feedback/banner';
 import { AuthScreen } from '../auth-screen';
 import { NewPasswordField } from '../credential-fields';
+import { FormSubmit } from '../../requests/form-submit';
 import { useRequestForm } from '../../requests/use-request-form';
 
 const passwordFormSchema = confirmPasswordResetSchema.pick({ password: true });
@@ -38,8 +37,7 @@ export function NewPasswordStep({
   return (
     <AuthScreen illustration={<IconCircle icon={LockKeyhole} />} title={title} description={description}>
       <NewPasswordField control={form.control} name="password" autoFocus onSubmitEditing={form.submit} />
-      <ErrorBanner message={form.errorMessage} action={restartAction} />
-      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} />
+      <FormSubmit form={form} label={submitLabel} errorAction={restartAction} />
     </AuthScreen>
   );
 }

@@ -6,14 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../../i18n/i18n';
-import { Button } from '../../../ui/controls/button';
 import { TextButton } from '../../../ui/controls/text-button';
 import { IconCircle } from '../../../ui/display/icon-circle';
-import { ErrorBanner } from '../../../ui/feedback/banner';
 import { useToast } from '../../../ui/feedback/toast';
 import { useErrorToast } from '../../requests/use-error-toast';
 import { AuthScreen } from '../auth-screen';
 import { CodeField, EmailField } from '../credential-fields';
+import { FormSubmit } from '../../requests/form-submit';
 import { useRequestForm } from '../../requests/use-request-form';
 import { useRequestPasswordResetMutation, useVerifyResetCodeMutation } from './email-code-api';
 
@@ -42,8 +41,7 @@ export function ResetEmailStep({ defaultEmail, onSent }: ResetEmailStepProps): R
       description={t('reset.emailDescription')}
     >
       <EmailField control={form.control} name="email" autoFocus enterKeyHint="send" onSubmitEditing={form.submit} />
-      <ErrorBanner message={form.errorMessage} />
-      <Button label={t('reset.sendCode')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <FormSubmit form={form} label={t('reset.sendCode')} />
     </AuthScreen>
   );
 }
@@ -83,8 +81,7 @@ export function ResetCodeStep({ email, onChangeEmail, onVerified }: ResetCodeSte
       description={t('reset.codeDescription', { email })}
     >
       <CodeField control={form.control} name="code" autoFocus onSubmitEditing={form.submit} />
-      <ErrorBanner message={form.errorMessage} />
-      <Button label={t('common:continue')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <FormSubmit form={form} label={t('common:continue')} />
       <View style={styles.links}>
         <TextButton variant="subhead" label={t('reset.resendCode')} disabled={isResending} onPress={resendCode} />
         <TextButton variant="subhead" label={t('reset.changeEmail')} onPress={onChangeEmail} />

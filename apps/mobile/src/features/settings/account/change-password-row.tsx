@@ -4,14 +4,13 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../../store/hooks';
-import { Button } from '../../../ui/controls/button';
-import { ErrorBanner } from '../../../ui/feedback/banner';
 import { useToast } from '../../../ui/feedback/toast';
 import { FormFields } from '../../../ui/forms/form-fields';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Sheet } from '../../../ui/sheets/sheet';
 import { NewPasswordField, PasswordField } from '../../auth/credential-fields';
 import { useOfflineReason } from '../../requests/use-offline-reason';
+import { FormSubmit } from '../../requests/form-submit';
 import { useRequestForm } from '../../requests/use-request-form';
 import { changePassword } from '../settings-thunks';
 
@@ -60,8 +59,7 @@ function ChangePasswordForm({ onSaved }: { onSaved: () => void }): ReactNode {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
-      <ErrorBanner message={form.errorMessage} />
-      <Button label={t('common:save')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <FormSubmit form={form} label={t('common:save')} />
     </FormFields>
   );
 }

@@ -6,16 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { selectCurrentUser } from '../../../store/auth/auth-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { Button } from '../../../ui/controls/button';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Avatar } from '../../../ui/display/avatar';
 import { Icon } from '../../../ui/display/icon';
-import { ErrorBanner } from '../../../ui/feedback/banner';
+import { useToast } from '../../../ui/feedback/toast';
 import { FormFields } from '../../../ui/forms/form-fields';
 import { FormTextField } from '../../../ui/forms/form-text-field';
 import { Sheet } from '../../../ui/sheets/sheet';
 import { Text } from '../../../ui/text/text';
 import { useOfflineReason } from '../../requests/use-offline-reason';
+import { FormSubmit } from '../../requests/form-submit';
 import { useRequestForm } from '../../requests/use-request-form';
 import { updateCurrentUser } from '../settings-thunks';
 
@@ -24,6 +24,7 @@ const profileFormSchema = updateUserSchema.pick({ displayName: true }).required(
 export function ProfileRow(): ReactNode {
   const { t } = useTranslation('settings');
   const user = useAppSelector(selectCurrentUser);
+  const showToast = useToast();
   const offlineReason = useOfflineReason();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!user) {
@@ -35,8 +36,8 @@ export function ProfileRow(): ReactNode {
       <Pressable
         feedback="highlight"
         accessibilityHint={t('profile.title')}
-        disabledReason={offlineReason}
-        onPress={() => setIsSheetOpen(true)}
+        // `disabledReason` would dim the name and the email, which must stay readable offline.
+        onPress={() => (offlineReason ? showToast({ message: offlineReason }) : setIsSheetOpen(true))}
         style={styles.row}
       >
         <Avatar id={user.id} name={user.displayName} imageUrl={user.avatarUrl} size={52} />
@@ -80,8 +81,7 @@ function ProfileForm({ displayName, onSaved }: { displayName: string; onSaved: (
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-      <ErrorBanner message={form.errorMessage} />
-      <Button label={t('common:save')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <FormSubmit form={form} label={t('common:save')} />
     </FormFields>
   );
 }
