@@ -16,7 +16,7 @@ import { createContactSearchPredicate } from '../contacts/contact-search';
 import { createContactPredicate } from './contact-conversations';
 import { createVisibilityPredicate, type WorkspaceViewer } from './conversation-access';
 import { loadConversationDetails, toConversation } from './conversation-details';
-import { loadUnreadPredicate } from './unread-predicate';
+import { loadUnreadPredicate } from './read-states/unread-predicate';
 
 type ConversationQuery = SelectQueryBuilder<Tables, 'conversations', ConversationRow>;
 

@@ -1,7 +1,7 @@
 import type { ServerModule } from '../server-module';
 import { endExpiredSnoozes } from './actions/snooze';
 import { registerConversationRoutes } from './routes';
-import { refreshUnreadSnapshots } from './unread-snapshots';
+import { refreshUnreadSnapshots } from './read-states/unread-snapshots';
 import { sendWindowReminders } from './window-reminders';
 
 export const conversationsModule: ServerModule = {

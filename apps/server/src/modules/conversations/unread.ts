@@ -3,7 +3,7 @@ import type { Database } from '../../database/database';
 import { publishChanges } from '../realtime/publish-changes';
 import type { MembershipKey } from '../workspaces/memberships';
 import { createVisibilityPredicate, type WorkspaceViewer } from './conversation-access';
-import { loadUnreadPredicate } from './unread-predicate';
+import { loadUnreadPredicate } from './read-states/unread-predicate';
 
 /** Clients show this count as "99+". */
 const MAX_UNREAD_CONVERSATION_COUNT = 100;

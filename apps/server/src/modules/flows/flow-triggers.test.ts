@@ -24,6 +24,15 @@ describe('the default flow', () => {
     expect(inbox.customer.receivedTexts).toEqual(['Order number?']);
   });
 
+  it('does not answer a blocked contact', async () => {
+    const thread = await createThread();
+    await createDefaultFlow(thread, welcomeSteps);
+    await thread.agent.patch(`/contacts/${thread.contactId}`, { blocked: true });
+    await thread.agent.patch(thread.path, { status: 'archived' });
+
+    expect(await getBotReplies(thread, 'Hello again')).toEqual([]);
+  });
+
   it('does not take a duplicate webhook as an answer', async () => {
     const inbox = await createInbox();
     await createDefaultFlow(inbox, [...questionSteps, createMessageStep('Thanks')]);

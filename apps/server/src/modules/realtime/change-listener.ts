@@ -57,6 +57,9 @@ class ChangeListener {
       this.reconnect(client, error);
       return;
     }
+    if (client !== this.client) {
+      return;
+    }
     this.isConnected = true;
     // A connection that only listens would not notice a network partition.
     this.timer = setInterval(() => {

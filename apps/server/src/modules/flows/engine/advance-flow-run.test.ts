@@ -17,6 +17,10 @@ const menuSteps = [
   { id: 'end', type: 'handoff' },
 ];
 const waitSteps = [createMessageStep('Before'), { type: 'wait', durationSec: 600 }, createMessageStep('After')];
+const createAssignmentSteps = ({ agent }) => [
+  createQuestionStep('Order number?'),
+  { type: 'assign', assigneeId: agent.userId },
+];
 
 /** `steps` can be a function of the inbox, for steps that name its tags or members. */
 async function startFlow(steps, inboxOptions) {
@@ -119,6 +123,15 @@ describe('action steps', () => {
     expect(await getConversation()).toMatchObject({ assigneeId: agent.userId });
   });
 
+  it('keep a member who claimed the conversation during the run', async () => {
+    const { colleague, path, sendAnswer, getConversation } = await startFlow(createAssignmentSteps);
+    await colleague.patch(path, { assigneeId: colleague.userId });
+
+    await sendAnswer('1042');
+
+    expect(await getConversation()).toMatchObject({ assigneeId: colleague.userId });
+  });
+
   it('set the status', async () => {
     const { getConversation } = await startFlow([{ type: 'set_status', status: 'pending' }]);
 
@@ -126,10 +139,7 @@ describe('action steps', () => {
   });
 
   it('fail the run when the member to assign was removed', async () => {
-    const { admin, agent, sendAnswer, getLastEvent } = await startFlow((inbox) => [
-      createQuestionStep('Order number?'),
-      { type: 'assign', assigneeId: inbox.agent.userId },
-    ]);
+    const { admin, agent, sendAnswer, getLastEvent } = await startFlow(createAssignmentSteps);
     await admin.delete(`/admin/users/${agent.userId}`);
 
     await sendAnswer('1042');

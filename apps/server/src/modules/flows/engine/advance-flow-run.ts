@@ -39,7 +39,7 @@ export async function advanceFlowRun({ database, clock }: ServerContext, payload
       return;
     }
     const target = await getDeliveryTarget(transaction, conversation);
-    await executeSteps({ transaction, target, now, conversation }, run);
+    await executeSteps({ transaction, target, now, conversation, startedBy: run.startedBy }, run);
   });
 }
 

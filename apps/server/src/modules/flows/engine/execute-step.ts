@@ -32,9 +32,11 @@ export async function executeStep(state: RunState, step: FlowStep): Promise<Step
   }
 }
 
+/** A flow takes a conversation from its assignee only when that member started the run. */
 async function assignMember(state: RunState, assigneeId: string): Promise<StepResult> {
   const { transaction, conversation, now } = state;
-  if (conversation.assigneeId === assigneeId) {
+  const isReassignable = conversation.assigneeId === null || conversation.assigneeId === state.startedBy;
+  if (!isReassignable || conversation.assigneeId === assigneeId) {
     return { type: 'continue' };
   }
   if (!(await tryLockMembership(transaction, { workspaceId: conversation.workspaceId, userId: assigneeId }))) {

@@ -7,6 +7,8 @@ import type { HandoffOutcome } from '../stop-bot';
 export interface RunState {
   readonly transaction: Transaction;
   readonly target: DeliveryTarget;
+  /** The member who started the run, or null when a customer message triggered it. */
+  readonly startedBy: string | null;
   readonly now: Date;
   conversation: ConversationRow;
 }

@@ -14,7 +14,7 @@ export async function resendMessage(
   viewer: WorkspaceViewer,
   messageId: string,
 ): Promise<Message> {
-  await context.database.transaction().execute(async (transaction) => {
+  return context.database.transaction().execute(async (transaction) => {
     const { conversation, message } = await lockAuthorizedMessage(transaction, viewer, messageId);
     const { status, senderType } = message;
     if (status !== 'failed') {
@@ -37,6 +37,6 @@ export async function resendMessage(
     const takenConversation = await takeOverConversation(transaction, conversation, viewer.userId, now);
     await updateMessage(transaction, { conversation: takenConversation, message }, changes, staffReplyChanges);
     await enqueueDelivery(transaction, conversation.id);
+    return getMessage({ ...context, database: transaction }, messageId);
   });
-  return getMessage(context, messageId);
 }

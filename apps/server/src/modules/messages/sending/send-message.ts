@@ -1,4 +1,5 @@
 import type { Message, SendMessageRequest } from '@inbox/domain';
+import type { Clock } from '../../../clock';
 import type { ServerContext } from '../../../context';
 import { isUniqueViolation, type Database, type Transaction } from '../../../database/database';
 import type { ConversationRow } from '../../../database/tables/conversations';
@@ -26,8 +27,10 @@ export async function sendMessage(
   }
 
   try {
-    const messageId = await storeMessage(context, sender, request);
-    return { message: await getMessage(context, messageId), isCreated: true };
+    return await context.database.transaction().execute(async (transaction) => {
+      const messageId = await storeMessage(transaction, sender, request, context.clock);
+      return { message: await getMessage({ ...context, database: transaction }, messageId), isCreated: true };
+    });
   } catch (error) {
     if (isUniqueViolation(error, 'messages_client_id_key')) {
       // A concurrent request has committed the same clientId, so the second call finds its message.
@@ -55,21 +58,21 @@ async function findStoredMessageId(
 }
 
 async function storeMessage(
-  { database, clock }: ServerContext,
+  transaction: Transaction,
   sender: WorkspaceViewer,
   request: SendMessageRequest,
+  clock: Clock,
 ): Promise<string> {
-  return database.transaction().execute(async (transaction) => {
-    const conversation = await lockAuthorizedConversation(transaction, sender, request.conversationId);
-    await assertQuotable(transaction, request);
+  const conversation = await lockAuthorizedConversation(transaction, sender, request.conversationId);
+  await assertQuotable(transaction, request);
 
-    const authorship = { senderUserId: sender.userId, createdAt: clock.now() };
-    if (request.kind === 'note') {
-      const { clientId, body, replyToId, mentionedUserIds } = request;
-      return appendNote(transaction, conversation, { ...authorship, clientId, body, replyToId, mentionedUserIds });
-    }
-    return appendReply(transaction, conversation, request, authorship);
-  });
+  // The time is read while the lock is held, so that `createdAt` increases with `sequence`.
+  const columns = { senderUserId: sender.userId, createdAt: clock.now() };
+  if (request.kind === 'note') {
+    const { clientId, body, replyToId, mentionedUserIds } = request;
+    return appendNote(transaction, conversation, { ...columns, clientId, body, replyToId, mentionedUserIds });
+  }
+  return appendReply(transaction, conversation, request, columns);
 }
 
 async function appendReply(

@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import type { ServerContext } from '../../context';
-import { selectActiveMemberships, type MembershipKey } from '../workspaces/memberships';
+import type { ServerContext } from '../../../context';
+import { selectActiveMemberships, type MembershipKey } from '../../workspaces/memberships';
 import { loadUnreadPredicate } from './unread-predicate';
 
 /** A smaller workspace is scanned in a few milliseconds. */

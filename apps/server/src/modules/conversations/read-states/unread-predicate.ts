@@ -1,6 +1,6 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import type { Database } from '../../database/database';
-import type { MembershipKey } from '../workspaces/memberships';
+import type { Database } from '../../../database/database';
+import type { MembershipKey } from '../../workspaces/memberships';
 
 /**
  * Returns the SQL form of `getUnreadCount(…) > 0`, for a query on `conversations`.

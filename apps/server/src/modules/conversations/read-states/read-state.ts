@@ -1,9 +1,9 @@
 import type { ReadState, UpdateReadStateRequest } from '@inbox/domain';
 import { sql } from 'kysely';
-import type { Database, Transaction } from '../../database/database';
-import { enqueueReadReceipt } from '../delivery/read-receipts';
-import { publishChanges } from '../realtime/publish-changes';
-import { lockAuthorizedConversation, type WorkspaceViewer } from './conversation-access';
+import type { Database, Transaction } from '../../../database/database';
+import { enqueueReadReceipt } from '../../delivery/read-receipts';
+import { publishChanges } from '../../realtime/publish-changes';
+import { lockAuthorizedConversation, type WorkspaceViewer } from '../conversation-access';
 
 export async function updateReadState(
   database: Database,

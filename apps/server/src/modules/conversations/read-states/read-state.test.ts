@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createTestConversation } from '../../../test/conversation-fixtures';
-import { HOUR_MS, setUpMessagingServer } from '../../../test/messaging-server';
+import { createTestConversation } from '../../../../test/conversation-fixtures';
+import { HOUR_MS, setUpMessagingServer } from '../../../../test/messaging-server';
 import { refreshUnreadSnapshot } from './unread-snapshots';
 
 const { server, createInbox, createThread } = await setUpMessagingServer();
