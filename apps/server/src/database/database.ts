@@ -17,9 +17,16 @@ export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPool(databaseUrl, MAX_POOL_SIZE, logger) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export function createPool(databaseUrl: string, maxSize: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: MAX_POOL_SIZE,
+    max: maxSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
 
@@ -27,11 +34,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'Database connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return pool;
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {

@@ -1,5 +1,6 @@
 import { parseCronItems, run as runWorkers, type Runner, type TaskList } from 'graphile-worker';
 import type { ServerContext } from '../context';
+import { createPool } from '../database/database';
 import { serverModules } from '../modules/server-modules';
 import { createWorkerLogger } from './worker-logger';
 
@@ -7,7 +8,7 @@ import { createWorkerLogger } from './worker-logger';
 const JOB_CONCURRENCY = 16;
 const JOB_POOL_SIZE = 4;
 
-export async function startWorkers(context: ServerContext): Promise<Runner> {
+export async function startWorkers(context: ServerContext): Promise<Pick<Runner, 'stop'>> {
   const jobHandlers = serverModules.flatMap((serverModule) => Object.entries(serverModule.jobHandlers ?? {}));
   const periodicTasks = serverModules.flatMap((serverModule) => Object.entries(serverModule.periodicTasks ?? {}));
 
@@ -16,10 +17,10 @@ export async function startWorkers(context: ServerContext): Promise<Runner> {
     taskList[jobName] = (payload) => handleJob(context, payload);
   }
 
-  return runWorkers({
-    connectionString: context.configuration.DATABASE_URL,
+  const pgPool = createPool(context.configuration.DATABASE_URL, JOB_POOL_SIZE, context.logger);
+  const runner = await runWorkers({
+    pgPool,
     concurrency: JOB_CONCURRENCY,
-    maxPoolSize: JOB_POOL_SIZE,
     noHandleSignals: true,
     logger: createWorkerLogger(context.logger),
     taskList,
@@ -27,4 +28,11 @@ export async function startWorkers(context: ServerContext): Promise<Runner> {
       periodicTasks.map(([task]) => ({ task, match: '* * * * *', options: { backfillPeriod: 0, maxAttempts: 1 } })),
     ),
   });
+
+  return {
+    async stop() {
+      await runner.stop();
+      await pgPool.end();
+    },
+  };
 }
