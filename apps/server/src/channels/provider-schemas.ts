@@ -45,4 +45,4 @@ export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<I
 }
 
 /** For items that are parsed one at a time, so that an invalid one can be stored raw. */
-export const rawListSchema = createListSchema(z.unknown());
+export const rawListSchema = z.custom<unknown[]>(Array.isArray).catch([]);

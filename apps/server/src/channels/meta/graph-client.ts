@@ -51,7 +51,8 @@ export function createGraphClient({ baseUrl, accessToken, classifyError }: Graph
 
   return {
     headers,
-    get: (path, query, schema) => sendRequest(`${createUrl(path)}?${new URLSearchParams(query)}`, {}, schema),
+    get: (path, query, schema) =>
+      sendRequest(`${createUrl(path)}?${new URLSearchParams(query).toString()}`, {}, schema),
     post: (path, fields, schema, signal) =>
       sendRequest(createUrl(path), { method: 'POST', body: encodeRequestBody(fields), signal }, schema),
   };

@@ -1,9 +1,19 @@
 import type { ChannelType } from '@inbox/domain';
 import { z } from 'zod';
+import { PayloadTooLargeError } from '../../http/api-errors';
 import type { InboundEvent } from '../inbound-event';
 import { parseMessengerEntry } from '../messenger/parse-entry';
-import { createListSchema, ignoreInvalid, optionalIdSchema, providerIdSchema } from '../provider-schemas';
+import {
+  createListSchema,
+  ignoreInvalid,
+  optionalIdSchema,
+  providerIdSchema,
+  rawListSchema,
+} from '../provider-schemas';
 import { parseWhatsAppChange } from '../whatsapp/parse-change';
+
+/** Meta batches up to 1,000 updates. The limit bounds the work that precedes signature verification. */
+const MAX_SECTION_COUNT = 5000;
 
 /** The items of a Meta webhook that are addressed to one channel, or to every channel of one business account. */
 export interface WebhookSection {
@@ -15,10 +25,11 @@ export interface WebhookSection {
   parseEvents: () => InboundEvent[];
 }
 
-const entrySchema = z.looseObject({ id: optionalIdSchema });
-type Entry = z.infer<typeof entrySchema>;
+const envelopeSchema = z.object({ object: z.string(), entry: rawListSchema });
 
-const envelopeSchema = z.object({ object: z.string(), entry: createListSchema(entrySchema) });
+const entrySchema = z.looseObject({ id: optionalIdSchema, changes: rawListSchema });
+type Entry = z.infer<typeof entrySchema>;
+const entriesSchema = createListSchema(entrySchema);
 
 const changesSchema = createListSchema(
   z.object({
@@ -30,15 +41,32 @@ const changesSchema = createListSchema(
 /** Returns no section for a product that this server does not handle. */
 export function splitMetaWebhook(body: unknown): WebhookSection[] {
   const envelope = envelopeSchema.safeParse(body).data;
+  const entries = parseEntries(envelope?.entry ?? []);
   switch (envelope?.object) {
     case 'whatsapp_business_account':
-      return envelope.entry.flatMap(splitWhatsAppEntry);
+      return entries.flatMap(splitWhatsAppEntry);
     case 'page':
-      return envelope.entry.flatMap((entry) => toMessengerSection('messenger', entry) ?? []);
+      return entries.flatMap((entry) => toMessengerSection('messenger', entry) ?? []);
     case 'instagram':
-      return envelope.entry.flatMap((entry) => toMessengerSection('instagram', entry) ?? []);
+      return entries.flatMap((entry) => toMessengerSection('instagram', entry) ?? []);
     default:
       return [];
+  }
+}
+
+function parseEntries(rawEntries: unknown[]): Entry[] {
+  checkSectionCount(rawEntries.length);
+  const entries = entriesSchema.parse(rawEntries);
+  checkSectionCount(entries.reduce((changeCount, { changes }) => changeCount + changes.length, 0));
+  return entries;
+}
+
+function checkSectionCount(sectionCount: number): void {
+  if (sectionCount > MAX_SECTION_COUNT) {
+    throw new PayloadTooLargeError(
+      'payload_too_large',
+      `Too many entries or changes: count=${sectionCount}, maxCount=${MAX_SECTION_COUNT}`,
+    );
   }
 }
 

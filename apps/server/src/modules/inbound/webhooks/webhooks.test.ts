@@ -131,6 +131,18 @@ describe('POST /webhooks/meta', () => {
     expect(await inbox.listMessages()).toHaveLength(1);
   });
 
+  it.each([
+    ['entries', Array(5001).fill({})],
+    ['changes', [{ id: '1', changes: Array(5001).fill({}) }]],
+  ])('refuses a body with more than 5,000 %s', async (_description, entry) => {
+    const response = await postMetaWebhook(
+      JSON.stringify({ object: 'whatsapp_business_account', entry }),
+      'any-secret',
+    );
+
+    expect(response.status).toBe(413);
+  });
+
   it('refuses a body over 4 MB', async () => {
     const payload = { padding: 'x'.repeat(4 * 1024 * 1024) };
 
