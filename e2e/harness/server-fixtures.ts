@@ -1,10 +1,12 @@
 import { createLocalStack } from '@inbox/dev-server/local-stack';
+import { serveSimulatorPage } from '@inbox/dev-server/simulator-sync/simulator-page';
 import { createTemporaryEnvironment } from '@inbox/dev-server/test/temporary-environment';
 import { REPOSITORY_ROOT } from '@inbox/server/environment';
 import { startServer } from '@inbox/server/start-server';
-import { startSimulator } from '@inbox/simulator';
+import { createSimulator } from '@inbox/simulator';
 import { test as baseTest, expect } from '@playwright/test';
 import { execa } from 'execa';
+import getPort from 'get-port';
 import { createIsolatedWorkspace } from './isolated-workspace';
 
 export const serverTest = baseTest.extend({
@@ -15,7 +17,10 @@ export const serverTest = baseTest.extend({
   stack: [
     async ({ serverEnvironment }, use) => {
       const { environment, deleteData } = await createTemporaryEnvironment();
-      const stack = await createLocalStack(await startSimulator(), { ...environment, ...serverEnvironment });
+      const simulator = await createSimulator(await getPort({ host: '127.0.0.1' }));
+      const stack = await createLocalStack(simulator, { ...environment, ...serverEnvironment });
+      await serveSimulatorPage(stack, process.env.PREVIEW_URL);
+      await simulator.listen();
       const server = await startServer(stack.context);
 
       await use({ ...stack, url: environment.PUBLIC_URL, database: stack.context.database });

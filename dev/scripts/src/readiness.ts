@@ -1,16 +1,15 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { DEMO_PASSWORD, demoAccounts } from '@inbox/dev-server/demo/demo-accounts';
-import { ports } from '@inbox/dev-server/development-settings';
+import { ports, PREVIEW_URL } from '@inbox/dev-server/development-settings';
 
 const POLL_INTERVAL_MS = 500;
-const previewUrl = `http://127.0.0.1:${ports.PREVIEW_PORT}`;
 const simulatorUrl = `http://127.0.0.1:${ports.SIMULATOR_PORT}`;
 
 /** Resolves when the server answers and Metro has bundled the preview, so that the first visit does not wait. */
 export async function waitUntilReady(): Promise<void> {
-  const previewPage = await waitForResponse(previewUrl);
+  const previewPage = await waitForResponse(PREVIEW_URL);
   const bundlePath = /<script src="([^"]+)"/.exec(previewPage)?.[1] ?? '';
-  await waitForResponse(`${previewUrl}${bundlePath}`);
+  await waitForResponse(`${PREVIEW_URL}${bundlePath}`);
   await waitForResponse(`http://127.0.0.1:${ports.PORT}/health`);
 }
 
@@ -29,7 +28,7 @@ export function formatReadyMessage(lanAddress: string | undefined): string {
   return `
   Ready. Open the app, and write to it as a customer from the simulator.
 
-  App preview     ${previewUrl}
+  App preview     ${PREVIEW_URL}
   Simulator       ${simulatorUrl}
   Demo shop       ${simulatorUrl}/shop/
   Admin console   http://${host}:${ports.PORT}/console

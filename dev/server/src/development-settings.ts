@@ -18,3 +18,5 @@ export const ports = {
   METRO_PORT: Number(process.env.METRO_PORT ?? 8081),
   PREVIEW_PORT: Number(process.env.PREVIEW_PORT ?? 8082),
 };
+
+export const PREVIEW_URL = `http://127.0.0.1:${ports.PREVIEW_PORT}`;

@@ -7,9 +7,10 @@ import { runEntryPoint } from '@inbox/server/startup-error';
 import { createLocalDatabase, dropLocalDatabase } from '@inbox/server/test/local-databases';
 import { createSimulator } from '@inbox/simulator';
 import { seedDemoData } from './demo/demo-data';
-import { DATA_DIRECTORY, DATABASE_NAME, ports, SECRET_KEY_PATH } from './development-settings';
+import { DATA_DIRECTORY, DATABASE_NAME, ports, PREVIEW_URL, SECRET_KEY_PATH } from './development-settings';
 import { createLocalStack, type LocalStack } from './local-stack';
-import { connectSimulator } from './simulator-sync/connect-simulator';
+import { serveSimulatorPage } from './simulator-sync/simulator-page';
+import { syncAccounts } from './simulator-sync/sync-accounts';
 
 const MEDIA_DIRECTORY = join(DATA_DIRECTORY, 'media');
 
@@ -27,7 +28,8 @@ await runEntryPoint(async () => {
     LOG_LEVEL,
   });
 
-  await connectSimulator(stack);
+  simulator.app.addHook('onRequest', () => syncAccounts(stack));
+  await serveSimulatorPage(stack, PREVIEW_URL);
   await simulator.listen();
   await loadDemoDataOnce(stack);
   const server = await startServer(stack.context);

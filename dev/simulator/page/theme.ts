@@ -1,17 +1,34 @@
 import { colorsByScheme, type Colors } from '@inbox/design-tokens';
 import { colorsTuple, createTheme, type CSSVariablesResolver } from '@mantine/core';
 
+const { light, dark } = colorsByScheme;
+
 export const theme = createTheme({
   fontFamily: '"Inter Variable", "IBM Plex Sans Arabic", sans-serif',
-  colors: { accent: colorsTuple(colorsByScheme.light.accent) },
+  colors: {
+    accent: colorsTuple(light.accent),
+    // Mantine takes the text, borders and surfaces of its dark components from these shades.
+    dark: [
+      dark.text,
+      dark.textSecondary,
+      dark.textTertiary,
+      dark.textTertiary,
+      dark.border,
+      dark.surfaceMuted,
+      dark.surface,
+      dark.background,
+      dark.background,
+      dark.background,
+    ],
+  },
   primaryColor: 'accent',
   defaultRadius: 10,
 });
 
 export const resolveCssVariables: CSSVariablesResolver = () => ({
   variables: {},
-  light: createColorVariables(colorsByScheme.light),
-  dark: createColorVariables(colorsByScheme.dark),
+  light: createColorVariables(light),
+  dark: createColorVariables(dark),
 });
 
 /** Defines one variable for each color role, such as `--accentSoft`, and applies the roles to Mantine. */
@@ -21,6 +38,7 @@ function createColorVariables(colors: Colors): Record<string, string> {
     '--mantine-color-body': colors.background,
     '--mantine-color-text': colors.text,
     '--mantine-color-dimmed': colors.textSecondary,
+    '--mantine-color-placeholder': colors.textTertiary,
     '--mantine-color-default-border': colors.border,
     '--mantine-color-accent-filled': colors.accent,
     '--mantine-color-accent-light': colors.accentSoft,

@@ -1,4 +1,4 @@
-import type { ConversationStatus } from '@inbox/domain';
+import type { ConversationStatus, FlowInput } from '@inbox/domain';
 import type { MemberReference, MessageSeed } from '../seeding/seeds';
 
 /** Multipliers for `minutesAgo`. */
@@ -27,4 +27,12 @@ export function createPrivateNote(
     body,
     content: { type: 'note', mentionedUserIds: mentionedMembers.map(({ userId }) => userId) },
   };
+}
+
+export function createBotQuestion(flow: FlowInput, stepId: string): MessageSeed {
+  const step = flow.steps.find(({ id }) => id === stepId);
+  if (step?.type !== 'question') {
+    throw new Error(`Flow name=${flow.name} has no question with stepId=${stepId}`);
+  }
+  return { from: 'bot', body: step.text, content: { type: 'choices', labels: step.choices.map(({ label }) => label) } };
 }

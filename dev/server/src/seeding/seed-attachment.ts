@@ -5,6 +5,7 @@ import type { MediaRow } from '@inbox/server/database/tables/media';
 import { createThumbnail } from '@inbox/server/modules/media/processing/thumbnails';
 import { storeUpload } from '@inbox/server/modules/media/store-upload';
 import { createSampleFile, drawPerfumeBottle } from '@inbox/simulator';
+import { addYears } from 'date-fns/addYears';
 import type { AttachmentSeed } from './seeds';
 
 const SAMPLE_AUDIO_DURATION_SEC = 12;
@@ -27,9 +28,11 @@ export async function seedAttachment(
   );
 
   const sampleDetails = file ? {} : await createSampleDetails(context, mediaId, kind);
+  // The recovery task would mark a download that is due as unavailable.
+  const nextDownloadAt = addYears(new Date(), 1);
   return context.database
     .updateTable('media')
-    .set({ ...sampleDetails, kind, state })
+    .set({ ...sampleDetails, kind, state, nextDownloadAt })
     .where('id', '=', mediaId)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -3,8 +3,8 @@ import type { Transaction } from '@inbox/server/database/database';
 import type { ConversationRow } from '@inbox/server/database/tables/conversations';
 import { updateConversation } from '@inbox/server/modules/conversations/conversation-changes';
 import { findNeedsReplySince, isClosedStatus } from '@inbox/server/modules/conversations/needs-reply';
-import { startFlowRun } from '@inbox/server/modules/flows/flow-triggers';
 import type { SimulatedCustomer } from '@inbox/simulator';
+import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 import type { LocalStack } from '../local-stack';
 import { generateProviderMessageId, restoreThread } from '../simulator-sync/restore-thread';
@@ -27,7 +27,7 @@ export async function seedConversation(
   seed: ConversationSeed,
 ): Promise<SeededConversation> {
   const { contact = defaultContact, messages = defaultMessages, username, unreadCount = 0 } = seed;
-  const phone = channel.type === 'whatsapp' ? contact.phone && contact.phone.replace('+', '') : null;
+  const phone = channel.type === 'whatsapp' && contact.phone !== null ? contact.phone?.replace('+', '') : null;
   const customer = channel.account?.createCustomer({ name: contact.name, phone, username });
 
   const conversation = await context.database.transaction().execute(async (transaction) => {
@@ -41,7 +41,7 @@ export async function seedConversation(
     const expectsReply = !isClosedStatus(row.status) && !contact.blocked;
     const needsReplySince = expectsReply ? await findNeedsReplySince(transaction, row) : null;
     const updatedRow = await updateConversation(transaction, row, { needsReplySince });
-    return seed.startedFlowName ? startNamedFlow(transaction, updatedRow, seed.startedFlowName) : updatedRow;
+    return seed.runningFlow ? seedFlowRun(transaction, updatedRow, seed.runningFlow) : updatedRow;
   });
 
   if (customer) {
@@ -102,16 +102,32 @@ async function seedReadStates(
   `.execute(transaction);
 }
 
-async function startNamedFlow(
+async function seedFlowRun(
   transaction: Transaction,
   conversation: ConversationRow,
-  flowName: string,
+  { name, stepId }: { name: string; stepId: string },
 ): Promise<ConversationRow> {
   const flow = await transaction
     .selectFrom('flows')
-    .selectAll()
+    .select(['id', 'steps'])
     .where('workspaceId', '=', conversation.workspaceId)
-    .where('name', '=', flowName)
+    .where('name', '=', name)
     .executeTakeFirstOrThrow();
-  return startFlowRun(transaction, conversation, flow, { actorUserId: null, now: new Date() });
+
+  const now = new Date();
+  await transaction
+    .insertInto('flowRuns')
+    .values({
+      conversationId: conversation.id,
+      flowId: flow.id,
+      flowName: name,
+      steps: JSON.stringify(flow.steps),
+      stepIndex: flow.steps.findIndex(({ id }) => id === stepId),
+      lastHandledSequence: conversation.lastSequence,
+      askedAt: now,
+      resumeAt: addHours(now, 1),
+      createdAt: now,
+    })
+    .execute();
+  return updateConversation(transaction, conversation, { botActive: true, runningFlowName: name });
 }

@@ -64,6 +64,6 @@ export interface ConversationSeed extends Partial<Pick<ConversationRow, Conversa
   messages?: MessageSeed[];
   /** The number of newest customer messages that no member has read. Defaults to 0. */
   unreadCount?: number;
-  /** Starts this existing flow after the last message. */
-  startedFlowName?: string;
+  /** An existing flow that has asked the question `stepId` and waits for the answer. */
+  runningFlow?: { name: string; stepId: string };
 }

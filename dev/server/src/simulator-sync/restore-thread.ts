@@ -21,7 +21,7 @@ export async function restoreThread(
   customer.lastMessageAt = conversation.lastInboundAt;
   const rows = await context.database
     .selectFrom('messages')
-    .select(['id', 'providerMessageId', 'direction', 'kind', 'body', 'createdAt'])
+    .select(['id', 'providerMessageId', 'direction', 'kind', 'body', 'content', 'createdAt'])
     .where('conversationId', '=', conversation.id)
     .where('providerMessageId', 'is not', null)
     .where('status', '!=', 'failed')
@@ -32,7 +32,7 @@ export async function restoreThread(
     .execute();
   const filesByMessageId = await readAttachments(context, conversation.id);
 
-  for (const { id, providerMessageId, direction, kind, body, createdAt } of rows) {
+  for (const { id, providerMessageId, direction, kind, body, content, createdAt } of rows) {
     customer.messages.unshift({
       id: providerMessageId.slice(getMessageIdPrefix(customer).length),
       sender: direction === 'in' ? 'customer' : 'business',
@@ -40,6 +40,7 @@ export async function restoreThread(
       kind,
       text: body ?? undefined,
       file: filesByMessageId.get(id),
+      buttons: content?.type === 'choices' ? content.labels.map((text) => ({ text, payload: text })) : undefined,
     });
   }
 }

@@ -2,7 +2,14 @@ import type { ConversationSeed } from '../../seeding/seeds';
 import type { DemoTeam } from '../demo-accounts';
 import type { DemoAttachments } from '../demo-attachments';
 import { welcomeFlow } from '../flows';
-import { createAssignment, createPrivateNote, createStatusChange, DAYS, HOURS } from '../message-seeds';
+import {
+  createAssignment,
+  createBotQuestion,
+  createPrivateNote,
+  createStatusChange,
+  DAYS,
+  HOURS,
+} from '../message-seeds';
 
 export function createInstagramConversations(
   { sara, noor, rami }: DemoTeam,
@@ -12,11 +19,15 @@ export function createInstagramConversations(
     {
       contact: { name: 'Daniel Okafor' },
       username: 'daniel.okafor',
-      unreadCount: 2,
-      startedFlowName: welcomeFlow.name,
+      unreadCount: 3,
+      runningFlow: { name: welcomeFlow.name, stepId: 'topic-en' },
       messages: [
         { from: 'customer', attachments: [amber] },
-        { from: 'customer', body: 'Do you ship this one to Dubai?', minutesAgo: 0 },
+        { from: 'customer', body: 'Do you ship this one to Dubai?' },
+        { from: 'bot', event: { type: 'flow_started', flowName: welcomeFlow.name } },
+        createBotQuestion(welcomeFlow, 'language'),
+        { from: 'customer', body: 'English', content: { type: 'button_reply', payload: null } },
+        { ...createBotQuestion(welcomeFlow, 'topic-en'), minutesAgo: 21 },
       ],
     },
     {
