@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { createChannel } from '../src/modules/channels/create-channel';
 
-export function generateNumericId() {
+function generateNumericId() {
   return String(randomInt(10 ** 13, 10 ** 14));
 }
 
@@ -33,21 +33,4 @@ export function createChannelRequest({ type = 'whatsapp', credentials = {}, sett
 /** Returns the stored channel with its credentials. `overrides` sets fields of `createChannelRequest`. */
 export function createTestChannel(server, workspaceId, overrides = {}) {
   return createChannel(server.context, workspaceId, createChannelRequest(overrides));
-}
-
-/** Stores an approved template. `overrides` sets its name, language, status or components. */
-export function createTestTemplate(server, channelId, overrides = {}) {
-  const { name = 'order_update', language = 'en', status = 'approved', ...components } = overrides;
-  return server.database
-    .insertInto('templates')
-    .values({
-      channelId,
-      name,
-      language,
-      status,
-      category: 'utility',
-      components: { header: null, body: 'Order {{1}} has shipped.', footer: null, buttons: [], ...components },
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }

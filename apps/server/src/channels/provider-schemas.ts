@@ -24,7 +24,7 @@ export const providerNumberSchema = z.union([z.number(), z.string().trim().min(1
 export const providerUrlSchema = providerTextSchema.check(z.url({ protocol: /^https?$/ }));
 
 /** Unix time. Meta uses both seconds and milliseconds, and both numbers and strings. */
-export const providerTimestampSchema = providerNumberSchema
+const providerTimestampSchema = providerNumberSchema
   .refine((time) => time > 0)
   .transform((time) => new Date(time < MIN_MILLISECOND_TIMESTAMP ? time * 1000 : time))
   .pipe(z.date());
