@@ -17,7 +17,7 @@ export function Composer(props: ComposerProps): ReactNode {
   const isNote = mode.type === 'note';
 
   return (
-    <View testID="composer" style={[styles.composer, isNote && styles.note, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.composer, isNote && styles.note, { paddingBottom: insets.bottom }]}>
       {sendRestriction === null || isNote ? (
         <MessageEditor {...props} onActivity={reportActivity} />
       ) : (

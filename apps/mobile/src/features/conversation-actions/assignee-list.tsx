@@ -9,10 +9,10 @@ import { Avatar } from '../../ui/display/avatar';
 import { formatCount } from '../../ui/display/count-badge';
 import { SearchField } from '../../ui/forms/search-field';
 import { OptionRow } from '../../ui/sheets/option-row';
+import { useOfflineReason } from '../requests/use-offline-reason';
 import { filterMembersByName, isActiveMember, type ActiveMember } from './active-members';
 import { ListQueryFallback } from './list-query-fallback';
 import { NoMatchText } from './sheet-texts';
-import { useOfflineReason } from './use-server-action';
 
 const AVATAR_SIZE = 40;
 

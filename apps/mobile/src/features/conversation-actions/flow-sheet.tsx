@@ -46,7 +46,7 @@ function FlowList({ conversation, onClose }: ConversationSheetContentProps): Rea
         <ActionRow
           key={id}
           label={name}
-          description={steps.find((step) => 'text' in step)?.text}
+          description={steps.find((step) => 'text' in step)?.text.split('\n')[0]}
           leading={<IconCircle icon={Workflow} tone="bot" size={40} />}
           trailing={<Chip label={t('flow.stepCount', { count: steps.length })} />}
           onPress={() => handleSelect(id)}

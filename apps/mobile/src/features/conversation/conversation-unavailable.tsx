@@ -32,11 +32,13 @@ export function ConversationUnavailable({ conversationId }: { conversationId: st
         action={{ label: t('unavailable.action'), onPress: () => router.dismissTo('/') }}
       />
       {outboxEntries.length > 0 && (
-        <ListGroup title={t('unavailable.unsentMessages')}>
-          {outboxEntries.map((entry) => (
-            <UnsentMessageRow key={entry.clientId} entry={entry} />
-          ))}
-        </ListGroup>
+        <View style={styles.unsentMessages}>
+          <ListGroup title={t('unavailable.unsentMessages')}>
+            {outboxEntries.map((entry) => (
+              <UnsentMessageRow key={entry.clientId} entry={entry} />
+            ))}
+          </ListGroup>
+        </View>
       )}
     </ScrollView>
   );
@@ -64,6 +66,7 @@ function UnsentMessageRow({ entry }: { entry: OutboxEntry }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  unsentMessages: { paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', paddingStart: spacing.lg, paddingEnd: spacing.xs },
   text: { flex: 1, paddingVertical: spacing.md },
 });

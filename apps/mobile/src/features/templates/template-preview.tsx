@@ -51,7 +51,7 @@ export function TemplatePreview({ template, values, labels }: TemplatePreviewPro
     </BubbleSection>
   );
   return (
-    <View testID="template-preview" style={styles.backdrop}>
+    <View style={styles.backdrop}>
       <View style={styles.bubble}>
         <TemplateContent
           {...indexedTemplate}

@@ -6,7 +6,7 @@ export const conversationActions = {
     search: 'Search teammates',
     noMatch: 'No teammate has this name.',
     openCount: '{{formattedCount}} open',
-    noneOpen: 'none open',
+    noneOpen: 'None open',
     unassign: 'Unassign',
     addHandoverNote: 'Add a note',
     handoverNote: 'Handover note',

@@ -6,6 +6,7 @@ import { Pressable } from '../../../ui/controls/pressable';
 import { Icon } from '../../../ui/display/icon';
 import { Text } from '../../../ui/text/text';
 import { createThemedStyles } from '../../../ui/theme/theme';
+import { CONTENT_WIDTH } from '../../media/bubbles/visual-frame';
 import { BubbleLongPressContext } from '../thread/thread-context';
 
 /** The distance of text from the edge of a bubble's content box. Pictures and panels reach that edge. */
@@ -51,6 +52,12 @@ export function BubblePanel({ onPress, style, ...props }: BubblePanelProps): Rea
   return <Pressable {...props} role="link" onPress={onPress} onLongPress={openMenu} style={[styles.panel, style]} />;
 }
 
+/** The main content of a bubble, as wide as a photo. */
+export function BubbleCard({ style, ...props }: BubblePanelProps): ReactNode {
+  const styles = useStyles();
+  return <BubblePanel {...props} style={[styles.card, style]} />;
+}
+
 const useStyles = createThemedStyles((colors) => ({
   section: { paddingHorizontal: BUBBLE_TEXT_INSET, paddingTop: spacing.xs },
   iconLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 1 },
@@ -63,4 +70,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.backgroundGrouped + PANEL_ALPHA_HEX,
     overflow: 'hidden',
   },
+  card: { gap: 6, minWidth: CONTENT_WIDTH, paddingBottom: 0, backgroundColor: 'transparent' },
 }));

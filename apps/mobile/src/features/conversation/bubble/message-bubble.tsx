@@ -69,9 +69,12 @@ function getLastAttachmentKind(message: ThreadMessage): MediaKind | undefined {
   return (getQueuedAttachment(message) ?? message.attachments.at(-1))?.kind;
 }
 
-function getBubbleColor({ status, kind, senderType, direction }: ThreadMessage): ColorRole {
+function getBubbleColor({ status, kind, senderType, direction, attachments }: ThreadMessage): ColorRole {
   if (status === 'failed') {
     return 'dangerSoft';
+  }
+  if (kind === 'sticker' && attachments.length > 0) {
+    return 'backgroundGrouped';
   }
   if (kind === 'note') {
     return 'warningSoft';

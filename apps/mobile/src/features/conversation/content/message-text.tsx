@@ -9,7 +9,7 @@ import { Text, TextSpan } from '../../../ui/text/text';
 import { useOpenUrl } from '../../../ui/use-open-url';
 import { BubbleSection } from '../bubble/bubble-parts';
 import { BubbleLongPressContext } from '../thread/thread-context';
-import { splitTextSpans } from './text-spans';
+import { splitByDirection, splitTextSpans } from './text-spans';
 
 const NO_NAMES: string[] = [];
 
@@ -18,7 +18,17 @@ interface MessageTextProps {
   mentionedNames?: string[];
 }
 
-export function MessageText({ text, mentionedNames = NO_NAMES }: MessageTextProps): ReactNode {
+export function MessageText({ text, mentionedNames }: MessageTextProps): ReactNode {
+  return (
+    <BubbleSection>
+      {splitByDirection(text).map((paragraph, index) => (
+        <Paragraph key={index} text={paragraph} mentionedNames={mentionedNames} />
+      ))}
+    </BubbleSection>
+  );
+}
+
+function Paragraph({ text, mentionedNames = NO_NAMES }: MessageTextProps): ReactNode {
   const country = useAppSelector((state) => selectCurrentWorkspace(state)?.country);
   const openUrl = useOpenUrl();
   const openMenu = use(BubbleLongPressContext);
@@ -52,11 +62,9 @@ export function MessageText({ text, mentionedNames = NO_NAMES }: MessageTextProp
   });
 
   return (
-    <BubbleSection>
-      <Text align="content" content={text}>
-        {children}
-      </Text>
-    </BubbleSection>
+    <Text align="content" content={text}>
+      {children}
+    </Text>
   );
 }
 

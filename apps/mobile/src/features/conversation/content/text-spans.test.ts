@@ -1,4 +1,4 @@
-import { splitTextSpans } from './text-spans';
+import { splitByDirection, splitTextSpans } from './text-spans';
 
 const options = { country: 'SA', mentionedNames: [] };
 
@@ -27,4 +27,11 @@ it('marks the longest mentioned name', () => {
     { type: 'mention', text: '@Sara Aziz' },
     { type: 'plain', text: ' first' },
   ]);
+});
+
+it.each([
+  ['Welcome!\nأهلًا بك!', ['Welcome!', 'أهلًا بك!']],
+  ['1042\nرقم الطلب\n\nشكرًا', ['1042\nرقم الطلب\n\nشكرًا']],
+])('splits %j where the direction changes', (text, expectedParagraphs) => {
+  expect(splitByDirection(text)).toEqual(expectedParagraphs);
 });

@@ -1,4 +1,4 @@
-import type { Country } from '@inbox/domain';
+import { detectTextDirection, type Country, type TextDirection } from '@inbox/domain';
 import { findPhoneNumbersInText } from 'libphonenumber-js';
 import { find as findLinks } from 'linkifyjs';
 import { createPhoneUrl, isOpenableUrl } from './external-links';
@@ -14,6 +14,21 @@ interface SpanOptions {
   /** The country of phone numbers that are written without a calling code. */
   country: Country | undefined;
   mentionedNames: string[];
+}
+
+/** Splits a bilingual `text` between the lines where its direction changes, because a `Text` has one direction. */
+export function splitByDirection(text: string): string[] {
+  const paragraphs: string[][] = [[]];
+  let currentDirection: TextDirection | null = null;
+  for (const line of text.split('\n')) {
+    const lineDirection = detectTextDirection(line);
+    if (lineDirection && currentDirection && lineDirection !== currentDirection) {
+      paragraphs.push([]);
+    }
+    paragraphs.at(-1)?.push(line);
+    currentDirection = lineDirection ?? currentDirection;
+  }
+  return paragraphs.map((lines) => lines.join('\n'));
 }
 
 /** Splits `text` into plain text, links and mentions. Of two overlapping matches, the earlier or longer one wins. */

@@ -14,7 +14,7 @@ import { Icon } from '../../../ui/display/icon';
 import { BackButton } from '../../../ui/layout/headers';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
-import { useOfflineReason } from '../../conversation-actions/use-server-action';
+import { useOfflineReason } from '../../requests/use-offline-reason';
 import { useContactName } from '../contact-name';
 import { HeaderChips } from './header-chips';
 import type { HeaderProps } from './header-props';

@@ -12,14 +12,14 @@ import { Avatar } from '../../../ui/display/avatar';
 import { useToast } from '../../../ui/feedback/toast';
 import { STATUS_APPEARANCE } from '../../conversation-actions/status-appearance';
 import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
-import { useOfflineReason, useServerAction } from '../../conversation-actions/use-server-action';
+import { useServerAction } from '../../conversation-actions/use-server-action';
 import { useChannel } from '../send-restriction';
 import type { HeaderProps } from './header-props';
 
+/** The chips are not dimmed offline, because they also show the conversation's state. */
 export function HeaderChips({ conversation, onOpenSheet }: HeaderProps): ReactNode {
   const { t } = useTranslation(['conversation', 'common']);
   const { assigneeId, status, participants } = conversation;
-  const offlineReason = useOfflineReason();
   const memberName = useMemberFirstName(assigneeId);
   const assigneeLabel = assigneeId === null ? t('common:unassigned') : memberName;
   const statusLabel = t(`common:statuses.${status}`);
@@ -32,7 +32,6 @@ export function HeaderChips({ conversation, onOpenSheet }: HeaderProps): ReactNo
         aria-label={t('header.assignee', { name: assigneeLabel })}
         icon={assigneeId === null ? UserRound : undefined}
         leading={assigneeId !== null && <Avatar id={assigneeId} name={memberName} size={size.avatarAssignee} />}
-        disabledReason={offlineReason}
         onPress={() => onOpenSheet('assign')}
       />
       <FilterChip
@@ -41,7 +40,6 @@ export function HeaderChips({ conversation, onOpenSheet }: HeaderProps): ReactNo
         aria-label={t('header.status', { status: statusLabel })}
         isSelected={status !== 'open'}
         tone={STATUS_APPEARANCE[status].tone}
-        disabledReason={offlineReason}
         onPress={() => onOpenSheet('status')}
       />
       <BotChip conversation={conversation} />
@@ -61,7 +59,6 @@ function BotChip({ conversation: { id, channelId, botActive } }: { conversation:
   const { t } = useTranslation(['conversation', 'errors']);
   const dispatch = useAppDispatch();
   const channel = useChannel(channelId);
-  const offlineReason = useOfflineReason();
   const runServerAction = useServerAction();
   const showToast = useToast();
 
@@ -78,7 +75,6 @@ function BotChip({ conversation: { id, channelId, botActive } }: { conversation:
       tone="bot"
       label={t(botActive ? 'header.botOn' : 'header.botOff')}
       isSelected={botActive}
-      disabledReason={offlineReason}
       onPress={toggleBot}
     />
   );

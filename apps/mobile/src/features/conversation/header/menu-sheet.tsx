@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow, type ActionRowProps } from '../../../ui/sheets/action-row';
 import { Sheet, type SheetVisibilityProps } from '../../../ui/sheets/sheet';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
-import { useOfflineReason } from '../../conversation-actions/use-server-action';
+import { useOfflineReason } from '../../requests/use-offline-reason';
 import { useSendRestriction } from '../send-restriction';
 import type { HeaderProps } from './header-props';
 

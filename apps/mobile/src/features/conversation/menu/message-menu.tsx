@@ -1,7 +1,7 @@
 import { radius, spacing } from '@inbox/design-tokens';
-import { Fragment, useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Fragment, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable as NativePressable, StyleSheet, View } from 'react-native';
+import { Pressable as NativePressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Pressable } from '../../../ui/controls/pressable';
@@ -9,6 +9,7 @@ import { Divider } from '../../../ui/display/divider';
 import { Icon } from '../../../ui/display/icon';
 import { Text } from '../../../ui/text/text';
 import { ANIMATION_DURATION_MS, createThemedStyles } from '../../../ui/theme/theme';
+import { useHardwareBack } from '../../../ui/use-hardware-back';
 import { getBubbleAlignment, MessageBubble } from '../bubble/message-bubble';
 import type { MessageMenuTarget } from '../thread/thread-context';
 import type { ThreadRow } from '../thread/thread-rows';
@@ -26,19 +27,11 @@ export function MessageMenu({ row: { message, isFirstOfGroup }, bubbleRef, onClo
   const insets = useSafeAreaInsets();
   const actions = useMessageActions(message);
   const [bubbleTop, setBubbleTop] = useState(0);
-  const handleBack = useEffectEvent(onClose);
+  useHardwareBack(onClose);
 
   useLayoutEffect(() => {
     bubbleRef.current?.measureInWindow((_left, top) => setBubbleTop(top));
   }, [bubbleRef]);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 
   const alignment = getBubbleAlignment(message);
   return (

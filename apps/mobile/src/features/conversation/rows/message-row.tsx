@@ -13,7 +13,8 @@ import { SystemMessage } from './system-message';
 const HIGHLIGHT_ALPHA_HEX = '33';
 
 interface MessageRowProps extends Omit<ThreadRow, 'key'> {
-  isHighlighted: boolean;
+  /** Drawn behind the message. */
+  highlight: ReactNode;
 }
 
 export const MessageRow = memo(function MessageRow({
@@ -21,7 +22,7 @@ export const MessageRow = memo(function MessageRow({
   isFirstOfDay,
   isFirstOfGroup,
   isFirstUnread,
-  isHighlighted,
+  highlight,
 }: MessageRowProps): ReactNode {
   const styles = useStyles();
   return (
@@ -29,12 +30,7 @@ export const MessageRow = memo(function MessageRow({
       {isFirstOfDay && <DayDivider date={getSentAt(message)} />}
       {isFirstUnread && <UnreadDivider />}
       <View style={[styles.message, isFirstOfGroup && styles.firstOfGroup]}>
-        {isHighlighted && (
-          <Animated.View
-            entering={FadeIn.duration(ANIMATION_DURATION_MS)}
-            style={[StyleSheet.absoluteFill, styles.highlight]}
-          />
-        )}
+        {highlight}
         {message.content?.type === 'system' ? (
           <SystemMessage event={message.content.event} actorUserId={message.senderUserId} />
         ) : (
@@ -45,6 +41,17 @@ export const MessageRow = memo(function MessageRow({
     </>
   );
 });
+
+export function RowHighlight({ onLayout }: { onLayout: () => void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Animated.View
+      entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+      onLayout={onLayout}
+      style={[StyleSheet.absoluteFill, styles.highlight]}
+    />
+  );
+}
 
 const useStyles = createThemedStyles((colors) => ({
   message: { paddingHorizontal: spacing.md, paddingVertical: 1.5 },

@@ -1,7 +1,7 @@
 import type { Message, MessageContent } from '@inbox/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { StoredAttachment } from '../../../device/media/media-device';
-import { getAttachment, type OutboxEntry } from '../../../store/outbox/outbox-entry';
+import { getAttachment, getOutgoingText, type OutboxEntry } from '../../../store/outbox/outbox-entry';
 
 type DisplayedField =
   | 'kind'
@@ -53,7 +53,7 @@ export const createQueuedMessage = weakMapMemoize((outboxEntry: OutboxEntry): Qu
     direction: 'out',
     senderType: 'user',
     senderUserId: outboxEntry.userId,
-    body: message.kind === 'template' ? message.rendered.body : (message.body ?? null),
+    body: getOutgoingText(message) || null,
     content: getQueuedContent(message),
     origin: null,
     attachments: [],

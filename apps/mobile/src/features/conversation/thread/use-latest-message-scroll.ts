@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { loadLatestMessages } from '../../../store/messages/message-thunks';
@@ -18,7 +17,7 @@ interface LatestMessageScroll {
 }
 
 export function useLatestMessageScroll(
-  listRef: RefObject<FlashListRef<ThreadRow> | null>,
+  listRef: RefObject<FlatList<ThreadRow> | null>,
   conversationId: string,
   latestRowKey: string | undefined,
 ): LatestMessageScroll {
@@ -37,7 +36,7 @@ export function useLatestMessageScroll(
   function jumpToLatest(): void {
     void dispatch(loadLatestMessages(conversationId));
     setHasScrolledAway(false);
-    listRef.current?.scrollToTop({ animated: !hasNewer && !isMotionReduced });
+    listRef.current?.scrollToOffset({ offset: 0, animated: !hasNewer && !isMotionReduced });
   }
 
   const handleNewMessage = useEffectEvent(() => {

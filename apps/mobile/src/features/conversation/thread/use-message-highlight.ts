@@ -1,11 +1,12 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import type { FlatList } from 'react-native';
 import { useAppDispatch } from '../../../store/hooks';
 import { loadMessagesAround } from '../../../store/messages/message-thunks';
-import { useServerAction } from '../../conversation-actions/use-server-action';
+import { useErrorToast } from '../../requests/use-error-toast';
 import { findRowIndex, type ThreadRow } from './thread-rows';
 
 const HIGHLIGHT_DURATION_MS = 2000;
+const SCROLL_RETRY_INTERVAL_MS = 100;
 
 /** An object, so that a second request for the same sequence is a new value. */
 export interface HighlightRequest {
@@ -13,32 +14,38 @@ export interface HighlightRequest {
   sequence: number;
 }
 
-/** Loads the requested message if necessary and scrolls to it. Returns the key of the row to highlight. */
+interface MessageHighlight {
+  rowKey: string | undefined;
+  /** Reports that the row with `rowKey` has been measured. */
+  handleLayout: () => void;
+}
+
+/** Loads the requested message if necessary, scrolls to it, and highlights it for a moment. */
 export function useMessageHighlight(
-  listRef: RefObject<FlashListRef<ThreadRow> | null>,
+  listRef: RefObject<FlatList<ThreadRow> | null>,
   rows: ThreadRow[],
   request: HighlightRequest | null,
-): string | undefined {
+): MessageHighlight {
   const dispatch = useAppDispatch();
-  const runServerAction = useServerAction();
+  const showError = useErrorToast();
+  const [measuredRequest, setMeasuredRequest] = useState<HighlightRequest | null>(null);
   const [completedRequest, setCompletedRequest] = useState<HighlightRequest | null>(null);
 
   const activeRequest = request === completedRequest ? null : request;
   const rowIndex = activeRequest ? findRowIndex(rows, activeRequest.sequence) : -1;
   const rowKey = rows[rowIndex]?.key;
+  const isRowMeasured = request === measuredRequest;
 
   const loadMessage = useEffectEvent(({ conversationId, sequence }: HighlightRequest) => {
-    runServerAction(async () => {
-      try {
-        await dispatch(loadMessagesAround(conversationId, sequence));
-      } catch (error) {
-        setCompletedRequest(request);
-        throw error;
-      }
+    dispatch(loadMessagesAround(conversationId, sequence)).catch((error: unknown) => {
+      setCompletedRequest(request);
+      showError(error);
     });
   });
   const scrollToRow = useEffectEvent(() => {
-    void listRef.current?.scrollToIndex({ index: rowIndex, viewPosition: 0.5, animated: false });
+    if (rowKey !== undefined) {
+      listRef.current?.scrollToIndex({ index: rowIndex, viewPosition: 0.5, animated: false });
+    }
   });
 
   useEffect(() => {
@@ -50,9 +57,14 @@ export function useMessageHighlight(
       return;
     }
     scrollToRow();
-    const timer = setTimeout(() => setCompletedRequest(activeRequest), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [activeRequest, rowKey]);
+    if (!isRowMeasured) {
+      // The list can only estimate the offset of a row that is not mounted. Each attempt mounts rows closer to it.
+      const retryTimer = setInterval(() => scrollToRow(), SCROLL_RETRY_INTERVAL_MS);
+      return () => clearInterval(retryTimer);
+    }
+    const highlightTimer = setTimeout(() => setCompletedRequest(activeRequest), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(highlightTimer);
+  }, [activeRequest, rowKey, isRowMeasured]);
 
-  return rowKey;
+  return { rowKey, handleLayout: () => setMeasuredRequest(request) };
 }

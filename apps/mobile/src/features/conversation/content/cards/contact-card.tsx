@@ -11,8 +11,7 @@ import { Avatar } from '../../../../ui/display/avatar';
 import { Icon } from '../../../../ui/display/icon';
 import { Text } from '../../../../ui/text/text';
 import { useOpenUrl } from '../../../../ui/use-open-url';
-import { CONTENT_WIDTH } from '../../../media/bubbles/visual-frame';
-import { BubblePanel } from '../../bubble/bubble-parts';
+import { BubbleCard } from '../../bubble/bubble-parts';
 import { createEmailUrl, createPhoneUrl } from '../external-links';
 
 interface ContactCardProps {
@@ -24,7 +23,7 @@ interface ContactCardProps {
 export function ContactCard({ name, phones, emails }: ContactCardProps): ReactNode {
   const { t } = useTranslation('conversation');
   return (
-    <BubblePanel style={styles.card}>
+    <BubbleCard style={styles.card}>
       <View style={styles.row}>
         <Avatar id={name ?? ''} name={name ?? ''} size={size.avatarHeader} />
         <Text variant="headline" style={styles.text}>
@@ -37,7 +36,7 @@ export function ContactCard({ name, phones, emails }: ContactCardProps): ReactNo
       {emails.map((email, index) => (
         <AddressRow key={index} icon={Mail} label={email} url={createEmailUrl(email)} />
       ))}
-    </BubblePanel>
+    </BubbleCard>
   );
 }
 
@@ -56,7 +55,7 @@ function AddressRow({ icon, label, url }: { icon: LucideIcon; label: string; url
 }
 
 const styles = StyleSheet.create({
-  card: { minWidth: CONTENT_WIDTH, paddingVertical: spacing.xs },
+  card: { gap: 0, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: size.touchTarget },
   icon: { width: size.avatarHeader, alignItems: 'center' },
   text: { flexShrink: 1 },

@@ -7,8 +7,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { Text } from '../../../../ui/text/text';
 import { useTheme } from '../../../../ui/theme/theme';
 import { useOpenUrl } from '../../../../ui/use-open-url';
-import { CONTENT_WIDTH } from '../../../media/bubbles/visual-frame';
-import { BubblePanel, BubbleSection } from '../../bubble/bubble-parts';
+import { BubbleCard, BubbleSection } from '../../bubble/bubble-parts';
 import { createMapUrl } from '../external-links';
 
 const ILLUSTRATION_HEIGHT = 96;
@@ -18,7 +17,7 @@ export function LocationCard({ location }: { location: Extract<MessageContent, {
   const openUrl = useOpenUrl();
   const coordinates = `${location.latitude.toFixed(5)}, ${location.longitude.toFixed(5)}`;
   return (
-    <BubblePanel onPress={() => openUrl(createMapUrl(location))} style={styles.card}>
+    <BubbleCard onPress={() => openUrl(createMapUrl(location))} style={styles.card}>
       <MapIllustration />
       <BubbleSection>
         <Text variant="headline">{location.name ?? t('kinds.location')}</Text>
@@ -29,7 +28,7 @@ export function LocationCard({ location }: { location: Extract<MessageContent, {
           {t('content.openMap')}
         </Text>
       </BubbleSection>
-    </BubblePanel>
+    </BubbleCard>
   );
 }
 
@@ -37,7 +36,7 @@ export function LocationCard({ location }: { location: Extract<MessageContent, {
 function MapIllustration(): ReactNode {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.illustration}>
+    <View aria-hidden>
       <Svg width="100%" height={ILLUSTRATION_HEIGHT} viewBox="0 0 232 96" preserveAspectRatio="xMidYMid slice">
         <Rect width={232} height={96} fill={colors.border} />
         <Path d="M0 0h62l8 40L0 52zM172 62l60-10v44h-53z" fill={colors.success} opacity={0.2} />
@@ -52,6 +51,5 @@ function MapIllustration(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { minWidth: CONTENT_WIDTH, paddingHorizontal: 0, paddingTop: 0 },
-  illustration: { marginBottom: spacing.xs },
+  card: { gap: spacing.xxs, paddingHorizontal: 0, paddingTop: 0 },
 });

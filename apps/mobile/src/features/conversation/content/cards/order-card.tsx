@@ -6,15 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../../../ui/display/divider';
 import type { FontWeight } from '../../../../ui/text/fonts';
 import { Text } from '../../../../ui/text/text';
-import { CONTENT_WIDTH } from '../../../media/bubbles/visual-frame';
-import { BubblePanel, IconLabel } from '../../bubble/bubble-parts';
+import { BubbleCard, IconLabel } from '../../bubble/bubble-parts';
 import { formatTotalPrice, type OrderItem } from './order-prices';
 
 export function OrderCard({ items }: { items: OrderItem[] }): ReactNode {
   const { t } = useTranslation('conversation');
   const totalPrice = formatTotalPrice(items);
   return (
-    <BubblePanel style={styles.card}>
+    <BubbleCard>
       <IconLabel icon={ShoppingBag} label={t('kinds.order')} />
       {items.map((item, index) => (
         <PriceRow key={index} label={`${item.quantity} × ${item.productId}`} price={formatTotalPrice([item])} />
@@ -25,7 +24,7 @@ export function OrderCard({ items }: { items: OrderItem[] }): ReactNode {
           <PriceRow label={t('content.orderTotal')} price={totalPrice} weight={600} />
         </>
       )}
-    </BubblePanel>
+    </BubbleCard>
   );
 }
 
@@ -43,7 +42,6 @@ function PriceRow({ label, price, weight }: { label: string; price: string | nul
 }
 
 const styles = StyleSheet.create({
-  card: { minWidth: CONTENT_WIDTH, gap: 6 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
   label: { flexShrink: 1 },
 });
