@@ -3,7 +3,7 @@ import { getPathname } from './render-app';
 
 export async function pressControl(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 /** An open sheet is modal, so only its own buttons match. */

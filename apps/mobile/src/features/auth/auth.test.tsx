@@ -242,7 +242,7 @@ describe('invitation', () => {
 
   it('adds a signed-in account without asking for a password', async () => {
     await renderApp(fakeApi, { path: '/workspaces' });
-    await pressButton('Join with an invitation code');
+    await pressButton('Use an invitation code');
 
     const acceptances = await submitInvitation({ requiresPassword: false });
 

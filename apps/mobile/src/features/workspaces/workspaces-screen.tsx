@@ -2,7 +2,7 @@ import { spacing } from '@inbox/design-tokens';
 import { router, useFocusEffect } from 'expo-router';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import Store from 'lucide-react-native/icons/store';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

@@ -1,6 +1,6 @@
 export const settings = {
   account: 'الحساب',
-  about: 'الإصدار {{version}} · {{serverAddress, isolate}}',
+  about: 'الإصدار {{version, isolate}} · {{serverAddress, isolate}}',
   offline: 'لا يوجد اتصال. بعض الإعدادات غير متاحة.',
   profile: {
     title: 'تعديل الملف الشخصي',
@@ -23,7 +23,7 @@ export const settings = {
   },
   signOut: {
     action: 'تسجيل الخروج',
-    discardAction: 'حذف وتسجيل الخروج',
+    discardAction: 'حذف الرسائل والخروج',
     title: 'تسجيل الخروج؟',
     message: 'ستتوقف الإشعارات، وتُحذف المسودات والملفات المحمّلة من هذا الهاتف.',
     unsentMessages_zero: 'لا توجد رسائل غير مرسلة.',

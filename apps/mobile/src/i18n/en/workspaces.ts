@@ -2,7 +2,7 @@ export const workspaces = {
   title: 'Choose a workspace',
   signedInAs: 'Signed in as {{email, isolate}}',
   switchFrom: '{{workspaceName}}, switch workspace',
-  join: 'Join with an invitation code',
+  join: 'Use an invitation code',
   removed: 'You’re no longer a member of {{workspaceName, isolate}}',
   empty: {
     title: 'You’re not in a workspace',

@@ -1,7 +1,8 @@
 import { radius, spacing } from '@inbox/design-tokens';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../feedback/use-announcement';
+import { IsInsideSheetContext } from '../sheets/sheet-context';
 import { Text } from '../text/text';
 import { createThemedStyles } from '../theme/theme';
 import { TextInput, type TextInputProps } from './text-input';
@@ -27,6 +28,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const isInsideSheet = use(IsInsideSheetContext);
   const [isFocused, setIsFocused] = useState(false);
   const hasError = Boolean(error);
   const footnote = hasError ? error : hint;
@@ -37,7 +39,7 @@ export function TextField({
       <Text variant="subhead" weight={500} color="textSecondary">
         {label}
       </Text>
-      <View style={styles.box}>
+      <View style={[styles.box, isInsideSheet && styles.sheetBox]}>
         <View
           style={[StyleSheet.absoluteFill, styles.border, isFocused && styles.focused, hasError && styles.invalid]}
         />
@@ -70,6 +72,7 @@ export function TextField({
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.field, backgroundColor: colors.surface },
+  sheetBox: { backgroundColor: colors.background },
   // The border is an overlay so that a change of its width does not move the text.
   border: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.field, pointerEvents: 'none' },
   focused: { borderWidth: 2, borderColor: colors.accent },
