@@ -1,1 +1,117 @@
-export const contacts = {};
+export const contacts = {
+  blocked: 'Blocked',
+  offline: 'You’re offline. Showing saved contacts.',
+
+  fields: { name: 'Name', phone: 'Phone', email: 'Email', channels: 'Channels', tags: 'Tags', details: 'Details' },
+
+  list: {
+    search: 'Search name, phone or email',
+    add: 'Add contact',
+    emptyTitle: 'No contacts yet',
+    emptyMessage: 'Customers appear here when they write to you. You can also add one yourself.',
+    noMatchTitle: 'No contacts found',
+    noMatchMessage: 'Check the spelling, or try part of the phone number.',
+    filteredTitle: 'No contacts match these filters',
+    filteredMessage: 'Remove a filter to see more.',
+    clearFilters: 'Clear filters',
+  },
+
+  card: {
+    offline: 'You’re offline. Connect to make changes.',
+    message: 'Message',
+    call: 'Call',
+    email: 'Email',
+    copyPhone: 'Copy phone number',
+    copyEmail: 'Copy email',
+    noEmail: 'Add an email address to this contact first.',
+    blockedNotice: 'This contact is blocked.',
+    yes: 'Yes',
+    no: 'No',
+    deletedTitle: 'This contact isn’t available',
+    deletedMessage: 'It was deleted, or it belongs to another workspace.',
+    showContacts: 'Go to contacts',
+  },
+
+  conversations: {
+    title: 'Conversations',
+    participant: 'Added to this conversation',
+    noMessages: 'No messages yet',
+    chooseChannel: 'Message {{name, isolate}}',
+    startWithTemplate: 'Start with a template',
+    noWhatsApp: 'Only WhatsApp lets you write first. Ask your administrator to connect a number.',
+  },
+
+  tags: {
+    add: 'Add tag',
+    none: 'No tags yet. An administrator creates them in the web console.',
+  },
+
+  notes: {
+    title: 'Notes',
+    add: 'Add note',
+    empty: 'No notes yet. Only your team can see them.',
+    label: 'Note',
+    placeholder: 'What should your team know?',
+    length: '{{length}} of {{maxLength}} characters',
+    tooLong: 'This note has {{length}} characters. Shorten it to {{maxLength}}.',
+    save: 'Save note',
+    delete: 'Delete note',
+    deleteTitle: 'Delete this note?',
+    deleteMessage: 'It’s removed for the whole team. This can’t be undone.',
+    discardTitle: 'Discard your note?',
+    discardMessage: 'You started a note and haven’t saved it.',
+  },
+
+  blocking: {
+    block: 'Block contact',
+    unblock: 'Unblock contact',
+    shortUnblock: 'Unblock',
+    title: 'Block {{name, isolate}}?',
+    message: 'Their messages are kept, but nobody is notified and nobody can reply. You can unblock them at any time.',
+    blocked: 'Contact blocked',
+    unblocked: 'Contact unblocked',
+  },
+
+  deletion: {
+    action: 'Delete contact',
+    title: 'Delete {{name, isolate}}?',
+    message: 'This erases the contact and everything below for the whole team. It can’t be undone.',
+    conversationCount: 'Conversations',
+    messageCount: 'Messages',
+    mediaCount: 'Photos and files',
+    noteCount: 'Notes',
+    done: 'Contact deleted',
+  },
+
+  editor: {
+    newTitle: 'New contact',
+    editTitle: 'Edit contact',
+    optional: 'Optional',
+    nameRequired: 'Enter a name.',
+    invalidEmail: 'Enter an email like name@example.com.',
+    invalidNumber: 'Enter a number, like 12 or 4.5.',
+    tooLong: 'Use {{maxLength}} characters or fewer.',
+    addValue: 'Add',
+    pickDate: 'Pick a date',
+    chooseOption: 'Choose',
+    noOption: 'None',
+    clearValue: 'Clear {{label}}',
+    discardTitle: 'Discard changes?',
+    discardMessage: 'What you entered hasn’t been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+    duplicateTitle: 'This number is already saved',
+    duplicateMessage: 'A phone number belongs to one contact. Open that contact, or change the number.',
+    openDuplicate: 'Open contact',
+  },
+
+  phone: {
+    country: 'Country',
+    selectedCountry: 'Country: {{country}}, {{callingCode}}',
+    searchCountries: 'Search country or code',
+    noCountry: 'No country matches your search.',
+    too_short: 'This number is too short for {{country}}.',
+    too_long: 'This number is too long for {{country}}.',
+    invalid: 'This number isn’t valid. Check it and its country code.',
+  },
+};
