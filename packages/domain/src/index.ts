@@ -3,6 +3,7 @@ export * from './rules/conversation-access';
 export * from './rules/custom-values';
 export * from './rules/flow-validation';
 export * from './rules/message-editing';
+export * from './rules/number-input';
 export * from './rules/person-names';
 export * from './rules/phone-numbers';
 export * from './rules/reply-window';

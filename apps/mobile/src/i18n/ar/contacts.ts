@@ -25,6 +25,7 @@ export const contacts = {
 
   card: {
     offline: 'لا يوجد اتصال. يلزم الإنترنت للتعديل.',
+    unavailableOffline: 'تظهر هذه البيانات عند عودة الاتصال.',
     message: 'مراسلة',
     call: 'اتصال',
     email: 'بريد',
@@ -36,15 +37,14 @@ export const contacts = {
     no: 'لا',
     deletedTitle: 'جهة الاتصال غير متاحة',
     deletedMessage: 'تم حذفها، أو أنها تتبع مساحة عمل أخرى.',
-    showContacts: 'عرض جهات الاتصال',
   },
 
   conversations: {
     title: 'المحادثات',
     participant: 'مضافة إلى هذه المحادثة',
     noMessages: 'لا توجد رسائل بعد',
-    chooseChannel: 'مراسلة {{name, isolate}}',
-    startWithTemplate: 'بدء محادثة بقالب',
+    chooseChannel: 'اختيار القناة',
+    new: 'جديدة',
     noWhatsApp: 'بدء المحادثة متاح عبر واتساب فقط. يمكن للمدير ربط رقم واتساب.',
   },
 
@@ -61,6 +61,8 @@ export const contacts = {
     placeholder: 'ما الذي يهم فريقك معرفته؟',
     length: 'عدد الأحرف: {{length}} من {{maxLength}}',
     tooLong: 'عدد الأحرف {{length}}، والحد الأقصى {{maxLength}}.',
+    attribution: '{{name, isolate}} · {{time}}',
+    required: 'نص الملاحظة مطلوب.',
     save: 'حفظ الملاحظة',
     delete: 'حذف الملاحظة',
     deleteTitle: 'حذف هذه الملاحظة؟',
@@ -98,7 +100,6 @@ export const contacts = {
     invalidEmail: 'يلزم إدخال بريد مثل name@example.com',
     invalidNumber: 'يلزم إدخال رقم، مثل 12 أو 4.5',
     tooLong: 'الحد الأقصى {{maxLength}} حرف.',
-    addValue: 'إضافة',
     pickDate: 'اختيار تاريخ',
     chooseOption: 'اختيار',
     noOption: 'بدون',

@@ -18,6 +18,7 @@ export const contacts = {
 
   card: {
     offline: 'You’re offline. Connect to make changes.',
+    unavailableOffline: 'This will load when you’re back online.',
     message: 'Message',
     call: 'Call',
     email: 'Email',
@@ -29,15 +30,14 @@ export const contacts = {
     no: 'No',
     deletedTitle: 'This contact isn’t available',
     deletedMessage: 'It was deleted, or it belongs to another workspace.',
-    showContacts: 'Go to contacts',
   },
 
   conversations: {
     title: 'Conversations',
     participant: 'Added to this conversation',
     noMessages: 'No messages yet',
-    chooseChannel: 'Message {{name, isolate}}',
-    startWithTemplate: 'Start with a template',
+    chooseChannel: 'Choose a channel',
+    new: 'New',
     noWhatsApp: 'Only WhatsApp lets you write first. Ask your administrator to connect a number.',
   },
 
@@ -54,6 +54,8 @@ export const contacts = {
     placeholder: 'What should your team know?',
     length: '{{length}} of {{maxLength}} characters',
     tooLong: 'This note has {{length}} characters. Shorten it to {{maxLength}}.',
+    attribution: '{{name, isolate}} · {{time}}',
+    required: 'Write the note first.',
     save: 'Save note',
     delete: 'Delete note',
     deleteTitle: 'Delete this note?',
@@ -91,7 +93,6 @@ export const contacts = {
     invalidEmail: 'Enter an email like name@example.com.',
     invalidNumber: 'Enter a number, like 12 or 4.5.',
     tooLong: 'Use {{maxLength}} characters or fewer.',
-    addValue: 'Add',
     pickDate: 'Pick a date',
     chooseOption: 'Choose',
     noOption: 'None',

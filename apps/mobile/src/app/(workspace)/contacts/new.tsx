@@ -1,0 +1,1 @@
+export { ContactEditor as default } from '../../../features/contacts/editor/contact-editor';

@@ -1,0 +1,42 @@
+import { formatPhone, isolateText } from '@inbox/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChannelIcon } from '../../../ui/display/channel-icon';
+import { Chip } from '../../../ui/display/chip';
+import { ActionRow } from '../../../ui/sheets/action-row';
+import { Sheet, type SheetVisibilityProps } from '../../../ui/sheets/sheet';
+import type { MessageTarget } from './use-message-targets';
+
+export function ChannelSheet({
+  isOpen,
+  targets,
+  onClose,
+}: SheetVisibilityProps & { targets: MessageTarget[] }): ReactNode {
+  const { t } = useTranslation(['contacts', 'common']);
+
+  function renderTarget({ channel, isNew, open }: MessageTarget): ReactNode {
+    return (
+      <ActionRow
+        key={channel.id}
+        label={channel.name}
+        description={
+          channel.type === 'whatsapp' && channel.address !== null
+            ? isolateText(formatPhone(channel.address))
+            : t(`common:channelTypes.${channel.type}`)
+        }
+        leading={<ChannelIcon type={channel.type} shape="square" />}
+        trailing={isNew && <Chip tone="accent" label={t('conversations.new')} />}
+        onPress={() => {
+          onClose();
+          open();
+        }}
+      />
+    );
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('conversations.chooseChannel')}>
+      {targets.map(renderTarget)}
+    </Sheet>
+  );
+}

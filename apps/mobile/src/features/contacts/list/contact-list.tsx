@@ -1,0 +1,87 @@
+import { spacing } from '@inbox/design-tokens';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useGetTagsQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
+import { Divider } from '../../../ui/display/divider';
+import { PullToRefresh } from '../../../ui/feedback/pull-to-refresh';
+import { Text } from '../../../ui/text/text';
+import { NextPageFooter } from '../../inbox/list/next-page-footer';
+import { openContact } from '../contact-navigation';
+import { QueryErrorState } from '../query-error-state';
+import { CONTACT_AVATAR_SIZE, ContactRow } from './contact-row';
+import { createListItems, type ContactListItem } from './contact-sections';
+import { EmptyList, ListSkeleton } from './list-placeholders';
+import { useContactList } from './use-contact-list';
+
+const DIVIDER_INSET = spacing.lg + CONTACT_AVATAR_SIZE + spacing.md;
+
+interface ContactListProps {
+  filters: ContactFilters;
+  onClearFilters: () => void;
+}
+
+export const ContactList = memo(function ContactList({ filters, onClearFilters }: ContactListProps) {
+  const { data: tags } = useGetTagsQuery();
+  const { contacts, isLoading, error, hasNextPage, loadNextPage, refetch } = useContactList(filters);
+  const items = useMemo(() => createListItems(contacts), [contacts]);
+  const hasError = error !== undefined;
+  const listRef = useRef<FlashListRef<ContactListItem>>(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
+
+  function renderItem({ item }: ListRenderItemInfo<ContactListItem>): ReactElement {
+    if (item.type === 'header') {
+      return (
+        <Text role="heading" variant="subhead" weight={600} color="textSecondary" style={styles.sectionHeader}>
+          {item.title}
+        </Text>
+      );
+    }
+    return (
+      <View>
+        {!item.isFirstInSection && <Divider insetStart={DIVIDER_INSET} />}
+        <ContactRow contact={item.contact} tags={tags} search={filters.search} onSelect={openContact} />
+      </View>
+    );
+  }
+
+  function renderPlaceholder(): ReactElement {
+    if (hasError) {
+      return <QueryErrorState error={error} onRetry={refetch} />;
+    }
+    return isLoading ? <ListSkeleton /> : <EmptyList filters={filters} onClearFilters={onClearFilters} />;
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="contact-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      // With the default, the rows that a cleared search restores land above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={hasNextPage && !hasError ? loadNextPage : undefined}
+      onEndReachedThreshold={1}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={
+        hasNextPage && items.length > 0 ? <NextPageFooter hasFailed={hasError} onRetry={loadNextPage} /> : null
+      }
+      refreshControl={<PullToRefresh onRefresh={refetch} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  sectionHeader: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxs },
+});

@@ -1,0 +1,91 @@
+import { spacing } from '@inbox/design-tokens';
+import Ban from 'lucide-react-native/icons/ban';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useGetTagsQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
+import { FilterChip, FilterChipRow } from '../../../ui/controls/filter-chip';
+import { SearchField } from '../../../ui/forms/search-field';
+import { LargeHeader } from '../../../ui/layout/headers';
+import { Screen } from '../../../ui/layout/screen';
+import { useDebouncedValue } from '../../../ui/use-debounced-value';
+import { OfflineBanner } from '../../connection/offline-banner';
+import { toggleValue } from '../../inbox/filters/use-inbox-filters';
+import { useOfflineReason } from '../../requests/use-offline-reason';
+import { openNewContact } from '../contact-navigation';
+import { ContactList } from './contact-list';
+
+const SEARCH_DELAY_MS = 200;
+
+export function ContactsScreen(): ReactNode {
+  const { t } = useTranslation(['contacts', 'common']);
+  const { data: tags } = useGetTagsQuery();
+  const offlineReason = useOfflineReason();
+  const [searchText, setSearchText] = useState('');
+  const [tagIds, setTagIds] = useState<string[]>([]);
+  const [isBlockedOnly, setIsBlockedOnly] = useState(false);
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  // A tag that an administrator deletes stops filtering, because its chip can no longer be cleared.
+  const selectedTags = useMemo(() => tags?.filter(({ id }) => tagIds.includes(id)) ?? [], [tags, tagIds]);
+
+  const filters = useMemo<ContactFilters>(
+    () => ({
+      search: search === '' ? undefined : search,
+      tagId: selectedTags.length === 0 ? undefined : selectedTags.map(({ id }) => id),
+      blocked: isBlockedOnly ? true : undefined,
+    }),
+    [search, selectedTags, isBlockedOnly],
+  );
+
+  const clearFilters = useCallback(() => {
+    setTagIds([]);
+    setIsBlockedOnly(false);
+  }, []);
+
+  return (
+    <Screen>
+      <LargeHeader
+        title={t('common:tabs.contacts')}
+        trailing={
+          <FilterChip
+            isSelected
+            aria-selected={undefined}
+            icon={Plus}
+            label={t('common:add')}
+            disabledReason={offlineReason}
+            onPress={openNewContact}
+          />
+        }
+      />
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('list.search')}
+        style={styles.search}
+      />
+      <FilterChipRow>
+        <FilterChip
+          icon={Ban}
+          label={t('blocked')}
+          isSelected={isBlockedOnly}
+          onPress={() => setIsBlockedOnly(!isBlockedOnly)}
+        />
+        {tags?.map(({ id, label }) => (
+          <FilterChip
+            key={id}
+            label={label}
+            isSelected={tagIds.includes(id)}
+            onPress={() => setTagIds(toggleValue(tagIds, id))}
+          />
+        ))}
+      </FilterChipRow>
+      <OfflineBanner message={t('offline')} />
+      <ContactList filters={filters} onClearFilters={clearFilters} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+});
