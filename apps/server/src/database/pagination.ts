@@ -3,6 +3,10 @@ import type { z } from 'zod';
 import { InvalidRequestError } from '../http/api-errors';
 
 /** A cursor holds the sort key of the last row of a page, as base64url JSON. */
+export function encodeCursor(sortKey: unknown[]): string {
+  return Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+}
+
 export function decodeCursor<SortKey>(cursor: string, sortKeySchema: z.ZodType<SortKey>): SortKey {
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
@@ -18,5 +22,5 @@ export function createPage<Row>(rows: Row[], limit: number, getSortKey: (row: Ro
   if (lastItem === undefined || rows.length <= limit) {
     return { items, nextCursor: null };
   }
-  return { items, nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url') };
+  return { items, nextCursor: encodeCursor(getSortKey(lastItem)) };
 }
