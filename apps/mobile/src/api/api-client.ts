@@ -3,21 +3,17 @@ import { ApiError } from './api-error';
 import { parseResponse, sendHttpRequest, type HttpHeaders, type HttpRequest, type HttpResponse } from './http';
 import type { SessionManager } from './session-manager';
 
-export interface ApiRequest extends HttpRequest {
+interface ApiRequest extends HttpRequest {
   workspaceId?: string;
 }
 
-export interface ConnectivityListener {
+interface ConnectivityListener {
   /** `clockOffsetMs` is server time minus phone time, or null when the response has no valid Date header. */
   onResponse: (clockOffsetMs: number | null) => void;
   onConnectionError: () => void;
 }
 
 type AuthorizedTransport<Response> = (serverUrl: string, headers: HttpHeaders) => Promise<Response>;
-
-export function createAuthorizationHeaders(accessToken: string): HttpHeaders {
-  return { Authorization: `Bearer ${accessToken}` };
-}
 
 /** Every method rejects with an `ApiError`. Responses are not validated: the server serializes them by schema. */
 export class ApiClient {
@@ -57,7 +53,7 @@ export class ApiClient {
   ): Promise<Response> {
     const session = this.sessions.getSession();
     const sendWithCurrentToken = async (): Promise<Response> => {
-      const headers = createAuthorizationHeaders(session.accessToken);
+      const headers = { Authorization: `Bearer ${session.accessToken}` };
       const response = await send(
         session.serverUrl,
         workspaceId ? { ...headers, 'X-Workspace-Id': workspaceId } : headers,

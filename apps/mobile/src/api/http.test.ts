@@ -1,5 +1,4 @@
 import { http, HttpResponse } from 'msw';
-import { createDeferred } from '../../test/deferred';
 import { SERVER_URL, setUpFakeApi } from '../../test/fake-api';
 import { ApiError, isRetryableError, toRequestError } from './api-error';
 import { parseResponse, sendHttpRequest } from './http';
@@ -11,7 +10,12 @@ afterEach(() => jest.useRealTimers());
 describe('sendHttpRequest', () => {
   it('rejects with timeout after 15 seconds', async () => {
     jest.useFakeTimers();
-    fakeApi.use(http.get(`${SERVER_URL}/me`, () => createDeferred().promise));
+    // msw turns an aborted request into a 500 response under Jest, so this test replaces `fetch` itself.
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementationOnce(
+        (_url, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+      );
 
     const result = sendHttpRequest(SERVER_URL, { path: '/me' }).catch(toRequestError);
     await jest.advanceTimersByTimeAsync(15_000);

@@ -13,15 +13,15 @@ async function connectClient() {
   const server = createFakeServer();
   const createSocket = jest.fn(server.createSocket);
   const client = new RealtimeClient(createSocket);
+  const session = { ...server.createSession(), serverUrl: SERVER_URL };
   client.connect({
-    serverUrl: SERVER_URL,
+    session,
     workspaceId: WORKSPACE_ID,
-    getAccessToken: () => server.createSession().accessToken,
     onFrame: jest.fn(),
     onDisconnect: jest.fn(),
   });
   await jest.advanceTimersByTimeAsync(0);
-  return { server, client, createSocket };
+  return { server, client, session, createSocket };
 }
 
 it('opens a secure socket without the token in its URL', async () => {
@@ -48,9 +48,10 @@ it('replaces a socket that stalls without a close event', async () => {
 });
 
 it('subscribes with the current access token after a close', async () => {
-  const { server } = await connectClient();
+  const { server, session } = await connectClient();
 
   server.revokeSessions();
+  Object.assign(session, server.createSession());
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(server.sockets[1].workspaceId).toBe(WORKSPACE_ID);

@@ -1,16 +1,17 @@
 import type { ClientFrame, ServerFrame } from '@inbox/domain';
 import { getBackoffDelayMs } from './backoff';
+import type { Session } from './token-storage';
 
 const HEARTBEAT_INTERVAL_MS = 20_000;
 const RESPONSE_TIMEOUT_MS = 10_000;
 
-export type Socket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
+type Socket = Pick<WebSocket, 'send' | 'close' | 'onopen' | 'onmessage' | 'onclose'>;
 export type SocketFactory = (url: string) => Socket;
 
-export interface RealtimeSubscription {
-  serverUrl: string;
+interface RealtimeSubscription {
+  /** Its tokens change on refresh, so each socket reads the access token when it opens. */
+  session: Session;
   workspaceId: string;
-  getAccessToken: () => string;
   onFrame: (frame: ServerFrame) => void;
   /** `closeCode` is null when the client ended the connection. */
   onDisconnect: (closeCode: number | null) => void;
@@ -55,13 +56,13 @@ export class RealtimeClient {
     }
   }
 
-  private openSocket({ serverUrl, workspaceId, getAccessToken }: RealtimeSubscription): void {
-    const socket = this.createSocket(`${serverUrl.replace(/^http/, 'ws')}/ws`);
+  private openSocket({ session, workspaceId }: RealtimeSubscription): void {
+    const socket = this.createSocket(`${session.serverUrl.replace(/^http/, 'ws')}/ws`);
     this.socket = socket;
     this.expectResponse();
 
     socket.onopen = () => {
-      const frame: ClientFrame = { type: 'subscribe', channel: `ws:${workspaceId}`, accessToken: getAccessToken() };
+      const frame: ClientFrame = { type: 'subscribe', channel: `ws:${workspaceId}`, accessToken: session.accessToken };
       socket.send(JSON.stringify(frame));
     };
     socket.onmessage = ({ data }: MessageEvent<string>) => this.handleFrame(JSON.parse(data) as ServerFrame);

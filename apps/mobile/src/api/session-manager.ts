@@ -3,11 +3,6 @@ import { ApiError, hasErrorCode, isRetryableError } from './api-error';
 import { parseResponse, sendHttpRequest } from './http';
 import type { Session, TokenStorage } from './token-storage';
 
-interface SessionListener {
-  onAccessTokenChange: (accessToken: string) => void;
-  onExpire: () => void;
-}
-
 async function postRefreshToken(path: string, { serverUrl, refreshToken }: Session): Promise<unknown> {
   return parseResponse(await sendHttpRequest(serverUrl, { path, method: 'POST', body: { refreshToken } }));
 }
@@ -19,7 +14,7 @@ export class SessionManager {
 
   constructor(
     private readonly storage: TokenStorage,
-    private readonly listener: SessionListener,
+    private readonly onExpire: () => void,
   ) {}
 
   getSession(): Session {
@@ -36,15 +31,13 @@ export class SessionManager {
   /** Resolves to false when secure storage has no session. */
   async restoreSession(): Promise<boolean> {
     const { current } = await this.storage.loadSessions();
-    if (current) {
-      this.activateSession(current);
-    }
+    this.session = current;
     return current !== null;
   }
 
   async startSession(session: Session): Promise<void> {
     await this.replaceStoredSession(session);
-    this.activateSession(session);
+    this.session = session;
   }
 
   async endSession(): Promise<void> {
@@ -68,11 +61,6 @@ export class SessionManager {
     await refresh;
   }
 
-  private activateSession(session: Session): void {
-    this.session = session;
-    this.listener.onAccessTokenChange(session.accessToken);
-  }
-
   private replaceStoredSession(session: Session | null): Promise<void> {
     return this.storage.updateSessions(({ current, ended }) => ({
       current: session,
@@ -87,11 +75,10 @@ export class SessionManager {
         // The server accepts the previous refresh token until the new tokens are used, so they are saved first.
         await this.storage.updateSessions(() => ({ current: { ...session, accessToken, refreshToken } }));
         Object.assign(session, { accessToken, refreshToken });
-        this.listener.onAccessTokenChange(accessToken);
       }
     } catch (error) {
       if (hasErrorCode(error, 'invalid_refresh_token') && this.isCurrentSession(session)) {
-        this.listener.onExpire();
+        this.onExpire();
         await this.endSession();
       }
       throw error;

@@ -4,7 +4,7 @@ import { SerialQueue } from '../api/serial-queue';
 import { SessionManager } from '../api/session-manager';
 import { TokenStorage } from '../api/token-storage';
 import type { Device } from '../device/device';
-import { accessTokenChanged, sessionExpired } from './auth/auth-slice';
+import { sessionExpired } from './auth/auth-slice';
 import { connectionChanged, serverResponded } from './connection/connection-slice';
 import { Persistence } from './persistence/persistence';
 import { selectPreferences } from './preferences/preferences-slice';
@@ -12,10 +12,9 @@ import type { AppStore, StoreServices } from './store-types';
 
 /** The store is built from these services, so they call `getStore` only after it exists. */
 export function createServices(device: Device, createSocket: SocketFactory, getStore: () => AppStore): StoreServices {
-  const sessions = new SessionManager(new TokenStorage(device.secureStorage), {
-    onAccessTokenChange: (accessToken) => getStore().dispatch(accessTokenChanged(accessToken)),
-    onExpire: () => getStore().dispatch(sessionExpired()),
-  });
+  const sessions = new SessionManager(new TokenStorage(device.secureStorage), () =>
+    getStore().dispatch(sessionExpired()),
+  );
   const api = new ApiClient(() => selectPreferences(getStore().getState()).serverUrl, sessions, {
     onResponse: (clockOffsetMs) => getStore().dispatch(serverResponded({ clockOffsetMs })),
     onConnectionError: () => getStore().dispatch(connectionChanged({ isServerReachable: false })),

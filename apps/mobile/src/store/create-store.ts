@@ -14,7 +14,7 @@ import { startSync } from './sync/start-sync';
 import { addSyncListeners } from './sync/sync-listeners';
 import { addUnreadCountListeners } from './workspaces/unread-count-listeners';
 
-export interface StoreOptions {
+interface StoreOptions {
   device: Device;
   defaultServerUrl: string;
   createSocket?: SocketFactory;

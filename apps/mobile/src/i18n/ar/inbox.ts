@@ -1,5 +1,5 @@
 export const inbox = {
-  offline: 'لا يوجد اتصال. تُعرض البيانات المحفوظة على الهاتف.',
+  offline: 'لا يوجد اتصال. تُعرض البيانات المحفوظة.',
   refreshFailed: 'تعذّر تحديث الوارد.',
   nextPageFailed: 'تعذّر تحميل المزيد.',
 
@@ -83,6 +83,7 @@ export const inbox = {
 
   search: {
     placeholder: 'بحث بالاسم أو الهاتف أو الرسالة',
+    shortPlaceholder: 'بحث',
     conversations: 'المحادثات',
     messages: 'الرسائل',
     showMore: 'عرض المزيد من المحادثات',

@@ -1,5 +1,5 @@
 export const inbox = {
-  offline: 'You’re offline. Showing what’s saved on this phone.',
+  offline: 'You’re offline. Showing saved data.',
   refreshFailed: 'Couldn’t update the inbox.',
   nextPageFailed: 'Couldn’t load more.',
 
@@ -70,6 +70,7 @@ export const inbox = {
 
   search: {
     placeholder: 'Search name, phone or message',
+    shortPlaceholder: 'Search',
     conversations: 'Conversations',
     messages: 'Messages',
     showMore: 'Show more conversations',

@@ -1,6 +1,5 @@
 import type { User } from '@inbox/domain';
-import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { createAuthorizationHeaders } from '../../api/api-client';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { RootState } from '../store-types';
 
 export type AuthStatus = 'signed_out' | 'expired' | 'signed_in';
@@ -9,11 +8,9 @@ interface AuthState {
   status: AuthStatus;
   /** Kept while `status` is `expired`, so that the sign-in form can offer the same email. */
   user: User | null;
-  /** A copy for components that load media. It is never persisted: tokens are saved only in secure storage. */
-  accessToken: string;
 }
 
-const initialState: AuthState = { status: 'signed_out', user: null, accessToken: '' };
+const initialState: AuthState = { status: 'signed_out', user: null };
 
 export const authSlice = createSlice({
   name: 'auth',
@@ -28,12 +25,8 @@ export const authSlice = createSlice({
         Object.assign(state.user, user);
       }
     },
-    accessTokenChanged(state, { payload: accessToken }: PayloadAction<string>) {
-      state.accessToken = accessToken;
-    },
     sessionExpired(state) {
       state.status = 'expired';
-      state.accessToken = '';
     },
     signedOut: {
       prepare: (userId: string) => ({ payload: { userId } }),
@@ -42,7 +35,7 @@ export const authSlice = createSlice({
   },
 });
 
-export const { signedIn, userUpdated, accessTokenChanged, sessionExpired, signedOut } = authSlice.actions;
+export const { signedIn, userUpdated, sessionExpired, signedOut } = authSlice.actions;
 
 /** Server data is cleared whenever a session ends. Drafts and the outbox are cleared only by `signedOut`. */
 export const isSessionEnd = isAnyOf(signedOut, sessionExpired);
@@ -58,9 +51,3 @@ export function selectCurrentUser(state: RootState): User | null {
 export function selectCurrentUserId(state: RootState): string | undefined {
   return state.auth.user?.id;
 }
-
-export function selectAccessToken(state: RootState): string {
-  return state.auth.accessToken;
-}
-
-export const selectAuthorizationHeaders = createSelector([selectAccessToken], createAuthorizationHeaders);

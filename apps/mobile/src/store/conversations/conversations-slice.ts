@@ -5,7 +5,7 @@ import { isSessionEnd } from '../auth/auth-slice';
 import { workspaceRemoved } from '../workspaces/workspaces-slice';
 import {
   applyNewerReadState,
-  conversationsAdapter,
+  deleteConversations,
   initialConversationsState,
   listsAdapter,
   upsertConversation,
@@ -46,7 +46,10 @@ export const conversationsSlice = createSlice({
       }
       state.generation += 1;
       state.removedGenerationById[id] = state.generation;
-      conversationsAdapter.removeOne(state.conversations, id);
+      deleteConversations(state, [id]);
+    },
+    conversationsEvicted(state, { payload: conversationIds }: PayloadAction<string[]>) {
+      deleteConversations(state, conversationIds);
     },
     readStateReceived(state, { payload: readState }: PayloadAction<ReadState>) {
       const { conversationId } = readState;
@@ -90,7 +93,7 @@ export const conversationsSlice = createSlice({
         const { ids, entities } = state.conversations;
         const conversationIds = ids.filter((id) => entities[id]?.workspaceId === workspaceId);
         const listIds = state.lists.ids.filter((id) => id.startsWith(workspaceId));
-        conversationsAdapter.removeMany(state.conversations, conversationIds);
+        deleteConversations(state, conversationIds);
         listsAdapter.removeMany(state.lists, listIds);
       })
       .addMatcher(isSessionEnd, () => initialConversationsState);
@@ -101,6 +104,7 @@ export const {
   conversationsReceived,
   conversationEventReceived,
   conversationRemoved,
+  conversationsEvicted,
   readStateReceived,
   optimisticChangeStarted,
   optimisticChangeSettled,

@@ -58,6 +58,13 @@ export function applyNewerReadState(conversation: Conversation, readState: ReadS
   return { ...conversation, readState, unreadCount: getUnreadCount(conversation.inboundCount, readState) };
 }
 
+export function deleteConversations(state: ConversationsState, conversationIds: string[]): void {
+  conversationsAdapter.removeMany(state.conversations, conversationIds);
+  state.confirmedGenerationById = Object.fromEntries(
+    Object.entries(state.confirmedGenerationById).filter(([id]) => id in state.conversations.entities),
+  );
+}
+
 /** Keeps the higher version of the conversation and, independently, of its read state. */
 export function upsertConversation(state: ConversationsState, received: Conversation, generation: number): void {
   const { id } = received;

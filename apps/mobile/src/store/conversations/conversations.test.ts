@@ -4,8 +4,13 @@ import { createWorkspace, getTimeInMinutes, OTHER_WORKSPACE_ID, WORKSPACE_ID } f
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { startSignedInStore, waitUntil } from '../../../test/test-store';
 import { toRequestError } from '../../api/api-error';
+import { refreshWorkspaces } from '../workspaces/workspace-thunks';
 import { selectCurrentWorkspace, workspaceSelected } from '../workspaces/workspaces-slice';
-import { selectConversation, selectIsConversationRemoved } from './conversation-selectors';
+import {
+  selectConversation,
+  selectIsConversationRemoved,
+  selectWorkspaceConversations,
+} from './conversation-selectors';
 import { fetchConversation, markConversationRead, updateConversation } from './conversation-thunks';
 import { inboxFiltersChanged, selectInboxFilters } from './inbox-filters-slice';
 import { loadNextInboxPage, refreshInbox } from './inbox-thunks';
@@ -113,6 +118,19 @@ describe('unread counts', () => {
     expect(app.select(selectCurrentWorkspace).unreadCount).toBe(expectedCount);
   });
 
+  it('ignores a count from an older request that responds last', async () => {
+    const { app } = await startWithConversation({ unreadCount: 1 });
+    const staleResponse = createDeferred();
+    fakeApi.use(http.get(`${SERVER_URL}/workspaces`, () => staleResponse.promise, { once: true }));
+    const olderRequest = app.dispatch(refreshWorkspaces());
+    await app.dispatch(refreshWorkspaces());
+
+    staleResponse.resolve(HttpResponse.json({ items: [createWorkspace({ unreadCount: 7 })], nextCursor: null }));
+    await olderRequest;
+
+    expect(app.select(selectCurrentWorkspace).unreadCount).toBe(1);
+  });
+
   it('counts a conversation that was not cached', async () => {
     const app = await startSignedInStore(fakeApi);
 
@@ -154,6 +172,23 @@ describe('lists', () => {
     await app.dispatch(fetchConversation(conversations[55].id));
 
     expect(app.getInboxRows()).toHaveLength(40);
+  });
+
+  it('evicts a conversation that was deleted without an event', async () => {
+    const { app, getCached } = await startWithConversation();
+    fakeApi.conversations = [];
+
+    await app.dispatch(refreshInbox());
+
+    expect(getCached()).toBeUndefined();
+  });
+
+  it('shrinks a cache that events have filled', async () => {
+    const app = await startSignedInStore(fakeApi);
+
+    Array.from({ length: 1001 }, () => fakeApi.addConversation());
+
+    await waitUntil(() => expect(app.select(selectWorkspaceConversations).length).toBe(300));
   });
 
   it('adds an uncached conversation to the Unread list when another device marks it', async () => {

@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@inbox/domain';
 import { toRequestError } from '../../api/api-error';
+import { selectOpenConversationIds } from '../messages/messages-slice';
 import type { AppThunk } from '../store-types';
 import { refreshWorkspaces, requestInWorkspace } from '../workspaces/workspace-thunks';
 import {
@@ -13,8 +14,12 @@ import {
   selectInboxConversationIds,
   selectInboxList,
   selectInboxListId,
+  selectIsCacheFull,
+  selectOutdatedIds,
+  selectUnconfirmedIds,
 } from './conversation-selectors';
 import {
+  conversationsEvicted,
   conversationsReceived,
   listExtended,
   listRefreshed,
@@ -31,6 +36,18 @@ export function fetchConversationPage(query: Partial<ConversationListQuery>): Ap
     const page = await dispatch(requestInWorkspace<Page<Conversation>>({ path: '/conversations', query }));
     dispatch(conversationsReceived({ conversations: page.items, generation }));
     return page;
+  };
+}
+
+/** Evicts outdated conversations, such as those deleted during a disconnect. A full cache also loses unconfirmed ones. */
+function evictConversations(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const candidateIds = selectIsCacheFull(state) ? [...selectUnconfirmedIds(state)] : selectOutdatedIds(state);
+    const evictedIds = candidateIds.filter((id) => !selectOpenConversationIds(state).includes(id));
+    if (evictedIds.length > 0) {
+      dispatch(conversationsEvicted(evictedIds));
+    }
   };
 }
 
@@ -54,6 +71,7 @@ export function refreshInbox(): AppThunk<Promise<void>> {
         page = await dispatch(fetchConversationPage({ ...query, cursor: page.nextCursor }));
       }
       dispatch(listRefreshed({ listId, page, generation: selectGeneration(state) }));
+      dispatch(evictConversations());
     } catch (error) {
       dispatch(listRefreshFailed({ listId, error: toRequestError(error) }));
       throw error;

@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { selectConversation, selectIsConversationRemoved } from '../conversations/conversation-selectors';
-import { conversationRemoved } from '../conversations/conversations-slice';
+import { conversationRemoved, conversationsEvicted } from '../conversations/conversations-slice';
 import type { RootState, StartListening } from '../store-types';
 import { runInBackground } from '../sync/run-in-background';
 import { workspaceRemoved } from '../workspaces/workspaces-slice';
@@ -16,7 +16,7 @@ function getRestoredConversationIds(state: RootState, previousState: RootState):
 
 export function addMessageListeners(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(conversationRemoved, workspaceRemoved),
+    matcher: isAnyOf(conversationRemoved, conversationsEvicted, workspaceRemoved),
     effect: (_action, { dispatch, getState, getOriginalState }) => {
       const removedIds = getState().messages.threads.ids.filter(
         (id) => selectConversation(getOriginalState(), id) && !selectConversation(getState(), id),

@@ -3,8 +3,7 @@ import type { RootState } from '../store-types';
 import type { Records } from './record-store';
 
 /** Data that the app needs to start, or that exists only on this phone. A change to its shape needs a migration. */
-interface LocalData extends Pick<RootState, 'preferences' | 'workspaces' | 'inboxFilters' | 'drafts'> {
-  auth: Omit<RootState['auth'], 'accessToken'>;
+interface LocalData extends Pick<RootState, 'auth' | 'preferences' | 'workspaces' | 'inboxFilters' | 'drafts'> {
   outbox: OutboxEntry[];
   clockOffsetMs: number;
 }
@@ -12,7 +11,7 @@ interface LocalData extends Pick<RootState, 'preferences' | 'workspaces' | 'inbo
 export function getLocalRecords(state: RootState): Records {
   const { auth, connection, drafts, inboxFilters, outbox, preferences, workspaces } = state;
   const localData: LocalData = {
-    auth: { status: auth.status, user: auth.user },
+    auth,
     clockOffsetMs: connection.clockOffsetMs,
     preferences,
     workspaces,
@@ -30,17 +29,10 @@ function restoreOutboxEntry(entry: OutboxEntry): OutboxEntry {
 }
 
 export function restoreLocalRecords(state: RootState, records: Records): RootState {
-  const {
-    auth,
-    outbox = [],
-    clockOffsetMs = 0,
-    preferences,
-    ...slices
-  }: Partial<LocalData> = Object.fromEntries(records);
+  const { outbox = [], clockOffsetMs = 0, preferences, ...slices }: Partial<LocalData> = Object.fromEntries(records);
   return {
     ...state,
     ...slices,
-    auth: { ...state.auth, ...auth },
     preferences: { ...state.preferences, ...preferences },
     connection: { ...state.connection, clockOffsetMs },
     outbox: { ...state.outbox, entries: outbox.map(restoreOutboxEntry) },

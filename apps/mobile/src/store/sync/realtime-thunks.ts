@@ -1,5 +1,4 @@
 import { socketCloseCodes, type ServerFrame, type WorkspaceResource } from '@inbox/domain';
-import { selectAccessToken } from '../auth/auth-slice';
 import { refreshAccessToken } from '../auth/auth-thunks';
 import { connectionChanged } from '../connection/connection-slice';
 import { fetchConversation } from '../conversations/conversation-thunks';
@@ -9,7 +8,6 @@ import {
   readStateReceived,
 } from '../conversations/conversations-slice';
 import { receiveMessage } from '../messages/message-thunks';
-import { selectPreferences } from '../preferences/preferences-slice';
 import { presenceUpdated } from '../presence/presence-slice';
 import { serverApi } from '../server-api';
 import type { AppThunk } from '../store-types';
@@ -88,11 +86,10 @@ function handleDisconnect(closeCode: number | null): AppThunk {
 }
 
 export function connectRealtime(workspaceId: string): AppThunk {
-  return (dispatch, getState, { realtime }) =>
+  return (dispatch, _getState, { realtime, sessions }) =>
     realtime.connect({
-      serverUrl: selectPreferences(getState()).serverUrl,
+      session: sessions.getSession(),
       workspaceId,
-      getAccessToken: () => selectAccessToken(getState()),
       onFrame: (frame) => dispatch(handleFrame(frame)),
       onDisconnect: (closeCode) => dispatch(handleDisconnect(closeCode)),
     });

@@ -1,5 +1,7 @@
 import { canViewAllConversations } from '@inbox/domain';
 import { createAction } from '@reduxjs/toolkit';
+import { selectIsCacheFull } from '../conversations/conversation-selectors';
+import { conversationEventReceived } from '../conversations/conversations-slice';
 import { inboxFiltersChanged } from '../conversations/inbox-filters-slice';
 import { refreshInbox } from '../conversations/inbox-thunks';
 import { resetServerApi } from '../server-api';
@@ -64,6 +66,13 @@ export function addSyncListeners(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) => hasVisibilityChanged(state, previousState),
     effect: (_action, { dispatch }) => dispatch(syncConversations()),
+  });
+
+  // In a busy workspace, events alone would grow the cache without bound. A refresh shrinks it.
+  startListening({
+    predicate: (action, state, previousState) =>
+      conversationEventReceived.match(action) && selectIsCacheFull(state) && !selectIsCacheFull(previousState),
+    effect: (_action, { dispatch }) => dispatch(runInBackground(refreshInbox())),
   });
 
   startListening({

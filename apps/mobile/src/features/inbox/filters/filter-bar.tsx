@@ -29,7 +29,7 @@ export const FilterBar = memo(function FilterBar() {
   const { isFiltered, clearFilters } = useInboxFilters();
 
   return (
-    <View style={styles.bar}>
+    <View testID="filter-bar" style={styles.bar}>
       <View style={styles.chips}>
         <FilterChipRow>
           <ToggleFilter name="unread" />

@@ -4,27 +4,20 @@ import { View } from 'react-native';
 import { Skeleton, SkeletonGroup } from '../../../ui/feedback/skeleton';
 import { RowLayout, RowLine } from '../row/row-layout';
 
-const LINE_WIDTHS = [
-  { name: '42%', preview: '64%' },
-  { name: '56%', preview: '82%' },
-  { name: '48%', preview: '76%' },
-  { name: '46%', preview: '62%' },
-  { name: '52%', preview: '70%' },
-  { name: '58%', preview: '80%' },
-  { name: '44%', preview: '66%' },
-] as const;
+const NAME_WIDTH_PERCENTAGES = [42, 56, 48, 46, 52, 58, 44];
+const PREVIEW_WIDTH_RATIO = 1.5;
 
 export function RowsSkeleton(): ReactNode {
   return (
     <SkeletonGroup>
-      {LINE_WIDTHS.map(({ name, preview }, rowIndex) => (
-        <View key={name} style={{ opacity: 1 - rowIndex / LINE_WIDTHS.length }}>
+      {NAME_WIDTH_PERCENTAGES.map((nameWidth, rowIndex) => (
+        <View key={nameWidth} style={{ opacity: 1 - rowIndex / NAME_WIDTH_PERCENTAGES.length }}>
           <RowLayout avatar={<Skeleton width={size.avatarRow} height={size.avatarRow} />}>
             <RowLine trailing={<Skeleton width={34} />}>
-              <Skeleton width={name} />
+              <Skeleton width={`${nameWidth}%`} />
             </RowLine>
             <RowLine>
-              <Skeleton width={preview} />
+              <Skeleton width={`${nameWidth * PREVIEW_WIDTH_RATIO}%`} />
             </RowLine>
             <RowLine>
               <Skeleton width={48} />

@@ -37,13 +37,13 @@ function TimeChips({ conversation }: { conversation: Conversation }): ReactNode 
   const { t } = useTranslation('inbox');
   const { now } = useRowContext();
   const isNeedsReplyList = useAppSelector((state) => selectInboxFilters(state).needsReply === true);
-  const { replyWindowExpiresAt, needsReplySince, status, unreadCount, contact } = conversation;
+  const { replyWindowExpiresAt, needsReplySince, status, unreadCount, hasFailedMessage, contact } = conversation;
 
   const remainingMinutes = differenceInMinutes(replyWindowExpiresAt ?? now, now, { roundingMethod: 'ceil' });
   const isActive = (status === 'open' || status === 'pending') && !contact.blocked;
   const hasCountdown = isActive && remainingMinutes > 0 && remainingMinutes <= COUNTDOWN_THRESHOLD_MINUTES;
-  // In other lists, the waiting time appears only when nothing else on the row asks for attention.
-  const hasWaitingTime = needsReplySince !== null && (isNeedsReplyList || (unreadCount === 0 && !hasCountdown));
+  const hasOtherMarker = unreadCount > 0 || hasCountdown || hasFailedMessage;
+  const hasWaitingTime = needsReplySince !== null && (isNeedsReplyList || !hasOtherMarker);
 
   return (
     <>

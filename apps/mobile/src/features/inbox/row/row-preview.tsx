@@ -1,4 +1,4 @@
-import type { Conversation, MessageKind, MessageStatus } from '@inbox/domain';
+import { truncateText, type Conversation, type MessageKind, type MessageStatus } from '@inbox/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,12 +13,15 @@ import { Text } from '../../../ui/text/text';
 import { DeliveryStatusIcon } from '../../conversation/bubble/delivery-status-icon';
 import { MESSAGE_KIND_ICONS } from '../../conversation/message-kind-icons';
 
+/** About one line. Words beyond it would otherwise decide the reading direction of the visible ones. */
+const MAX_PREVIEW_LENGTH = 60;
+
 type PreviewColor = 'text' | 'textSecondary';
 
 function PreviewText({ color = 'textSecondary', children }: { color?: PreviewColor; children: string }): ReactNode {
   return (
     <Text variant="subhead" color={color} numberOfLines={1} style={styles.text}>
-      {children.replace(/\s+/g, ' ')}
+      {truncateText(children.replace(/\s+/g, ' '), MAX_PREVIEW_LENGTH)}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { useAppSelector } from '../../../store/hooks';
 import { TextButton } from '../../../ui/controls/text-button';
@@ -70,11 +70,16 @@ export function SearchResults({ search }: { search: string }): ReactNode {
     if (isLoading) {
       return <RowsSkeleton />;
     }
-    if (error) {
-      return <ErrorState message={t(`errors:request.${error.code}`)} isOffline={isOffline} onRetry={retry} />;
-    }
     const title = t('search.emptyTitle', { search: truncateText(search, MAX_QUOTED_SEARCH_LENGTH) });
-    return <EmptyState icon={SearchX} title={title} message={t('search.emptyMessage')} />;
+    return (
+      <View style={styles.placeholder}>
+        {error ? (
+          <ErrorState message={t(`errors:request.${error.code}`)} isOffline={isOffline} onRetry={retry} />
+        ) : (
+          <EmptyState icon={SearchX} title={title} message={t('search.emptyMessage')} />
+        )}
+      </View>
+    );
   }
 
   return (
@@ -94,5 +99,7 @@ export function SearchResults({ search }: { search: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Near the top, because the keyboard covers the center of the screen.
+  placeholder: { paddingTop: spacing.xxxl },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -35,9 +35,10 @@ export function findMatch(text: string, search: string): TextRange | null {
   return firstRange && lastRange ? { start: firstRange.start, end: lastRange.end } : null;
 }
 
-/** Drops leading words of a long message, so that the match is within the line that a result shows. */
+/** Returns the paragraph of the match without its leading words, so that the match is within the line that a result shows. */
 export function createExcerpt(body: string, search: string): string {
-  const text = body.replace(/\s+/g, ' ');
+  const paragraph = body.split('\n').find((line) => findMatch(line, search)) ?? body;
+  const text = paragraph.replace(/\s+/g, ' ');
   const matchStart = findMatch(text, search)?.start ?? 0;
   if (matchStart <= MAX_EXCERPT_PREFIX_LENGTH) {
     return text;

@@ -1,0 +1,35 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+export function findRow() {
+  return screen.findByTestId('conversation-row');
+}
+
+/** `expectedTexts` holds a part of each row's text, in the order of the first render. */
+export function waitForRows(...expectedTexts: string[]) {
+  return waitFor(() => {
+    const rows = screen.queryAllByTestId('conversation-row');
+    expect(rows.length).toBe(expectedTexts.length);
+    rows.forEach((row, rowIndex) => expect(row).toHaveTextContent(expectedTexts[rowIndex], { exact: false }));
+  });
+}
+
+export function swipeRow(conversationId: string, translationX: number) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId(`swipe-${conversationId}`), [
+      { state: State.BEGAN, translationX: 0 },
+      { state: State.ACTIVE, translationX: 0 },
+      { translationX },
+      { state: State.END, translationX },
+    ]),
+  );
+}
+
+export function pullToRefresh() {
+  return act(async () => screen.getByTestId('conversation-list').props.refreshControl.props.onRefresh());
+}
+
+export function enterSearch(text: string) {
+  fireEvent.changeText(screen.getByPlaceholderText('Search name, phone or message'), text);
+}

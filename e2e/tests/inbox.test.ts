@@ -1,0 +1,164 @@
+import { expect, test } from '../harness/fixtures';
+import { getRow, getRows, getRowTexts } from '../harness/inbox-locators';
+import { tapButton } from '../harness/tap-button';
+import { swipeElement } from '../harness/touch';
+
+const SWIPE_DISTANCE = 150;
+const LIVE_UPDATE_TIMEOUT_MS = 3000;
+const layla = { name: 'Layla Haddad' };
+const daniel = { name: 'Daniel Okafor' };
+
+test.describe('acceptance check 2: channel filter', () => {
+  async function filterToWebchat({ workspace, openApp }) {
+    await workspace.seedConversation({ channelType: 'whatsapp', contact: layla });
+    await workspace.seedConversation({ channelType: 'webchat', contact: daniel });
+    const page = await openApp(workspace.agent);
+    await tapButton(page, 'Channel');
+    await page.getByRole('checkbox', { name: 'Website chat' }).tap();
+    await tapButton(page, 'Show conversations');
+    return page;
+  }
+
+  test('shows only website chat rows', async ({ workspace, openApp }) => {
+    const page = await filterToWebchat({ workspace, openApp });
+
+    await expect(getRows(page)).toHaveText([/Daniel Okafor/]);
+  });
+
+  test('restores all rows when the filter is cleared', async ({ workspace, openApp }) => {
+    const page = await filterToWebchat({ workspace, openApp });
+
+    await tapButton(page, 'Show all conversations');
+
+    await expect(getRows(page)).toHaveCount(2);
+  });
+});
+
+test('acceptance check 3: a conversation that is swiped to unread stays unread after a restart', async ({
+  workspace,
+  openApp,
+}) => {
+  await workspace.seedConversation({ contact: layla });
+  const page = await openApp(workspace.agent);
+  const badge = getRow(page, layla.name).getByLabel('1 unread');
+  await Promise.all([
+    page.waitForResponse((response) => response.request().method() === 'PUT'),
+    swipeElement(getRow(page, layla.name), { x: SWIPE_DISTANCE }),
+  ]);
+  await expect(badge).toBeVisible();
+
+  await Promise.all([page.waitForResponse(/\/conversations\?/), page.reload()]);
+
+  await expect(badge).toBeVisible();
+});
+
+test('acceptance check 8: a customer message moves its row to the top', async ({ workspace, openApp }) => {
+  const { customer } = await workspace.seedConversation({
+    contact: layla,
+    messages: [{ from: 'customer', body: 'Hello', minutesAgo: 60 }],
+  });
+  await workspace.seedConversation({ contact: daniel });
+  const page = await openApp(workspace.agent);
+  await expect(getRows(page)).toHaveCount(2);
+
+  await customer.sendText('Is my order shipped?');
+
+  await expect
+    .poll(() => getRowTexts(page), { timeout: LIVE_UPDATE_TIMEOUT_MS })
+    .toEqual([expect.stringMatching(/Layla Haddad.*Is my order shipped\?/), expect.stringContaining(daniel.name)]);
+});
+
+test('reading on one phone clears the tab badge on the same user’s other phone', async ({ workspace, openApp }) => {
+  await workspace.seedConversation({ contact: layla, unreadCount: 1 });
+  const firstPage = await openApp(workspace.agent);
+  const secondPage = await openApp(workspace.agent);
+  const tabBar = secondPage.getByTestId('tab-bar');
+  await expect(tabBar).toContainText('1');
+
+  await swipeElement(getRow(firstPage, layla.name), { x: SWIPE_DISTANCE });
+
+  await expect(tabBar).not.toContainText('1');
+});
+
+test.describe('in Arabic', () => {
+  test.use({ language: 'ar' });
+
+  test('a swipe to the right archives', async ({ workspace, openApp, t }) => {
+    await workspace.seedConversation({ contact: layla });
+    const page = await openApp(workspace.agent);
+
+    await swipeElement(getRow(page, layla.name), { x: SWIPE_DISTANCE });
+
+    await expect(page.getByText(t('inbox:empty.title'))).toBeVisible();
+  });
+});
+
+test.describe('Needs reply', () => {
+  async function openOnTwoPhones({ workspace, openApp }) {
+    const { id } = await workspace.seedConversation({
+      contact: layla,
+      unreadCount: 1,
+      messages: [{ from: 'customer', body: 'Hello', minutesAgo: 130 }],
+    });
+    const colleaguePage = await openApp(await workspace.addMember({ displayName: 'Omar Fahad' }));
+    await tapButton(colleaguePage, 'Needs reply');
+    await expect(getRows(colleaguePage)).toHaveCount(1);
+    const agentPage = await openApp(workspace.agent);
+    await Promise.all([
+      agentPage.waitForResponse(`**/conversations/${id}/read-state`),
+      getRow(agentPage, layla.name).tap(),
+    ]);
+    return { agentPage, colleaguePage };
+  }
+
+  test('stays for a colleague after an agent only reads the conversation', async ({ workspace, openApp }) => {
+    const { colleaguePage } = await openOnTwoPhones({ workspace, openApp });
+
+    await Promise.all([colleaguePage.waitForResponse(/needsReply=true/), colleaguePage.reload()]);
+
+    await expect(getRow(colleaguePage, layla.name)).toContainText('Waiting 2 h');
+  });
+
+  test('ends for a colleague when an agent replies', async ({ workspace, openApp }) => {
+    const { agentPage, colleaguePage } = await openOnTwoPhones({ workspace, openApp });
+
+    await agentPage.getByRole('textbox').fill('On its way');
+    await tapButton(agentPage, 'Send');
+
+    await expect(colleaguePage.getByText('No conversations match these filters')).toBeVisible();
+  });
+});
+
+test.describe('message search', () => {
+  test('opens the thread at an old message that a colleague wrote', async ({ workspace, openApp }) => {
+    const laterMessages = Array.from({ length: 120 }, (_value, index) => ({
+      from: 'customer',
+      body: `Message ${index}`,
+    }));
+    await workspace.seedConversation({
+      messages: [{ from: workspace.admin, body: 'أرسلنا الفاتورة أمس' }, ...laterMessages],
+    });
+    const page = await openApp(workspace.agent);
+    await page.getByRole('searchbox').fill('الفاتوره');
+
+    await page.getByTestId('message-result').tap();
+
+    await expect(page.getByTestId('message-list').getByText('أرسلنا الفاتورة أمس')).toBeInViewport();
+  });
+
+  test('finds a message only for the agent who can see its conversation', async ({ createWorkspace, openApp }) => {
+    const workspace = await createWorkspace({ agentVisibility: 'own_and_unassigned' });
+    await workspace.seedConversation({
+      assignee: workspace.agent,
+      messages: [{ from: 'customer', body: 'Where is my refund?' }],
+    });
+    const assigneePage = await openApp(workspace.agent);
+    const colleaguePage = await openApp(await workspace.addMember({ displayName: 'Omar Fahad' }));
+
+    await assigneePage.getByRole('searchbox').fill('refund');
+    await colleaguePage.getByRole('searchbox').fill('refund');
+
+    await expect(assigneePage.getByTestId('search-match')).toHaveText('refund');
+    await expect(colleaguePage.getByText('No results for')).toBeVisible();
+  });
+});
