@@ -1,7 +1,6 @@
-import { ORDER_STATUS_FLOW_NAME } from '@inbox/dev-server/demo/flows';
 import { createReferenceData } from '@inbox/dev-server/demo/reference-data';
 import { closeSheet, conversationScene as scene, waitForSheet } from '../harness/conversation-scene';
-import { expect } from '../harness/fixtures';
+import { scrollBackUntilVisible } from '../harness/message-list';
 import { tapButton } from '../harness/tap-button';
 
 const SERVER_ERROR = { error: { code: 'internal_error', message: 'Internal server error' } };
@@ -28,6 +27,9 @@ scene('thread', { tag: '@narrow' }, async ({ workspace, openConversation, openAp
   await page.getByText(t('conversation:presence.typing', { name: 'Omar' })).waitFor();
   await capture(page, 'colleague-typing');
   await capture(colleaguePage, 'handled-by-colleague');
+
+  await page.getByRole('link', { name: texts.question }).tap();
+  await capture(page, 'quoted-message-highlight');
 });
 
 scene('restrictions', { tag: '@narrow' }, async ({ workspace, openConversation, capture, texts }) => {
@@ -81,6 +83,12 @@ scene('sheets', async ({ workspace, openConversation, capture, t }) => {
   await capture(page, 'status-sheet');
   await closeSheet(page);
 
+  await tapButton(page, t('conversation:header.assignee', { name: 'Sara' }));
+  await tapButton(page, t('conversationActions:assign.addHandoverNote'));
+  await waitForSheet(page, t('conversationActions:assign.title'));
+  await capture(page, 'handover-note');
+  await closeSheet(page);
+
   await tapButton(page, t('conversation:menu.title'));
   await waitForSheet(page, t('conversation:menu.title'));
   await capture(page, 'header-menu');
@@ -96,8 +104,11 @@ scene('sheets', async ({ workspace, openConversation, capture, t }) => {
 });
 
 scene('banners', async ({ workspace, openConversation, capture, stack }) => {
-  await workspace.seedReferenceData(createReferenceData().referenceData);
-  const { page, conversation } = await openConversation({ startedFlowName: ORDER_STATUS_FLOW_NAME });
+  const { referenceData, welcomeFlowId } = createReferenceData();
+  await workspace.seedReferenceData(referenceData);
+  const { page, conversation } = await openConversation();
+  await workspace.agent.post(`/conversations/${conversation.id}/flow-run`, { flowId: welcomeFlowId });
+  await page.getByTestId('message-bubble').nth(3).waitFor();
   await capture(page, 'flow-running');
 
   await openConversation({ snoozedUntil: new Date(Date.now() + 24 * 3_600_000), status: 'pending' });
@@ -134,13 +145,12 @@ scene('loading', async ({ workspace, openApp, capture, texts, t }) => {
   await page.reload();
   await page.getByTestId('message-bubble').first().waitFor();
   await page.route(/messages\?.*before=/, () => undefined);
-  await expect(async () => {
-    await page.getByTestId('message-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(page.getByRole('progressbar')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  await scrollBackUntilVisible(page.getByRole('progressbar'));
+  await capture(page, 'older-page-loading');
+
   await customer.sendText(texts.question);
   await page.getByTestId('conversation-view').getByText('1', { exact: true }).waitFor();
-  await capture(page, 'older-page-loading-with-jump-to-latest');
+  await capture(page, 'jump-to-latest');
 });
 
 scene('access lost', async ({ workspace, openConversation, capture, texts, t }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from '../harness/fixtures';
+import { scrollBackUntilVisible } from '../harness/message-list';
 import { swipeElement } from '../harness/touch';
 
 const REPLY_TEXT = 'It ships today.';
@@ -88,6 +89,16 @@ test('acceptance check 9: Resend delivers a rejected reply once', async ({ works
 
   await expect(getDeliveryStatus(page, 'Sent')).toBeVisible();
   expect(customer.receivedTexts).toEqual([REPLY_TEXT]);
+});
+
+test('loads the whole history while scrolling back', async ({ workspace, openApp }) => {
+  const { id } = await workspace.seedConversation(createLongThreadSeed());
+  const page = await openApp(workspace.agent, { path: `/conversations/${id}` });
+  const firstMessage = page.getByText('Message 1', { exact: true });
+
+  await scrollBackUntilVisible(firstMessage);
+
+  await expect(firstMessage).toBeInViewport();
 });
 
 test('scrolls to the original of a quote that is not loaded', async ({ workspace, openApp }) => {

@@ -65,6 +65,7 @@ describe('sending', () => {
   it('keeps the text when the outbox cannot be written', async () => {
     const { device } = await renderConversation(fakeApi);
     typeMessage('It ships today.');
+    jest.spyOn(console, 'warn').mockImplementation();
     jest.spyOn(device.keyValueStorage, 'setItem').mockImplementation(() => {
       throw new Error('Disk is full');
     });

@@ -8,14 +8,15 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useUpdateContactMutation } from '../../store/contacts/contacts-api';
+import { fetchConversation } from '../../store/conversations/conversation-thunks';
 import { selectDraft } from '../../store/drafts/drafts-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button } from '../../ui/controls/button';
 import { IconCircle } from '../../ui/display/icon-circle';
 import { Text } from '../../ui/text/text';
 import type { Tone } from '../../ui/theme/tones';
-import { unblockContact } from '../conversation-actions/conversation-requests';
 import { useServerAction } from '../conversation-actions/use-server-action';
 import { useContactFirstName } from '../conversation/contact-name';
 import type { SendRestriction } from '../conversation/send-restriction';
@@ -37,18 +38,16 @@ interface RestrictionNoticeProps {
   onAddNote: () => void;
 }
 
-/** Replaces the input while free text cannot be sent. */
+/** Replaces the input while free text cannot be sent. It scrolls at large font sizes. */
 export function RestrictionNotice({ conversation, restriction, onAddNote }: RestrictionNoticeProps): ReactNode {
   const { t } = useTranslation(['composer', 'templates']);
-  const dispatch = useAppDispatch();
-  const runServerAction = useServerAction();
   const { openTemplates } = useThreadContext();
   const name = useContactFirstName(conversation.contact);
   const draft = useAppSelector((state) => selectDraft(state, conversation.id, 'reply'));
   const noticeName = getNoticeName(conversation, restriction);
 
   return (
-    <View style={styles.notice}>
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.notice}>
       <View style={styles.explanation}>
         <IconCircle {...NOTICE_ICONS[noticeName]} size={size.avatarHeader} />
         <View style={styles.texts}>
@@ -67,13 +66,7 @@ export function RestrictionNotice({ conversation, restriction, onAddNote }: Rest
         {(noticeName === 'template_required' || noticeName === 'first_message') && (
           <Button icon={LayoutTemplate} label={t('templates:title')} onPress={openTemplates} style={styles.primary} />
         )}
-        {noticeName === 'contact_blocked' && (
-          <Button
-            label={t('unblock')}
-            onPress={() => runServerAction(() => dispatch(unblockContact(conversation)))}
-            style={styles.primary}
-          />
-        )}
+        {noticeName === 'contact_blocked' && <UnblockButton conversation={conversation} />}
         <Button
           variant="secondary"
           icon={StickyNote}
@@ -83,7 +76,28 @@ export function RestrictionNotice({ conversation, restriction, onAddNote }: Rest
           style={styles.secondary}
         />
       </View>
-    </View>
+    </ScrollView>
+  );
+}
+
+function UnblockButton({ conversation: { id, contactId } }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation('composer');
+  const dispatch = useAppDispatch();
+  const runServerAction = useServerAction();
+  const [updateContact, { isLoading }] = useUpdateContactMutation();
+
+  async function unblockContact(): Promise<void> {
+    await updateContact({ contactId, changes: { blocked: false } }).unwrap();
+    await dispatch(fetchConversation(id));
+  }
+
+  return (
+    <Button
+      label={t('unblock')}
+      isLoading={isLoading}
+      onPress={() => runServerAction(unblockContact)}
+      style={styles.primary}
+    />
   );
 }
 

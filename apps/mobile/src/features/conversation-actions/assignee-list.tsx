@@ -2,7 +2,7 @@ import { spacing } from '@inbox/design-tokens';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { selectCurrentUser } from '../../store/auth/auth-slice';
+import { selectCurrentUserId } from '../../store/auth/auth-slice';
 import { useAppSelector } from '../../store/hooks';
 import { useGetMembersQuery } from '../../store/server-api';
 import { Avatar } from '../../ui/display/avatar';
@@ -23,7 +23,7 @@ interface AssigneeListProps {
 
 export function AssigneeList({ assigneeId, onSelect }: AssigneeListProps): ReactNode {
   const { t } = useTranslation(['conversationActions', 'common']);
-  const currentUserId = useAppSelector(selectCurrentUser)?.id;
+  const currentUserId = useAppSelector(selectCurrentUserId);
   const offlineReason = useOfflineReason();
   const [searchText, setSearchText] = useState('');
   // No event announces a change of `openConversationCount`.

@@ -1,22 +1,15 @@
-import type { Contact, Conversation, Flow, Page } from '@inbox/domain';
-import { fetchConversation, requestConversation } from '../../store/conversations/conversation-thunks';
+import type { Conversation, Flow } from '@inbox/domain';
+import { requestConversation } from '../../store/conversations/conversation-thunks';
 import { serverApi } from '../../store/server-api';
 import type { AppThunk } from '../../store/store-types';
-import { requestInWorkspace } from '../../store/workspaces/workspace-thunks';
-
-const PARTICIPANT_CANDIDATE_COUNT = 20;
 
 type ConversationThunk = AppThunk<Promise<Conversation>>;
 
-export const { useGetFlowsQuery, useGetParticipantCandidatesQuery } = serverApi.injectEndpoints({
+export const { useGetFlowsQuery } = serverApi.injectEndpoints({
   endpoints: (builder) => ({
     getFlows: builder.query<Flow[], void>({
       query: () => ({ path: '/flows', allPages: true }),
       providesTags: ['flows'],
-    }),
-    getParticipantCandidates: builder.query<Page<Contact>, string>({
-      query: (search) => ({ path: '/contacts', query: { search, limit: PARTICIPANT_CANDIDATE_COUNT } }),
-      providesTags: ['contacts'],
     }),
   }),
 });
@@ -35,11 +28,4 @@ export function addParticipant(conversationId: string, contactId: string): Conve
 
 export function removeParticipant(conversationId: string, contactId: string): ConversationThunk {
   return requestConversation({ method: 'DELETE', path: `/conversations/${conversationId}/participants/${contactId}` });
-}
-
-export function unblockContact({ id, contactId }: Conversation): ConversationThunk {
-  return async (dispatch) => {
-    await dispatch(requestInWorkspace({ method: 'PATCH', path: `/contacts/${contactId}`, body: { blocked: false } }));
-    return dispatch(fetchConversation(id));
-  };
 }

@@ -1,18 +1,20 @@
 import { spacing } from '@inbox/design-tokens';
-import { formatPhone, type Contact, type Conversation } from '@inbox/domain';
+import type { Conversation } from '@inbox/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useListContactsInfiniteQuery } from '../../store/contacts/contacts-api';
 import { useAppDispatch } from '../../store/hooks';
 import { TextButton } from '../../ui/controls/text-button';
 import { Avatar } from '../../ui/display/avatar';
 import { SearchField } from '../../ui/forms/search-field';
-import { ActionRow, type ActionRowProps } from '../../ui/sheets/action-row';
+import { ActionRow } from '../../ui/sheets/action-row';
 import { Sheet } from '../../ui/sheets/sheet';
+import { SHEET_PADDING } from '../../ui/sheets/sheet-parts';
 import { useDebouncedValue } from '../../ui/use-debounced-value';
-import { useContactName } from '../conversation/contact-name';
-import { addParticipant, removeParticipant, useGetParticipantCandidatesQuery } from './conversation-requests';
+import { CONTACT_AVATAR_SIZE, ContactRow } from '../contacts/list/contact-row';
+import { addParticipant, removeParticipant } from './conversation-requests';
 import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
 import { ListQueryFallback } from './list-query-fallback';
 import { NoMatchText, SheetDescription } from './sheet-texts';
@@ -32,7 +34,7 @@ export function ParticipantSheet({ isOpen, conversation, onClose }: Conversation
 }
 
 function ParticipantList({ conversation, onClose }: ConversationSheetContentProps): ReactNode {
-  const { t } = useTranslation(['conversationActions', 'common']);
+  const { t } = useTranslation(['conversationActions', 'conversation', 'common']);
   const dispatch = useAppDispatch();
   const runServerAction = useServerAction();
 
@@ -43,7 +45,12 @@ function ParticipantList({ conversation, onClose }: ConversationSheetContentProp
 
   return conversation.participants.map(({ id, name }) => (
     <View key={id} style={styles.participant}>
-      <ContactRow contact={{ id, name, phone: null }} onPress={() => openContact(id)} style={styles.participantRow} />
+      <ActionRow
+        label={name || t('conversation:unnamedContact')}
+        leading={<Avatar id={id} name={name} size={CONTACT_AVATAR_SIZE} />}
+        onPress={() => openContact(id)}
+        style={styles.participantRow}
+      />
       <TextButton
         color="danger"
         label={t('common:remove')}
@@ -59,8 +66,9 @@ function CandidateList({ conversation, onClose }: ConversationSheetContentProps)
   const dispatch = useAppDispatch();
   const runServerAction = useServerAction();
   const [searchText, setSearchText] = useState('');
-  const candidatesQuery = useGetParticipantCandidatesQuery(useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS));
-  const candidates = candidatesQuery.currentData?.items.filter(({ id }) => !isInThread(conversation, id));
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS) || undefined;
+  const candidatesQuery = useListContactsInfiniteQuery({ search });
+  const candidates = candidatesQuery.currentData?.pages[0]?.items.filter(({ id }) => !isInThread(conversation, id));
 
   function handleSelect(contactId: string): void {
     onClose();
@@ -78,8 +86,9 @@ function CandidateList({ conversation, onClose }: ConversationSheetContentProps)
         <ContactRow
           key={contact.id}
           contact={contact}
-          description={contact.phone ? formatPhone(contact.phone) : contact.email}
-          onPress={() => handleSelect(contact.id)}
+          search={search}
+          onSelect={handleSelect}
+          style={styles.candidate}
         />
       ))}
     </>
@@ -90,17 +99,9 @@ function isInThread({ contactId, participants }: Conversation, candidateId: stri
   return candidateId === contactId || participants.some((participant) => participant.id === candidateId);
 }
 
-interface ContactRowProps extends Omit<ActionRowProps, 'label'> {
-  contact: Pick<Contact, 'id' | 'name' | 'phone'>;
-}
-
-function ContactRow({ contact, ...rowProps }: ContactRowProps): ReactNode {
-  const name = useContactName(contact);
-  return <ActionRow {...rowProps} label={name} leading={<Avatar id={contact.id} name={contact.name} size={40} />} />;
-}
-
 const styles = StyleSheet.create({
   participant: { flexDirection: 'row', alignItems: 'center' },
   participantRow: { flex: 1, marginEnd: 0 },
+  candidate: { marginHorizontal: -SHEET_PADDING, paddingHorizontal: SHEET_PADDING },
   search: { marginVertical: spacing.sm },
 });

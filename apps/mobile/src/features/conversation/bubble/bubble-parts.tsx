@@ -1,20 +1,20 @@
 import { spacing, type ColorRole } from '@inbox/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { use, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Icon } from '../../../ui/display/icon';
 import { Text } from '../../../ui/text/text';
-import { createThemedStyles } from '../../../ui/theme/theme';
+import { useTheme } from '../../../ui/theme/theme';
 import { CONTENT_WIDTH } from '../../media/bubbles/visual-frame';
 import { BubbleLongPressContext } from '../thread/thread-context';
 
 /** The distance of text from the edge of a bubble's content box. Pictures and panels reach that edge. */
 export const BUBBLE_TEXT_INSET = 9;
-const PANEL_ALPHA_HEX = 'BF';
+const PANEL_ALPHA_HEX = { light: 'CC', dark: '66' };
 
 export function BubbleSection({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().section}>{children}</View>;
+  return <View style={styles.section}>{children}</View>;
 }
 
 export interface IconLabelProps {
@@ -24,7 +24,6 @@ export interface IconLabelProps {
 }
 
 export function IconLabel({ icon, label, color = 'textSecondary' }: IconLabelProps): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.iconLabel}>
       <Icon icon={icon} size={13} color={color} />
@@ -44,21 +43,21 @@ interface BubblePanelProps {
 
 /** A tinted area inside a bubble. Its background is translucent, so it suits every bubble color. */
 export function BubblePanel({ onPress, style, ...props }: BubblePanelProps): ReactNode {
-  const styles = useStyles();
+  const { scheme, colors } = useTheme();
   const openMenu = use(BubbleLongPressContext);
+  const panelStyle = [styles.panel, { backgroundColor: colors.backgroundGrouped + PANEL_ALPHA_HEX[scheme] }, style];
   if (!onPress) {
-    return <View {...props} style={[styles.panel, style]} />;
+    return <View {...props} style={panelStyle} />;
   }
-  return <Pressable {...props} role="link" onPress={onPress} onLongPress={openMenu} style={[styles.panel, style]} />;
+  return <Pressable {...props} role="link" onPress={onPress} onLongPress={openMenu} style={panelStyle} />;
 }
 
 /** The main content of a bubble, as wide as a photo. */
 export function BubbleCard({ style, ...props }: BubblePanelProps): ReactNode {
-  const styles = useStyles();
   return <BubblePanel {...props} style={[styles.card, style]} />;
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   section: { paddingHorizontal: BUBBLE_TEXT_INSET, paddingTop: spacing.xs },
   iconLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 1 },
   labelText: { flexShrink: 1 },
@@ -67,8 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: BUBBLE_TEXT_INSET,
     paddingVertical: spacing.sm,
     borderRadius: 15,
-    backgroundColor: colors.backgroundGrouped + PANEL_ALPHA_HEX,
     overflow: 'hidden',
   },
   card: { gap: 6, minWidth: CONTENT_WIDTH, paddingBottom: 0, backgroundColor: 'transparent' },
-}));
+});

@@ -36,13 +36,14 @@ function Paragraph({ text, mentionedNames = NO_NAMES }: MessageTextProps): React
   const hasArabic = detectScript(text) === 'arabic';
 
   const children = spans.map((span, index) => {
+    const isolatedText = hasArabic ? isolateText(span.text) : span.text;
     switch (span.type) {
       case 'plain':
         return span.text;
       case 'mention':
         return (
           <TextSpan key={index} color="accentText" weight={500}>
-            {span.text}
+            {isolatedText}
           </TextSpan>
         );
       case 'link':
@@ -55,7 +56,7 @@ function Paragraph({ text, mentionedNames = NO_NAMES }: MessageTextProps): React
             onLongPress={openMenu}
             style={styles.link}
           >
-            {hasArabic ? isolateText(span.text) : span.text}
+            {isolatedText}
           </TextSpan>
         );
     }

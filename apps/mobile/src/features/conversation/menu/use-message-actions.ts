@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { selectCurrentUser } from '../../../store/auth/auth-slice';
+import { selectCurrentUserId } from '../../../store/auth/auth-slice';
 import { useServerTime } from '../../../store/connection/use-server-time';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { cancelOutboxEntry } from '../../../store/outbox/outbox-thunks';
@@ -26,21 +26,19 @@ export interface MessageAction {
 export function useMessageActions(message: ThreadMessage): MessageAction[] {
   const { t } = useTranslation(['conversation', 'common']);
   const dispatch = useAppDispatch();
-  const userId = useAppSelector(selectCurrentUser)?.id;
+  const userId = useAppSelector(selectCurrentUserId);
   const now = useServerTime(millisecondsInSecond);
   const copyText = useCopyText();
   const thread = useThreadContext();
   const { body, status } = message;
+  const { channelType, sendRestriction } = thread;
+  const canSend = userId !== undefined && sendRestriction === null;
   const actions: MessageAction[] = [];
 
   if (canQuoteMessage(message, thread)) {
     actions.push({ label: t('message.reply'), icon: Reply, run: () => thread.startReply(message) });
   }
-  if (
-    userId &&
-    !isQueuedMessage(message) &&
-    canEditMessage(message, { userId, channelType: thread.channelType, now })
-  ) {
+  if (canSend && !isQueuedMessage(message) && canEditMessage(message, { userId, channelType, now })) {
     actions.push({ label: t('common:edit'), icon: Pencil, run: () => thread.startEdit(message) });
   }
   if (body) {

@@ -25,8 +25,9 @@ export const MessageRow = memo(function MessageRow({
   highlight,
 }: MessageRowProps): ReactNode {
   const styles = useStyles();
+  // An inverted list reverses the children of a cell, so the row needs a single root view.
   return (
-    <>
+    <View>
       {isFirstOfDay && <DayDivider date={getSentAt(message)} />}
       {isFirstUnread && <UnreadDivider />}
       <View style={[styles.message, isFirstOfGroup && styles.firstOfGroup]}>
@@ -38,7 +39,7 @@ export const MessageRow = memo(function MessageRow({
         )}
         {message.status === 'failed' && <MessageFailure message={message} />}
       </View>
-    </>
+    </View>
   );
 });
 

@@ -48,6 +48,7 @@ export function MessageList({ conversation, rows, highlightRequest }: MessageLis
           />
         )}
         initialNumToRender={INITIAL_ROW_COUNT}
+        removeClippedSubviews={false}
         windowSize={MOUNTED_SCREEN_COUNT}
         maintainVisibleContentPosition={{
           minIndexForVisible: 0,
