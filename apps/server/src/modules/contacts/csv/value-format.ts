@@ -1,6 +1,5 @@
-import type { ValueFormat } from '@inbox/domain';
+import { readNumber, type ValueFormat } from '@inbox/domain';
 import { readDate } from '../value-parsing/parse-date';
-import { readNumber } from '../value-parsing/parse-number';
 
 const MAX_SAMPLE_SIZE = 100;
 const NUMERIC_DATE_PATTERN = /^\P{Number}*\p{Number}{1,2}\P{Number}{1,2}\p{Number}{1,2}\P{Number}{1,2}\p{Number}{4}/u;
