@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createMedia } from './factories';
@@ -15,11 +15,6 @@ export async function openMediaConversation(fakeApi, { channelType = 'whatsapp',
 
   const getSentMessages = () => fakeApi.getMessages(id).filter((message) => message.senderType === 'user');
   return { device, ...device.media, getSentMessages };
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 /** `fireGestureHandler` always ends its gesture, so the handlers are called directly to keep the button held. */

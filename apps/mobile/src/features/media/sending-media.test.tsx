@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { setUpFakeApi } from '../../../test/fake-api';
 import { createAttachment } from '../../../test/fake-media-device';
-import { holdRecordButton, openMediaConversation, pressButton } from '../../../test/media-conversation';
+import { holdRecordButton, openMediaConversation } from '../../../test/media-conversation';
+import { pressButton } from '../../../test/user-actions';
 
 const fakeApi = setUpFakeApi();
 

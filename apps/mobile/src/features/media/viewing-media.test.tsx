@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { createFakeDevice } from '../../../test/fake-device';
-import { openMediaConversation, pressButton } from '../../../test/media-conversation';
+import { openMediaConversation } from '../../../test/media-conversation';
+import { pressButton } from '../../../test/user-actions';
 
 const fakeApi = setUpFakeApi();
 const MEDIA_ID = '0b9f1c52-7d0e-4c1a-9d57-3f2a6e8b4c10';

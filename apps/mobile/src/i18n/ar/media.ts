@@ -1,12 +1,4 @@
 export const media = {
-  kinds: {
-    image: 'صورة',
-    video: 'فيديو',
-    document: 'مستند',
-    voice: 'رسالة صوتية',
-    audio: 'مقطع صوتي',
-    sticker: 'ملصق',
-  },
   sizes: {
     kilobytes: '{{value}} ك.ب',
     megabytes: '{{value}} م.ب',

@@ -1,12 +1,4 @@
 export const media = {
-  kinds: {
-    image: 'Photo',
-    video: 'Video',
-    document: 'Document',
-    voice: 'Voice message',
-    audio: 'Audio',
-    sticker: 'Sticker',
-  },
   sizes: {
     kilobytes: '{{value}} KB',
     megabytes: '{{value}} MB',

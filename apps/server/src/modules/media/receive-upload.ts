@@ -6,6 +6,12 @@ import { InvalidRequestError } from '../../http/api-errors';
 import type { ApiServer } from '../../http/api-server';
 import { storeUpload, type Upload } from './store-upload';
 
+/** The parser also treats an `application/octet-stream` part without a name as a file, which its types omit. */
+interface FilePart {
+  file: AsyncIterable<Uint8Array>;
+  filename?: string;
+}
+
 export async function registerUploadParser(app: ApiServer): Promise<void> {
   // The parser would truncate a file at `fileSize`. `storeUpload` refuses it instead, with the channel's limit.
   await app.register(multipart, { limits: { fileSize: Infinity, parts: 10, fieldSize: 1024 } });
@@ -18,11 +24,11 @@ export async function receiveUpload(
   upload: Omit<Upload, 'stream' | 'fileName'> & { fileName?: string },
 ): Promise<MediaRow> {
   try {
-    const part = await request.file().catch(() => undefined);
+    const part: FilePart | undefined = await request.file().catch(() => undefined);
     if (part === undefined) {
       throw new InvalidRequestError('invalid_request', 'Expected multipart/form-data with the field "file"');
     }
-    const fileName = upload.fileName ?? (part.filename || '');
+    const fileName = upload.fileName ?? part.filename ?? '';
     return await storeUpload(context, { ...upload, fileName, stream: readFilePart(part.file) });
   } finally {
     // Phones read the response only after they have sent the whole body, so the rest of a refused file is discarded.

@@ -27,7 +27,7 @@ function AttachmentPlaceholder({ media, isOutbound, footer }: AttachmentProps): 
   const { t } = useTranslation('media');
   const isDownloading = media.state === 'downloading';
   const isVisual = isVisualKind(media.kind);
-  const kindLabel = t(`kinds.${media.kind}`);
+  const kindLabel = t(`kinds.${media.kind}`, { ns: 'conversation' });
   const stateLabel = t(isDownloading ? 'transfer.downloading' : 'transfer.unavailable');
   const color = isVisual ? 'onAccent' : 'textSecondary';
   const icon = isDownloading ? <Spinner color={color} /> : <Icon icon={CloudOff} color={color} />;

@@ -56,7 +56,7 @@ export function UploadingAttachment({ entry, onLongPress, footer }: UploadingAtt
   const cancelButton = (
     <Pressable
       aria-label={t('transfer.cancelUpload')}
-      onPress={() => void dispatch(cancelOutboxEntry(entry.clientId))}
+      onPress={() => dispatch(cancelOutboxEntry(entry.clientId))}
       onLongPress={onLongPress}
     >
       <Circle size={size.touchTarget}>

@@ -29,7 +29,7 @@ function ImageAttachment({ media, onLongPress }: AttachmentProps): ReactNode {
 
   return (
     <Pressable
-      aria-label={t(`kinds.${media.kind}`)}
+      aria-label={t(`kinds.${media.kind}`, { ns: 'conversation' })}
       onPress={hasFailed ? () => void requestUri() : () => openMediaScreen({ type: 'viewer', media })}
       onLongPress={onLongPress}
     >
@@ -48,7 +48,7 @@ function VideoAttachment({ media, onLongPress }: AttachmentProps): ReactNode {
 
   return (
     <Pressable
-      aria-label={t('kinds.video')}
+      aria-label={t('kinds.video', { ns: 'conversation' })}
       onPress={() => openMediaScreen({ type: 'viewer', media })}
       onLongPress={onLongPress}
     >

@@ -1,4 +1,4 @@
-import { radius, spacing } from '@inbox/design-tokens';
+import { colorsByScheme, radius, spacing } from '@inbox/design-tokens';
 import type { Media, MediaKind } from '@inbox/domain';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
@@ -35,7 +35,8 @@ export function isVisualKind(kind: MediaKind): boolean {
 export function VisualFrame({ source, imageUri, badge, children }: VisualFrameProps): ReactNode {
   const { colors } = useTheme();
   const isSticker = source.kind === 'sticker';
-  const backgroundColor = isSticker ? undefined : (source.placeholderColor ?? colors.border);
+  const defaultColor = source.kind === 'video' ? colorsByScheme.dark.border : colors.border;
+  const backgroundColor = isSticker ? undefined : (source.placeholderColor ?? defaultColor);
 
   return (
     <View style={[styles.frame, getFrameSize(source), { backgroundColor }]}>

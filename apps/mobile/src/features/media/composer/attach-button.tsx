@@ -67,7 +67,7 @@ export function AttachButton({ onSelectTemplate, ...target }: AttachButtonProps)
         />
         <ActionRow
           leading={<IconCircle icon={FileText} size={size.touchTarget} />}
-          label={t('kinds.document')}
+          label={t('kinds.document', { ns: 'conversation' })}
           description={t('attach.sizeLimit', { limit: formatFileSize(t, limits.document.maxBytes) })}
           onPress={() => selectPicker((picker) => picker.pickDocuments({ allowsMultiple: true }))}
         />

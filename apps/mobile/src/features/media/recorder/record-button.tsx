@@ -132,7 +132,14 @@ function getDragZone(inwardDistance: number, upwardDistance: number): DragZone {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { width: size.touchTarget, height: size.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  // The icon is replaced during a drag, so it must not be the view that received the touch.
+  button: {
+    pointerEvents: 'none',
+    width: size.touchTarget,
+    height: size.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   circle: { backgroundColor: colors.accent },
   cancellingCircle: { backgroundColor: colorsByScheme.light.danger },
   ring: { position: 'absolute', backgroundColor: colors.accentSoft },

@@ -6,7 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { TemporaryAttachment } from '../../../device/media/media-device';
 import { formatDuration } from '../../../i18n/date-formats';
 import { IconButton } from '../../../ui/controls/icon-button';
@@ -18,6 +18,7 @@ import { LeftToRightRow } from '../playback/left-to-right-row';
 import { PlayButton } from '../playback/playback-buttons';
 import { SeekBar } from '../playback/seek-bar';
 import { useVoiceTrack } from '../playback/use-voice-track';
+import { ComposerOverlay } from './composer-overlay';
 import { RecordingMeter } from './recording-meter';
 import type { RecordingProgress, StopReason } from './recording-session';
 
@@ -30,7 +31,7 @@ export function HeldBar({ progress, isCancelling }: { progress: RecordingProgres
   const { t } = useTranslation('media');
   const styles = useStyles();
   return (
-    <View style={[styles.overlay, styles.heldBar]}>
+    <ComposerOverlay style={styles.heldBar}>
       <RecordingMeter progress={progress} />
       <View style={styles.hint}>
         {!isCancelling && <Icon icon={ChevronLeft} size={16} color="textSecondary" />}
@@ -38,7 +39,7 @@ export function HeldBar({ progress, isCancelling }: { progress: RecordingProgres
           {t(isCancelling ? 'recorder.releaseToCancel' : 'recorder.slideToCancel')}
         </Text>
       </View>
-    </View>
+    </ComposerOverlay>
   );
 }
 
@@ -51,7 +52,7 @@ export function LockedBar({ progress, onStop, ...actions }: LockedBarProps): Rea
   const { t } = useTranslation('media');
   const styles = useStyles();
   return (
-    <View style={styles.overlay}>
+    <ComposerOverlay>
       <ActionBar {...actions}>
         <View style={[styles.field, styles.meterField]}>
           <View style={styles.fill}>
@@ -60,7 +61,7 @@ export function LockedBar({ progress, onStop, ...actions }: LockedBarProps): Rea
           <IconButton icon={Square} iconSize={16} isFilled color="danger" label={t('recorder.stop')} onPress={onStop} />
         </View>
       </ActionBar>
-    </View>
+    </ComposerOverlay>
   );
 }
 
@@ -76,7 +77,7 @@ export function ReviewBar({ attachment, stopReason, ...actions }: ReviewBarProps
   const track = useVoiceTrack({ trackId: uri, durationSec, requestUri: () => Promise.resolve(uri) });
 
   return (
-    <View style={styles.overlay}>
+    <ComposerOverlay>
       {stopReason && <Banner icon={Info} message={t(`recorder.stopReasons.${stopReason}`)} />}
       <ActionBar {...actions}>
         <LeftToRightRow style={styles.field}>
@@ -92,7 +93,7 @@ export function ReviewBar({ attachment, stopReason, ...actions }: ReviewBarProps
           </Text>
         </LeftToRightRow>
       </ActionBar>
-    </View>
+    </ComposerOverlay>
   );
 }
 
@@ -109,23 +110,12 @@ function ActionBar({ onDiscard, onSend, children }: PropsWithChildren<BarActions
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  overlay: {
-    position: 'absolute',
-    bottom: 0,
-    start: 0,
-    end: 0,
-    minHeight: '100%',
-    justifyContent: 'flex-end',
-    backgroundColor: colors.surface,
-  },
   heldBar: {
     gap: 10,
     paddingStart: spacing.lg,
     // Leaves room for the enlarged record button.
     paddingEnd: 104,
     paddingVertical: spacing.lg,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
   },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xxs },
   actionBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },

@@ -8,12 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { TemporaryAttachment } from '../../../device/media/media-device';
 import { Button } from '../../../ui/controls/button';
-import { IconButton } from '../../../ui/controls/icon-button';
 import { DiscardGuard } from '../../../ui/sheets/discard-guard';
 import type { MessageTarget } from '../media-context';
 import { CaptionField } from './caption-field';
 import { DraftContent, DraftSelector } from './draft-views';
-import { RecipientHeader } from './media-header';
+import { HeaderButton, RecipientHeader } from './media-header';
 import { useAttachmentDrafts } from './use-attachment-drafts';
 
 interface AttachmentPreviewProps {
@@ -39,15 +38,7 @@ export function AttachmentPreview({
   }
 
   const hasSeveralDrafts = drafts.length > 1;
-  const removeButton = (
-    <IconButton
-      icon={Trash}
-      iconSize={20}
-      variant="muted"
-      label={t('preview.removeFile')}
-      onPress={removeSelectedDraft}
-    />
-  );
+  const removeButton = <HeaderButton icon={Trash} label={t('preview.removeFile')} onPress={removeSelectedDraft} />;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>

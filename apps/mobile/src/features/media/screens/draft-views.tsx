@@ -24,7 +24,7 @@ export function DraftContent({ attachment }: { attachment: TemporaryAttachment }
       {kind === 'image' && (
         <Image
           accessible
-          accessibilityLabel={t('kinds.image')}
+          accessibilityLabel={t('kinds.image', { ns: 'conversation' })}
           source={{ uri }}
           contentFit="contain"
           cachePolicy="memory"

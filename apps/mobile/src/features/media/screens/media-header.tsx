@@ -1,14 +1,18 @@
 import type { Conversation } from '@inbox/domain';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../ui/controls/icon-button';
 import { navigateBack, NavigationHeader } from '../../../ui/layout/headers';
 import { useContactName } from '../../conversation/contact-name';
 
+export function HeaderButton(props: ComponentProps<typeof IconButton>): ReactNode {
+  return <IconButton {...props} variant="muted" iconSize={20} />;
+}
+
 export function MediaHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const closeButton = <IconButton icon={X} variant="muted" label={t('close')} onPress={navigateBack} />;
+  const closeButton = <HeaderButton icon={X} label={t('close')} onPress={navigateBack} />;
   return <NavigationHeader title={title} leading={closeButton} trailing={trailing} />;
 }
 

@@ -8,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../device/device';
 import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { useAppSelector } from '../../../store/hooks';
-import { IconButton } from '../../../ui/controls/icon-button';
 import { EmptyState } from '../../../ui/feedback/empty-state';
 import { ErrorState } from '../../../ui/feedback/error-state';
 import { Spinner } from '../../../ui/feedback/spinner';
@@ -17,7 +16,7 @@ import { Text } from '../../../ui/text/text';
 import { useMediaFile, type MediaFile } from '../downloads/use-media-file';
 import { useExportMedia } from '../downloads/use-export-media';
 import { formatTransferProgress } from '../file-sizes';
-import { MediaHeader } from './media-header';
+import { HeaderButton, MediaHeader } from './media-header';
 import { ZoomableImage } from './zoomable-image';
 
 export function MediaViewer({ media }: { media: Media }): ReactNode {
@@ -25,18 +24,12 @@ export function MediaViewer({ media }: { media: Media }): ReactNode {
   const file = useMediaFile(media, { shouldPreload: true });
   const exportMedia = useExportMedia(media, file.requestUri);
   const shareButton = (
-    <IconButton
-      icon={Share}
-      iconSize={20}
-      variant="muted"
-      label={t('viewer.share')}
-      onPress={() => void exportMedia('shareFile')}
-    />
+    <HeaderButton icon={Share} label={t('viewer.share')} onPress={() => void exportMedia('shareFile')} />
   );
 
   return (
     <>
-      <MediaHeader title={t(`kinds.${media.kind}`)} trailing={shareButton} />
+      <MediaHeader title={t(`kinds.${media.kind}`, { ns: 'conversation' })} trailing={shareButton} />
       <View style={styles.content}>
         <ViewerContent media={media} file={file} />
       </View>

@@ -73,7 +73,7 @@ export function ZoomableImage({ media, uri, onDismiss, onError }: ZoomableImageP
         <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
           <Image
             accessible
-            accessibilityLabel={t(`kinds.${media.kind}`)}
+            accessibilityLabel={t(`kinds.${media.kind}`, { ns: 'conversation' })}
             source={{ uri }}
             contentFit="contain"
             cachePolicy="memory"
