@@ -5,8 +5,8 @@ import { WebSocket } from 'ws';
 import { publishChanges } from '../src/modules/realtime/publish-changes';
 
 /** Opens a WebSocket that records its frames and closes when the test ends. */
-export async function openSocket(server, path = '/ws') {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}${path}`);
+export async function openSocket(server, path = '/ws', options = {}) {
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}${path}`, options);
   const frames = [];
   const closeCode = new Promise((resolve) => socket.on('close', resolve));
   socket.on('message', (data) => frames.push(JSON.parse(data)));

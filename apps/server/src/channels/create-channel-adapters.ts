@@ -5,6 +5,7 @@ import { createInstagramAdapter } from './instagram/instagram-adapter';
 import { createMessengerAdapter } from './messenger/messenger-adapter';
 import { createSignedHttpAdapter } from './signed-http/signed-http-adapter';
 import { createTelegramAdapter } from './telegram/telegram-adapter';
+import { webchatAdapter } from './webchat/webchat-adapter';
 import { createWhatsAppAdapter } from './whatsapp/whatsapp-adapter';
 
 export function createChannelAdapters(configuration: Configuration, logger: Logger): ServerContext['channelAdapters'] {
@@ -15,6 +16,7 @@ export function createChannelAdapters(configuration: Configuration, logger: Logg
     whatsapp: createWhatsAppAdapter(configuration),
     messenger: createMessengerAdapter(configuration),
     instagram: createInstagramAdapter(configuration),
+    webchat: webchatAdapter,
     telegram: createTelegramAdapter(configuration),
     other: createSignedHttpAdapter(configuration),
   };

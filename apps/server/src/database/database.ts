@@ -7,12 +7,13 @@ import type { ContactTables } from './tables/contacts';
 import type { ConversationTables } from './tables/conversations';
 import type { FlowTables } from './tables/flows';
 import type { MediaTables } from './tables/media';
+import type { WebchatTables } from './tables/webchat';
 
 const MAX_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNIQUE_VIOLATION = '23505';
 
-export type Tables = AccountTables & ContactTables & ChannelTables & ConversationTables & MediaTables & FlowTables;
+export type Tables = AccountTables & ContactTables & ChannelTables & ConversationTables & MediaTables & FlowTables & WebchatTables;
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 

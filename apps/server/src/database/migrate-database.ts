@@ -11,6 +11,7 @@ import * as channels from './migrations/0003-channels';
 import * as conversations from './migrations/0004-conversations';
 import * as media from './migrations/0005-media';
 import * as flows from './migrations/0006-flows';
+import * as webchat from './migrations/0007-webchat';
 
 const migrations = {
   '0001-accounts': accounts,
@@ -19,6 +20,7 @@ const migrations = {
   '0004-conversations': conversations,
   '0005-media': media,
   '0006-flows': flows,
+  '0007-webchat': webchat,
 };
 
 const MIGRATION_LOCK_ID = 7_406_001;

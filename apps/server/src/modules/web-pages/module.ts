@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerWebPageRoutes } from './routes';
 
-export const webPagesModule: ServerModule = {};
+export const webPagesModule: ServerModule = { registerRoutes: registerWebPageRoutes };

@@ -1,0 +1,3 @@
+export function createAuthorizationHeader(token: string): { Authorization: string } {
+  return { Authorization: `Bearer ${token}` };
+}

@@ -1,0 +1,22 @@
+import { expect, it } from 'vitest';
+import { hasIdentifyingColumn, updateColumn } from './column-targets';
+
+it('takes a target away from the column that had it', () => {
+  const columns = [{ target: 'phone' }, { target: null }];
+
+  expect(updateColumn(columns, 1, { target: 'phone' })).toEqual([{ target: null }, { target: 'phone' }]);
+});
+
+it('keeps every target when a format changes', () => {
+  const columns = [{ target: 'name' }, { target: 'phone' }];
+
+  expect(updateColumn(columns, 1, { dateOrder: 'day_first' })).toMatchObject(columns);
+});
+
+it.each([
+  ['phone', true],
+  ['tags', false],
+  [null, false],
+])('tells whether the target %s identifies a contact', (target, expected) => {
+  expect(hasIdentifyingColumn([{ target }])).toBe(expected);
+});

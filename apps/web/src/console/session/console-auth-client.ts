@@ -1,0 +1,3 @@
+import { AuthClient } from '../../api/auth-client';
+
+export const consoleAuthClient = new AuthClient(localStorage);

@@ -1,0 +1,32 @@
+import { Button, Group, Modal, type ModalProps } from '@mantine/core';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+/** It is open while it is mounted, so its content starts fresh each time. */
+export function Dialog(props: Omit<ModalProps, 'opened'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      opened
+      centered
+      size={500}
+      radius="lg"
+      padding="lg"
+      xOffset={8}
+      closeButtonProps={{ 'aria-label': t('common.close') }}
+      {...props}
+    />
+  );
+}
+
+export function DialogActions({ onCancel, children }: PropsWithChildren<{ onCancel: () => void }>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Group justify="end" gap="xs" mt="xs">
+      <Button variant="default" onClick={onCancel}>
+        {t('common.cancel')}
+      </Button>
+      {children}
+    </Group>
+  );
+}

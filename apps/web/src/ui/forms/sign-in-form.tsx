@@ -1,0 +1,55 @@
+import { signInSchema, type SignInRequest } from '@inbox/domain';
+import { Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AuthClient } from '../../api/auth-client';
+import { Card } from '../card';
+import { ErrorNotice, Notice } from '../notice';
+import { focusFirstInvalidField, validateWithSchema } from './form-validation';
+
+interface SignInFormProps {
+  authClient: AuthClient;
+  submitLabel: string;
+}
+
+export function SignInForm({ authClient, submitLabel }: SignInFormProps): ReactElement {
+  const { t } = useTranslation();
+  const signIn = useMutation({ mutationFn: (request: SignInRequest) => authClient.signIn(request) });
+  const form = useForm({
+    initialValues: { email: '', password: '' },
+    validate: (values) => validateWithSchema(signInSchema, values),
+  });
+
+  return (
+    <Card>
+      <form noValidate onSubmit={form.onSubmit((values) => signIn.mutate(values), focusFirstInvalidField)}>
+        <Stack>
+          {authClient.getState().status === 'expired' && signIn.isIdle && (
+            <Notice tone="info">{t('signIn.sessionExpired')}</Notice>
+          )}
+          <TextInput
+            label={t('common.email')}
+            type="email"
+            dir="ltr"
+            autoComplete="username"
+            {...form.getInputProps('email')}
+          />
+          <PasswordInput
+            label={t('common.password')}
+            autoComplete="current-password"
+            {...form.getInputProps('password')}
+          />
+          <ErrorNotice error={signIn.error} />
+          <Button type="submit" loading={signIn.isPending}>
+            {submitLabel}
+          </Button>
+          <Text size="sm" c="dimmed" ta="center">
+            {t('signIn.forgotPassword')}
+          </Text>
+        </Stack>
+      </form>
+    </Card>
+  );
+}
