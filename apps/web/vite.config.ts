@@ -28,7 +28,12 @@ export default defineConfig(({ mode }) => ({
       consumer: 'client',
       build: {
         outDir: 'dist/loader',
-        lib: { entry: 'src/widget/loader/main.ts', formats: ['iife'], name: 'inboxWidget', fileName: () => 'widget.js' },
+        lib: {
+          entry: 'src/widget/loader/main.ts',
+          formats: ['iife'],
+          name: 'inboxWidget',
+          fileName: () => 'widget.js',
+        },
       },
     },
   },

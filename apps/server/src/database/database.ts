@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import { Kysely, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger';
+import { createDialect } from './dialect/create-dialect';
 import type { AccountTables } from './tables/accounts';
 import type { ChannelTables } from './tables/channels';
 import type { ContactTables } from './tables/contacts';
@@ -13,15 +14,18 @@ const MAX_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const UNIQUE_VIOLATION = '23505';
 
-export type Tables = AccountTables & ContactTables & ChannelTables & ConversationTables & MediaTables & FlowTables & WebchatTables;
+export type Tables = AccountTables &
+  ContactTables &
+  ChannelTables &
+  ConversationTables &
+  MediaTables &
+  FlowTables &
+  WebchatTables;
 export type Database = Kysely<Tables>;
 export type Transaction = KyselyTransaction<Tables>;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool(databaseUrl, MAX_POOL_SIZE, logger) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  return new Kysely<Tables>({ dialect: createDialect(createPool(databaseUrl, MAX_POOL_SIZE, logger)) });
 }
 
 export function createPool(databaseUrl: string, maxSize: number, logger: Logger): pg.Pool {

@@ -37,7 +37,10 @@ export function DeletionConfirmation({ authClient, onDeleted }: DeletionConfirma
     // The team may have changed since the plan was loaded.
     onError: () => plan.refetch(),
   });
-  const form = useForm<DeletionValues>({ initialValues: { confirmation: '', successors: {} }, validate: validateValues });
+  const form = useForm<DeletionValues>({
+    initialValues: { confirmation: '', successors: {} },
+    validate: validateValues,
+  });
 
   function validateValues({ confirmation, successors }: DeletionValues): FormErrors {
     const errors: FormErrors = {};

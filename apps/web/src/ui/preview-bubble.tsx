@@ -6,7 +6,10 @@ const businessStyle = { alignSelf: 'start', borderEndStartRadius: radius.bubbleT
 const customerStyle = { alignSelf: 'end', borderEndEndRadius: radius.bubbleTail };
 
 /** A message as the customer sees it. */
-export function PreviewBubble({ isFromCustomer, children }: PropsWithChildren<{ isFromCustomer?: boolean }>): ReactElement {
+export function PreviewBubble({
+  isFromCustomer,
+  children,
+}: PropsWithChildren<{ isFromCustomer?: boolean }>): ReactElement {
   return (
     <Stack
       gap={4}

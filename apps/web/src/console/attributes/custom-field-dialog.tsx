@@ -36,7 +36,12 @@ export function CustomFieldDialog({ field, onClose }: { field?: CustomField; onC
   );
 
   return (
-    <FormDialog title={t(field ? 'customFields.edit' : 'customFields.add')} form={form} mutation={save} onClose={onClose}>
+    <FormDialog
+      title={t(field ? 'customFields.edit' : 'customFields.add')}
+      form={form}
+      mutation={save}
+      onClose={onClose}
+    >
       <TextInput label={t('common.name')} data-autofocus {...form.getInputProps('label')} />
       <Select
         label={t('customFields.type')}

@@ -21,7 +21,9 @@ export function TagsPage(): ReactElement {
 
   function confirmDeletion({ id, label }: Tag): void {
     const message = t('tags.deleteMessage');
-    openDialog(<DeleteAttributeDialog path={`/admin/tags/${id}`} name={label} message={message} onClose={closeDialog} />);
+    openDialog(
+      <DeleteAttributeDialog path={`/admin/tags/${id}`} name={label} message={message} onClose={closeDialog} />,
+    );
   }
 
   return (
@@ -40,7 +42,9 @@ export function TagsPage(): ReactElement {
             columns={[
               {
                 header: t('common.name'),
-                renderCell: ({ label, color }) => <RowTitle icon={<ToneIcon icon={TagIcon} tone={color} />} title={label} />,
+                renderCell: ({ label, color }) => (
+                  <RowTitle icon={<ToneIcon icon={TagIcon} tone={color} />} title={label} />
+                ),
               },
             ]}
             renderActions={(tag) => (

@@ -54,7 +54,11 @@ function ChannelDetails({ channel }: { channel: AdminChannel }): ReactElement {
               <HealthRow label={t('channels.lastError')}>
                 <LastEventTime timestamp={channel.lastErrorAt} />
               </HealthRow>
-              <DefaultFlowSelect channel={channel} label={t('channels.botFlow')} description={t('flows.defaultsHint')} />
+              <DefaultFlowSelect
+                channel={channel}
+                label={t('channels.botFlow')}
+                description={t('flows.defaultsHint')}
+              />
             </Stack>
           </Card>
           <ChannelSettingsForm channel={channel} />

@@ -29,7 +29,11 @@ export function ChannelsPage(): ReactElement {
   }
 
   function renderMenu(channel: AdminChannel): ReactElement {
-    const openSettings = { label: t('channels.openSettings'), icon: Settings, onSelect: () => void navigate(channel.id) };
+    const openSettings = {
+      label: t('channels.openSettings'),
+      icon: Settings,
+      onSelect: () => void navigate(channel.id),
+    };
     return <RowMenu rowName={channel.name} actions={[openSettings, ...channelActions.listActions(channel)]} />;
   }
 
@@ -45,7 +49,11 @@ export function ChannelsPage(): ReactElement {
       }
     >
       {channels.data?.map((channel) => (
-        <ChannelErrorNotice key={channel.id} channel={channel} onUpdateCredentials={channelActions.openCredentialsDialog} />
+        <ChannelErrorNotice
+          key={channel.id}
+          channel={channel}
+          onUpdateCredentials={channelActions.openCredentialsDialog}
+        />
       ))}
       <QueryContent
         query={channels}

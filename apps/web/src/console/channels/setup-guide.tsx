@@ -12,7 +12,8 @@ const webhookFieldsByType = {
     'messages, user_id_update, message_template_status_update, message_template_components_update, template_category_update',
   messenger:
     'messages, message_echoes, message_deliveries, message_reads, message_reactions, message_edits, messaging_postbacks, messaging_referrals, standby',
-  instagram: 'messages, messaging_seen, message_reactions, message_edit, messaging_postbacks, messaging_referral, standby',
+  instagram:
+    'messages, messaging_seen, message_reactions, message_edit, messaging_postbacks, messaging_referral, standby',
 };
 
 interface SetupStep {

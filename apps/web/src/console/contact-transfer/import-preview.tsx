@@ -22,7 +22,12 @@ export function ImportPreview({ csv: { columns, rows, customFields } }: { csv: S
   return (
     <SectionCard title={t('common.preview')} description={t('transfer.previewHint', { rowCount: rows.length })}>
       <Table.ScrollContainer minWidth={0} type="native" role="region" aria-label={t('common.preview')} tabIndex={0}>
-        <Table data={{ head, body }} borderColor="var(--border)" verticalSpacing="xs" style={{ whiteSpace: 'nowrap' }} />
+        <Table
+          data={{ head, body }}
+          borderColor="var(--border)"
+          verticalSpacing="xs"
+          style={{ whiteSpace: 'nowrap' }}
+        />
       </Table.ScrollContainer>
     </SectionCard>
   );

@@ -21,7 +21,12 @@ export function ImportReport({ result, onClose }: { result: ImportResult; onClos
 
   function downloadErrors(): void {
     const fields = [t('transfer.row'), t('transfer.column'), t('transfer.value'), t('transfer.fix')];
-    const data = errors.map((error) => [error.rowNumber, error.header, error.value, t(`transfer.fixes.${error.reason}`)]);
+    const data = errors.map((error) => [
+      error.rowNumber,
+      error.header,
+      error.value,
+      t(`transfer.fixes.${error.reason}`),
+    ]);
     const text = papa.BYTE_ORDER_MARK + papa.unparse({ fields, data }, { escapeFormulae: /^[=+\-@\t\r]/ });
     saveFile(new Blob([text], { type: 'text/csv' }), 'import-errors.csv');
   }

@@ -16,6 +16,8 @@ export function FlowPage(): ReactElement {
     return <QueryContent query={flows}>{() => <NotFoundPage />}</QueryContent>;
   }
   return (
-    <QueryContent query={references}>{(data) => <FlowEditor key={flowId} flow={flow} references={data} />}</QueryContent>
+    <QueryContent query={references}>
+      {(data) => <FlowEditor key={flowId} flow={flow} references={data} />}
+    </QueryContent>
   );
 }

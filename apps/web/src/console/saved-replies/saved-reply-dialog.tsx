@@ -29,7 +29,7 @@ export function SavedReplyDialog({ savedReply, onClose }: SavedReplyDialogProps)
   const save = useWorkspaceMutation((api, body: SavedReplyInput) =>
     savedReply === undefined
       ? api.sendRequest('/admin/saved-replies', { method: 'POST', body })
-      : api.sendRequest(`/admin/saved-replies/${savedReply.id}`, { method: 'PATCH', body }),
+      : api.sendRequest(`/admin/saved-replies/${savedReply.id}`, { method: 'PUT', body }),
   );
   const previewNames = { contact: t('savedReplies.sampleContactName'), agent: user.displayName };
 
@@ -47,7 +47,12 @@ export function SavedReplyDialog({ savedReply, onClose }: SavedReplyDialogProps)
       mutation={save}
       onClose={onClose}
     >
-      <TextInput label={t('savedReplies.shortcut')} leftSection="/" data-autofocus {...form.getInputProps('shortcut')} />
+      <TextInput
+        label={t('savedReplies.shortcut')}
+        leftSection="/"
+        data-autofocus
+        {...form.getInputProps('shortcut')}
+      />
       <Textarea
         ref={bodyInput}
         label={t('savedReplies.body')}

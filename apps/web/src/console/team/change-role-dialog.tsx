@@ -19,7 +19,9 @@ export function ChangeRoleDialog({ member, onClose }: { member: TeamMember; onCl
   return (
     <FormDialog title={member.displayName} form={form} mutation={update} onClose={onClose}>
       <RoleChoice {...form.getInputProps('role')} />
-      {member.id === user.id && form.values.role === 'agent' && <Notice tone="warning">{t('team.selfDemotion')}</Notice>}
+      {member.id === user.id && form.values.role === 'agent' && (
+        <Notice tone="warning">{t('team.selfDemotion')}</Notice>
+      )}
     </FormDialog>
   );
 }

@@ -38,7 +38,11 @@ export function WorkspacePage(): ReactElement {
       <form noValidate onSubmit={form.onSubmit((values) => update.mutate(values), focusFirstInvalidField)}>
         <SectionCard title={t('common.settings')}>
           <SimpleGrid cols={{ base: 1, md: 2 }}>
-            <TextInput label={t('workspace.name')} description={t('workspace.nameHint')} {...form.getInputProps('name')} />
+            <TextInput
+              label={t('workspace.name')}
+              description={t('workspace.nameHint')}
+              {...form.getInputProps('name')}
+            />
             <Select
               label={t('workspace.country')}
               description={t('workspace.countryHint')}

@@ -1,2 +1,20 @@
 export const errors = {
-network: 'Can’t reach the server. Check your connection and try again.', unexpected: 'Something went wrong. Try again in a moment.', invalid_request: 'Some details weren’t accepted. Check them and try again.', not_found: 'This no longer exists. Reload the page to see the latest.', payload_too_large: 'This is too large for the server. Try a smaller file.', rate_limited: 'Too many attempts. Wait a few minutes and try again.', invalid_credentials: 'Account not found or wrong password', mail_not_configured: 'This server can’t send email. Create the account with a password instead.', workspace_not_found: 'You’re no longer a member of this workspace.', admin_required: 'You’re no longer an administrator of this workspace.', already_member: 'Someone with this email is already on the team.', account_exists: 'This email already has an account. Send an invitation instead.', last_administrator: 'A workspace needs an administrator. Make someone else one first.', successor_required: 'Choose who takes over as administrator.', channel_exists: 'This account is already connected to the workspace.', url_not_allowed: 'The reply URL must be a public address.', invalid_flow: 'A step uses something that no longer exists. Check the steps and save again.', duplicate_name: 'This name is already in use. Choose another.' };
+  network: 'Can’t reach the server. Check your connection and try again.',
+  unexpected: 'Something went wrong. Try again in a moment.',
+  invalid_request: 'Some details weren’t accepted. Check them and try again.',
+  not_found: 'This no longer exists. Reload the page to see the latest.',
+  payload_too_large: 'This is too large for the server. Try a smaller file.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  invalid_credentials: 'Account not found or wrong password',
+  mail_not_configured: 'This server can’t send email. Create the account with a password instead.',
+  workspace_not_found: 'You’re no longer a member of this workspace.',
+  admin_required: 'You’re no longer an administrator of this workspace.',
+  already_member: 'Someone with this email is already on the team.',
+  account_exists: 'This email already has an account. Send an invitation instead.',
+  last_administrator: 'A workspace needs an administrator. Make someone else one first.',
+  successor_required: 'Choose who takes over as administrator.',
+  channel_exists: 'This account is already connected to the workspace.',
+  url_not_allowed: 'The reply URL must be a public address.',
+  invalid_flow: 'A step uses something that no longer exists. Check the steps and save again.',
+  duplicate_name: 'This name is already in use. Choose another.',
+};

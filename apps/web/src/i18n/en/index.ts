@@ -8,4 +8,14 @@ import * as team from './team';
 import * as transfer from './transfer';
 import * as workspace from './workspace';
 
-export const englishCatalog = { ...account, ...channels, ...common, ...content, ...errors, ...flows, ...team, ...transfer, ...workspace };
+export const englishCatalog = {
+  ...account,
+  ...channels,
+  ...common,
+  ...content,
+  ...errors,
+  ...flows,
+  ...team,
+  ...transfer,
+  ...workspace,
+};

@@ -26,7 +26,10 @@ export function FormDialog<Values, Result>({
 }: FormDialogProps<Values, Result>): ReactElement {
   const { t } = useTranslation();
   const isDismissible = !form.isDirty();
-  const handleSubmit = form.onSubmit((values) => mutation.mutate(values, { onSuccess: onClose }), focusFirstInvalidField);
+  const handleSubmit = form.onSubmit(
+    (values) => mutation.mutate(values, { onSuccess: onClose }),
+    focusFirstInvalidField,
+  );
 
   return (
     <Dialog title={title} onClose={onClose} closeOnClickOutside={isDismissible} closeOnEscape={isDismissible}>

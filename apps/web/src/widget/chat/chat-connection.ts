@@ -119,7 +119,10 @@ export class ChatConnection {
     const staleMessages = this.store.getState().messages;
     try {
       const history = await this.api.fetchHistory(await this.getVisitorToken());
-      this.store.updateState({ ...replaceHistory(this.store.getState(), history, staleMessages), connection: 'online' });
+      this.store.updateState({
+        ...replaceHistory(this.store.getState(), history, staleMessages),
+        connection: 'online',
+      });
       this.sendReceipt();
     } catch (error) {
       this.handleRequestError(error);

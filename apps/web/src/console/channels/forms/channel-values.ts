@@ -1,4 +1,9 @@
-import { requiredCredentialsByChannelType, type ChannelCredentials, type ChannelSettings, type ChannelType } from '@inbox/domain';
+import {
+  requiredCredentialsByChannelType,
+  type ChannelCredentials,
+  type ChannelSettings,
+  type ChannelType,
+} from '@inbox/domain';
 import type { FormErrors } from '@mantine/form';
 import type { z } from 'zod';
 import { i18n } from '../../../i18n/i18n';

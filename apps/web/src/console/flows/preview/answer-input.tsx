@@ -32,7 +32,14 @@ export function AnswerInput({ question, onAnswer }: AnswerInputProps): ReactElem
         aria-label={t('flowEditor.sampleAnswer')}
         placeholder={t('flowEditor.sampleAnswer')}
         rightSection={
-          <ActionIcon type="submit" variant="filled" color="accent" size={32} radius="xl" aria-label={t('flowEditor.send')}>
+          <ActionIcon
+            type="submit"
+            variant="filled"
+            color="accent"
+            size={32}
+            radius="xl"
+            aria-label={t('flowEditor.send')}
+          >
             <ArrowUp size={18} />
           </ActionIcon>
         }

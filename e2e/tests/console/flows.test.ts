@@ -1,0 +1,75 @@
+import {
+  createDefaultFlow,
+  createMessageStep,
+  createQuestionStep,
+  createTestFlow,
+} from '@inbox/server/test/flow-fixtures';
+import { expect } from '../../harness/fixtures';
+import { chooseOption, chooseRowAction, clickButton, getField } from '../../harness/web-actions';
+import { webTest } from '../../harness/web-fixtures';
+
+const steps = [
+  createQuestionStep('How can we help?', ['Delivery', { label: 'Returns', nextStepId: 'returns' }]),
+  createMessageStep('Three days', { id: 'delivery' }),
+  createMessageStep('Two weeks', { id: 'returns' }),
+];
+
+const test = webTest.extend({
+  editor: async ({ workspace, openConsole }, use) =>
+    use(await openConsole(workspace.admin, `/flows/${await createTestFlow(workspace.admin, steps)}`)),
+});
+
+test('previews the branch of a choice', async ({ editor }) => {
+  const preview = editor.getByRole('region', { name: 'Preview' });
+
+  await clickButton(preview, 'Returns');
+
+  await expect(preview).toContainText(/Returns\s*Two weeks/);
+});
+
+test('saves a new choice with its jump', async ({ editor, workspace }) => {
+  await clickButton(editor, 'Add a choice');
+  await getField(editor, 'Choice 3').fill('Refunds');
+  await chooseOption(getField(editor, 'Step after choice 3'), 'Two weeks');
+
+  await clickButton(editor, 'Save flow');
+
+  await expect
+    .poll(async () => (await workspace.admin.get('/flows')).body.items[0].steps[0].choices)
+    .toContainEqual({ label: 'Refunds', nextStepId: 'returns' });
+});
+
+test('reports a jump to a removed step at its choice', async ({ editor }) => {
+  await clickButton(editor.getByRole('group', { name: 'Step 3' }), 'Remove step');
+
+  await clickButton(editor, 'Save flow');
+
+  await expect(getField(editor, 'Step after choice 2')).toHaveAccessibleDescription(/Choose a step that comes after/);
+});
+
+test('asks before unsaved changes are lost', async ({ editor }) => {
+  await getField(editor, 'Flow name').fill('Greeting');
+
+  await editor.getByRole('link', { name: 'Team' }).click();
+
+  await expect(editor.getByRole('dialog', { name: 'Leave this page?' })).toBeVisible();
+});
+
+test('names the channels that deleting a flow affects', async ({ workspace, openConsole }) => {
+  await createDefaultFlow({ admin: workspace.admin, channel: await workspace.getChannel('webchat') }, steps);
+  const page = await openConsole(workspace.admin, '/flows');
+  await page.getByText('Default flow per channel').waitFor();
+
+  await chooseRowAction(page, 'Welcome', 'Delete');
+
+  await expect(page.getByRole('dialog')).toContainText('Website chat');
+});
+
+test('a visitor follows a branch with a choice button', async ({ workspace, visitor }) => {
+  await createDefaultFlow({ admin: workspace.admin, channel: await workspace.getChannel('webchat') }, steps);
+  await visitor.sendText('Hello');
+
+  await clickButton(visitor.thread, 'Returns');
+
+  await expect(visitor.thread).toContainText('Two weeks');
+});

@@ -1,0 +1,105 @@
+import { createTestFlow } from '@inbox/server/test/flow-fixtures';
+import { expect } from '../../harness/fixtures';
+import { chooseOption, chooseRowAction, clickButton, getField, getRow } from '../../harness/web-actions';
+import { webTest as test } from '../../harness/web-fixtures';
+
+function pollItems(member, path) {
+  return expect.poll(async () => (await member.get(path)).body.items);
+}
+
+test('creates a saved reply with a variable', async ({ workspace, openConsole }) => {
+  const page = await openConsole(workspace.admin, '/saved-replies');
+
+  await clickButton(page, 'New saved reply');
+  await getField(page, 'Shortcut').fill('hello');
+  await getField(page, 'Reply').fill('Hello ');
+  await clickButton(page, 'Customer’s name');
+  await clickButton(page, 'Save');
+
+  await expect(getRow(page, '/hello')).toContainText('Hello {{contact.firstName}}');
+});
+
+test('edits a saved reply', async ({ workspace, openConsole }) => {
+  await workspace.admin.post('/admin/saved-replies', { shortcut: 'hours', body: 'Until 9 pm' });
+  const page = await openConsole(workspace.admin, '/saved-replies');
+
+  await chooseRowAction(page, '/hours', 'Edit');
+  await getField(page, 'Reply').fill('Until 11 pm');
+  await clickButton(page, 'Save');
+
+  await expect(getRow(page, '/hours')).toContainText('Until 11 pm');
+});
+
+test('creates a tag with a color', async ({ workspace, openConsole }) => {
+  const page = await openConsole(workspace.admin, '/tags');
+
+  await clickButton(page, 'New tag');
+  await getField(page, 'Name').fill('VIP');
+  await page.getByRole('radio', { name: 'Purple' }).click();
+  await clickButton(page, 'Save');
+
+  await pollItems(workspace.admin, '/tags').toMatchObject([{ label: 'VIP', color: 'purple' }]);
+});
+
+test('says what deleting a tag affects', async ({ workspace, openConsole }) => {
+  const { body: tag } = await workspace.admin.post('/admin/tags', { label: 'VIP', color: 'blue' });
+  await workspace.seedContact({ name: 'Layla Haddad', tags: ['VIP'] });
+  await createTestFlow(workspace.admin, [{ type: 'add_tag', tagId: tag.id }]);
+  const page = await openConsole(workspace.admin, '/tags');
+
+  await chooseRowAction(page, 'VIP', 'Delete');
+
+  await expect(page.getByRole('dialog')).toContainText(/Contacts affected: 1\s*Flows affected: .Welcome/);
+});
+
+test('creates a custom field with options', async ({ workspace, openConsole }) => {
+  const page = await openConsole(workspace.admin, '/custom-fields');
+
+  await clickButton(page, 'New field');
+  await getField(page, 'Name').fill('المدينة');
+  await chooseOption(getField(page, 'Type'), 'List of options');
+  await getField(page, 'Options').pressSequentially('Riyadh,Jeddah');
+  await clickButton(page, 'Save');
+
+  await pollItems(workspace.admin, '/custom-fields').toMatchObject([
+    { label: 'المدينة', options: ['Riyadh', 'Jeddah'] },
+  ]);
+});
+
+for (const [path, record] of [
+  ['/tags', { label: 'Old name', color: 'blue' }],
+  ['/custom-fields', { label: 'Old name', key: 'city', type: 'text' }],
+]) {
+  test(`renames a record of ${path}`, async ({ workspace, openConsole }) => {
+    await workspace.admin.post(`/admin${path}`, record);
+    const page = await openConsole(workspace.admin, path);
+
+    await chooseRowAction(page, 'Old name', 'Edit');
+    await getField(page, 'Name').fill('New name');
+    await clickButton(page, 'Save');
+
+    await expect(getRow(page, 'New name')).toBeVisible();
+  });
+
+  test(`deletes a record of ${path}`, async ({ workspace, openConsole }) => {
+    await workspace.admin.post(`/admin${path}`, record);
+    const page = await openConsole(workspace.admin, path);
+
+    await chooseRowAction(page, 'Old name', 'Delete');
+    await clickButton(page, 'Delete');
+
+    await pollItems(workspace.admin, path).toEqual([]);
+  });
+}
+
+test('saves the workspace settings', async ({ workspace, openConsole }) => {
+  const page = await openConsole(workspace.admin, '/workspace');
+
+  await getField(page, 'Business name').fill('Amber House');
+  await chooseOption(getField(page, 'Country'), 'Qatar');
+  await page.getByRole('radio', { name: 'Their own and unassigned ones' }).click();
+  await clickButton(page, 'Save');
+
+  const expectedSettings = { name: 'Amber House', country: 'QA', agentVisibility: 'own_and_unassigned' };
+  await pollItems(workspace.admin, '/workspaces').toMatchObject([expectedSettings]);
+});

@@ -1,0 +1,91 @@
+import { createApiClient } from '@inbox/server/test/api-client';
+import { expect } from '../harness/fixtures';
+import { chooseMenuItem, chooseOption, clickButton, getField, waitForConversation } from '../harness/web-actions';
+import { submitWebSignIn, webTest as test } from '../harness/web-fixtures';
+
+const owner = { email: 'owner@example.com', password: 'owner-password' };
+const agentCredentials = { email: 'sara@example.com', password: 'agent-password' };
+
+async function createMemberClient(serverUrl, credentials) {
+  const { accessToken, user } = (await createApiClient(serverUrl).post('/auth/sign-in', credentials)).body;
+  const headers = { Authorization: `Bearer ${accessToken}` };
+  const [workspace] = (await createApiClient(serverUrl, headers).get('/workspaces')).body.items;
+  return { ...createApiClient(serverUrl, { ...headers, 'X-Workspace-Id': workspace.id }), userId: user.id };
+}
+
+async function addAgent(page) {
+  await page.getByRole('link', { name: 'Add your team' }).click();
+  await clickButton(page, 'Add a teammate');
+  await getField(page, 'Name').fill('Sara Aziz');
+  await getField(page, 'Email').fill(agentCredentials.email);
+  await page.getByText('Send an invitation').click();
+  await getField(page, 'Initial password').fill(agentCredentials.password);
+  await clickButton(page, 'Create account');
+}
+
+/** Returns the embed snippet. */
+async function connectWebsiteChat(page, websiteOrigin) {
+  await page.getByRole('link', { name: 'Channels' }).click();
+  await clickButton(page, 'Connect a channel');
+  await page.getByRole('button', { name: 'Website chat' }).click();
+  await getField(page, 'Websites').fill(websiteOrigin);
+  await clickButton(page, 'Continue');
+  return page.getByRole('group', { name: 'Embed code' }).getByRole('code').textContent();
+}
+
+async function createDefaultFlow(page) {
+  await page.getByRole('link', { name: 'Flows' }).click();
+  await clickButton(page, 'New flow');
+  await getField(page, 'Flow name').fill('Welcome');
+  await getField(page, 'Message').fill('Welcome to our shop!');
+  await chooseMenuItem(page.getByRole('button', { name: 'Add a step' }), 'Ask a question');
+  await getField(page, 'Question').fill('What is your name?');
+  await chooseOption(getField(page, 'Save the answer to'), 'Name');
+  await chooseMenuItem(page.getByRole('button', { name: 'Add a step' }), 'Hand off to the team');
+  await clickButton(page, 'Save flow');
+  const channelUpdate = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await chooseOption(getField(page, 'Default flow of Website chat'), 'Welcome');
+  await channelUpdate;
+}
+
+test('a business goes from an empty database to its first takeover', async ({
+  productionServer,
+  createPage,
+  website,
+}) => {
+  const page = await createPage();
+
+  const embedSnippet = await test.step('the owner sets the workspace up', async () => {
+    await productionServer.runCli(
+      ['create-workspace', '--name=Shop', '--country=SA', `--admin-email=${owner.email}`, '--admin-name=Owner'],
+      { ADMIN_PASSWORD: owner.password },
+    );
+    await page.goto(`${productionServer.url}/console`);
+    await submitWebSignIn(page, owner);
+    await addAgent(page);
+    const snippet = await connectWebsiteChat(page, website.origin);
+    await createDefaultFlow(page);
+    return snippet;
+  });
+  const agent = await createMemberClient(productionServer.url, agentCredentials);
+  const visitor = await website.visit(embedSnippet);
+
+  await test.step('the bot saves the visitor’s answer on the contact', async () => {
+    await visitor.launcher.click();
+    await visitor.sendText('Hello');
+    await visitor.thread.getByText('What is your name?').waitFor();
+    await visitor.sendText('Layla Haddad');
+    await expect.poll(() => waitForConversation(agent)).toMatchObject({ contact: { name: 'Layla Haddad' } });
+  });
+
+  await test.step('the flow hands off', async () => {
+    await expect.poll(() => waitForConversation(agent)).toMatchObject({ botActive: false, assigneeId: null });
+  });
+
+  await test.step('the agent takes over', async () => {
+    const { sendReply } = await waitForConversation(agent);
+    await sendReply('Hello Layla, how can I help?');
+    await expect(visitor.thread).toContainText(/Hello Layla, how can I help\?\s*Sara/);
+    expect((await waitForConversation(agent)).assigneeId).toBe(agent.userId);
+  });
+});
