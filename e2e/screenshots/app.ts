@@ -15,3 +15,10 @@ scene('crash', async ({ openApp, capture, t }) => {
   await page.getByText(t('errors:crash.title')).waitFor();
   await capture(page, 'crash');
 });
+
+scene('preview on a desktop', async ({ createPage, capture }) => {
+  const page = await createPage();
+  await page.goto(process.env.PREVIEW_URL);
+  await page.frameLocator('iframe').getByTestId('sign-in-submit').waitFor();
+  await capture(page, 'desktop-preview');
+});

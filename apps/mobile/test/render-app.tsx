@@ -9,6 +9,7 @@ import { selectAuthStatus } from '../src/store/auth/auth-slice';
 import { signIn } from '../src/store/auth/auth-thunks';
 import { createStore } from '../src/store/create-store';
 import { preferencesChanged } from '../src/store/preferences/preferences-slice';
+import { serverApi } from '../src/store/server-api';
 import { workspaceSelected } from '../src/store/workspaces/workspaces-slice';
 import { PASSWORD, SERVER_URL, type FakeApi } from './fake-api';
 import { createFakeDevice, type FakeDevice } from './fake-device';
@@ -68,6 +69,8 @@ export async function renderApp(fakeApi: FakeApi, options: RenderAppOptions = {}
   stopRunningApp = () => {
     unmount();
     stop();
+    // Cancels the cache expiry timers, which would keep Jest from exiting.
+    store.dispatch(serverApi.util.resetApiState());
   };
   // Applies the results of the device calls that the first render started.
   await act(() => Promise.resolve());

@@ -18,7 +18,7 @@ export interface KeyValueStorage {
   getAllKeys: () => string[];
 }
 
-export interface NetworkStatus {
+interface NetworkStatus {
   /** Calls `listener` with the current status and with every change. Returns the function that unsubscribes. */
   subscribe: (listener: (isOnline: boolean) => void) => () => void;
 }

@@ -60,6 +60,7 @@ describe('Text', () => {
 
 it.each([
   ['', 'right'],
+  ['/', 'right'],
   ['Hello', 'left'],
 ])('aligns the multiline input %j to the %s in the Arabic interface', async (value, textAlign) => {
   await renderComponent(<TextInput testID="input" multiline value={value} />, 'ar');

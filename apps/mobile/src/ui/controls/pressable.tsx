@@ -8,7 +8,7 @@ import {
 import { useToast } from '../feedback/toast';
 import { createThemedStyles } from '../theme/theme';
 
-export interface PressableProps extends Omit<NativePressableProps, 'style' | 'children'> {
+interface PressableProps extends Omit<NativePressableProps, 'style' | 'children'> {
   /** How a press shows: `opacity` suits buttons, and `highlight` suits rows. */
   feedback?: 'opacity' | 'highlight';
   /** Dims the control, and shows this text instead of calling `onPress` or `onLongPress`. */

@@ -29,8 +29,10 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
   const Input = use(IsInsideSheetContext) ? SheetTextInput : NativeTextInput;
 
   const { value = '', placeholder = '', multiline } = props;
-  const contentDirection = value === '' ? interfaceDirection : (detectTextDirection(value) ?? 'ltr');
-  const alignmentDirection = multiline ? contentDirection : interfaceDirection;
+  const wordDirection = detectTextDirection(value);
+  // A value without words, such as a phone number or an email address, reads from left to right.
+  const contentDirection = value === '' ? interfaceDirection : (wordDirection ?? 'ltr');
+  const alignmentDirection = multiline && wordDirection ? wordDirection : interfaceDirection;
   const textStyle: TextStyle = {
     color: colors.text,
     fontFamily: getFontFamily(detectScript(value || placeholder), textStyles.body.weight),
