@@ -7,7 +7,7 @@ import { generateDigits, generateHexId } from './random-ids';
 import type { AccountOptions, CustomerOptions, DeliveryStatus, Fault, ProviderType } from './schemas';
 import { isLocalUrl, type SimulatorState } from './simulator-state';
 
-export interface RecordedCall {
+interface RecordedCall {
   /** `send` for a message, whether or not it was accepted. */
   operation: string;
   body: unknown;

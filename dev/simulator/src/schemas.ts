@@ -36,7 +36,7 @@ export const fileSchema = z.object({
 });
 export type SimulatedFile = z.infer<typeof fileSchema>;
 
-const mediaKindSchema = z.enum(['image', 'video', 'voice', 'audio', 'document', 'sticker']);
+export const mediaKindSchema = z.enum(['image', 'video', 'voice', 'audio', 'document', 'sticker']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
 export const customerContentSchema = z.discriminatedUnion('kind', [

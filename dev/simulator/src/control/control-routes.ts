@@ -77,7 +77,7 @@ export function registerControlRoutes(app: FastifyInstance, simulator: Simulator
   );
 }
 
-function requireRecord<Record>(record: Record | undefined, identifier: string): Record {
+function requireRecord<Value>(record: Value | undefined, identifier: string): Value {
   if (record === undefined) {
     throw new ProviderError(404, { message: `No record has ${identifier}` });
   }

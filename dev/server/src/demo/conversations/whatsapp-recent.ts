@@ -45,7 +45,7 @@ export function createRecentWhatsappConversations(
         { from: 'customer', body: 'Is my order shipped?' },
         {
           from: sara,
-          body: 'It left our warehouse an hour ago. You can follow it at https://shop.example.com/track/SA-1042',
+          body: 'It left our warehouse an hour ago. Follow it here: https://example.com/SA-1042',
           minutesAgo: 9,
         },
         { from: 'customer', body: 'Wonderful, thank you!' },

@@ -4,7 +4,7 @@ import type { SimulatedCustomer } from '../../customer';
 import { publishFile } from '../../media/stored-files';
 import { ProviderError } from '../../provider-error';
 import { generateDigits, generateHexId } from '../../random-ids';
-import type { CustomerContent } from '../../schemas';
+import { mediaKindSchema, type CustomerContent } from '../../schemas';
 import type { ThreadMessage } from '../../thread-message';
 import type { Provider, SignedWebhook } from '../provider';
 import { createSignature } from './signature';
@@ -14,7 +14,7 @@ const statusCodesByReason = { recipient_unavailable: 410, rate_limited: 429, ser
 export const signedHttpProvider: Provider = {
   name: 'Signed HTTP',
   defaultAddress: 'Shop app',
-  contentKinds: ['text', 'image', 'video', 'voice', 'audio', 'document', 'sticker', 'reaction', 'edit', 'unsend'],
+  contentKinds: ['text', ...mediaKindSchema.options, 'reaction', 'edit', 'unsend'],
   generateToken: generateHexId,
   generateCustomerId: () => `customer-${generateDigits(8)}`,
   generateMessageId: generateHexId,

@@ -1,6 +1,6 @@
 import type { ProviderError } from '../../provider-error';
 import { generateDigits, generateHexId } from '../../random-ids';
-import type { RejectionReason } from '../../schemas';
+import { mediaKindSchema, type RejectionReason } from '../../schemas';
 import type { Provider } from '../provider';
 import { createTelegramError } from './telegram-errors';
 import { createUpdate } from './updates';
@@ -10,12 +10,7 @@ export const telegramProvider: Provider = {
   defaultAddress: 'oudandamber_bot',
   contentKinds: [
     'text',
-    'image',
-    'video',
-    'voice',
-    'audio',
-    'document',
-    'sticker',
+    ...mediaKindSchema.options,
     'location',
     'contact_card',
     'button_reply',

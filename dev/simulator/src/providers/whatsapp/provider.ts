@@ -1,4 +1,5 @@
 import { generateDigits, generateHexId } from '../../random-ids';
+import { mediaKindSchema } from '../../schemas';
 import { createGraphError } from '../meta/graph-errors';
 import { signMetaWebhook } from '../meta/webhook-signature';
 import type { Provider } from '../provider';
@@ -15,12 +16,7 @@ export const whatsappProvider: Provider = {
   defaultAddress: '+966 55 010 0100',
   contentKinds: [
     'text',
-    'image',
-    'video',
-    'voice',
-    'audio',
-    'document',
-    'sticker',
+    ...mediaKindSchema.options,
     'location',
     'contact_card',
     'order',
