@@ -12,9 +12,17 @@ interface CardListViewProps<Item> {
   renderItem: (item: Item) => ReactElement;
 }
 
-export function CardListView<Item>({ title, description, emptyState, items, renderItem }: CardListViewProps<Item>): ReactElement {
+export function CardListView<Item>({
+  title,
+  description,
+  emptyState,
+  items,
+  renderItem,
+}: CardListViewProps<Item>): ReactElement {
   const cards = items.map((item, index) => (
-    <Paper key={index} p="md" radius="lg" withBorder>{renderItem(item)}</Paper>
+    <Paper key={index} p="md" radius="lg" withBorder>
+      {renderItem(item)}
+    </Paper>
   ));
 
   return (
@@ -23,7 +31,13 @@ export function CardListView<Item>({ title, description, emptyState, items, rend
         <TwoLineLabel size="md" title={title} description={description} />
       </header>
       <section className={layout.content}>
-        {cards.length === 0 ? emptyState : <Stack p={20} gap="sm" maw={760}>{cards.toReversed()}</Stack>}
+        {cards.length === 0 ? (
+          emptyState
+        ) : (
+          <Stack p={20} gap="sm" maw={760}>
+            {cards.toReversed()}
+          </Stack>
+        )}
       </section>
     </>
   );

@@ -13,14 +13,27 @@ export function PushView({ server: { pushes, previewUrl } }: { server: ServerOve
     <CardListView
       title="Notifications"
       description="What the server pushed to staff phones, newest first"
-      emptyState={<EmptyState icon={Bell} title="No notifications yet" message="Sign in to the app, allow notifications, then write as a customer." />}
+      emptyState={
+        <EmptyState
+          icon={Bell}
+          title="No notifications yet"
+          message="Sign in to the app, allow notifications, then write as a customer."
+        />
+      }
       items={pushes}
       renderItem={({ token, title, body, badgeCount, data }) => (
         <Group wrap="nowrap">
           <TwoLineLabel title={title} description={body} />
-          <Text size="xs" c="dimmed">Device {token.slice(-VISIBLE_TOKEN_LENGTH)} · Badge {badgeCount}</Text>
+          <Text size="xs" c="dimmed">
+            Device {token.slice(-VISIBLE_TOKEN_LENGTH)} · Badge {badgeCount}
+          </Text>
           {data && (
-            <Button component="a" variant="light" target="_blank" href={`${previewUrl}/?notification=${encodeURIComponent(JSON.stringify(data))}`}>
+            <Button
+              component="a"
+              variant="light"
+              target="_blank"
+              href={`${previewUrl}/?notification=${encodeURIComponent(JSON.stringify(data))}`}
+            >
               Open in app
             </Button>
           )}
