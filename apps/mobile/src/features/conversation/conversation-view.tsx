@@ -40,7 +40,13 @@ export function ConversationView({ conversation, threadRequest, initialState }: 
         style={styles.container}
       >
         <View style={styles.container}>
-          <Screen background="surface" aria-hidden={menuRow !== undefined}>
+          {/* A collapsable view reparents its children when the menu opens, which would close the keyboard. */}
+          <Screen
+            background="surface"
+            collapsable={false}
+            aria-hidden={menuRow !== undefined}
+            style={menuRow && styles.behindMenu}
+          >
             <ConversationHeader conversation={conversation} onOpenSheet={view.setOpenSheet} />
             <ConversationBanners conversation={conversation} />
             <View style={styles.thread}>
@@ -72,4 +78,6 @@ export function ConversationView({ conversation, threadRequest, initialState }: 
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, backgroundColor: colors.surface },
   thread: { flex: 1, backgroundColor: colors.backgroundGrouped, overflow: 'hidden' },
+  // iOS ignores the blur, so the opacity alone separates the menu there.
+  behindMenu: { opacity: 0.4, filter: 'blur(6px)' },
 }));
