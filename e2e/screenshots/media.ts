@@ -2,7 +2,7 @@ import { createSampleFile } from '@inbox/simulator';
 import { pickFiles } from '../harness/file-picker';
 import { expect } from '../harness/fixtures';
 import { scene } from '../harness/scene';
-import { startTouch } from '../harness/touch';
+import { startTouch, swipeElement } from '../harness/touch';
 
 const OVERSIZE_VIDEO_BYTES = 25_000_000;
 const UPLOAD_BYTES_PER_SEC = 3000;
@@ -77,6 +77,7 @@ mediaScene('recorder', { tag: '@narrow' }, async ({ openConversation, capture, t
   await getButton('common:notNow').tap();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 
+  const startTimeMs = Date.now();
   const touch = await startTouch(getButton('media:recorder.record'));
   await expect(page.getByRole('timer')).toHaveText(/[4-9]/);
   await capture(page, 'recording');
@@ -91,7 +92,7 @@ mediaScene('recorder', { tag: '@narrow' }, async ({ openConversation, capture, t
   await getButton('media:recorder.stop').waitFor();
   await capture(page, 'recording-locked');
 
-  await page.clock.setSystemTime(Date.now() + RECORDING_LIMIT_MS);
+  await page.clock.setSystemTime(startTimeMs + RECORDING_LIMIT_MS);
   await page.getByText(t('media:recorder.stopReasons.limit')).waitFor();
   await capture(page, 'recording-limit');
 
@@ -130,6 +131,17 @@ mediaScene('pickers', { tag: '@narrow' }, async ({ openConversation, capture, t 
   await capture(page, 'upload-queue');
 });
 
+mediaScene('template header', async ({ openConversation, capture, t }) => {
+  const { page, getButton } = await openConversation();
+
+  await getButton('media:attach.title').tap();
+  await page.getByText(t('media:attach.templateDescription')).tap();
+  await page.getByText('Good news').tap();
+  await pickFiles(page.getByText(t('media:templateHeader.image')), [await createSampleFile('image')]);
+  await page.getByText(t('media:templateHeader.change')).waitFor();
+  await capture(page, 'template-header');
+});
+
 mediaScene('bubbles', { tag: '@narrow' }, async ({ workspace, openConversation, capture }) => {
   const { page, getButton } = await openConversation({
     messages: [
@@ -159,7 +171,7 @@ mediaScene('viewers', async ({ openConversation, capture }) => {
   await getButton('media:viewer.share').waitFor();
   await capture(page, 'image-viewer');
 
-  await getButton('common:close').tap();
+  await swipeElement(page.locator('body'), { y: 200 });
   await getButton('conversation:kinds.video').tap();
   await expect(page.locator('video')).toHaveJSProperty('ended', true);
   await capture(page, 'video-player');

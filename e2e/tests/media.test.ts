@@ -54,3 +54,21 @@ test('a picked document reaches the customer with its Arabic name', async ({ wor
 
   await expect.poll(() => customer.receivedMessages).toMatchObject([{ file: { fileName: ARABIC_FILE_NAME } }]);
 });
+
+test('a template reaches the customer with its header photo', async ({ workspace, openApp }) => {
+  const { id, customer } = await workspace.seedConversation({});
+  const page = await openApp(workspace.agent, { path: `/conversations/${id}` });
+
+  await page.getByRole('button', { name: 'Attach' }).tap();
+  await page.getByRole('button', { name: 'Template' }).tap();
+  await page.getByText('Good news').tap();
+  await pickFiles(page.getByText('Choose a photo'), [await createSampleFile('image')]);
+  await page.getByText('photo.jpg').waitFor();
+  await page.getByRole('dialog').getByRole('textbox').fill('Amber 50 ml');
+  await page.getByRole('button', { name: 'Send', exact: true }).tap();
+
+  await expect
+    .poll(() => customer.account.sendCalls[0]?.body.template.components[0])
+    .toMatchObject({ type: 'header', parameters: [{ type: 'image' }] });
+  await expect.poll(() => customer.receivedMessages).toHaveLength(1);
+});

@@ -72,7 +72,7 @@ export const media = {
     send: 'Send voice message',
     failed: 'Couldn’t record. Another app may be using the microphone.',
     stopReasons: {
-      limit: 'That’s the 5-minute limit. Listen or send.',
+      limit: 'Stopped at the 5-minute limit.',
       interruption: 'Recording was interrupted. Listen or send.',
     },
     discardTitle: 'Discard the recording?',

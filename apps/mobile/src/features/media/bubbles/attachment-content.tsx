@@ -10,6 +10,8 @@ import { FileRow } from './file-row';
 import { VisualAttachment } from './visual-attachment';
 import { isVisualKind, VisualFrame } from './visual-frame';
 
+const PLACEHOLDER_SOURCE = { kind: 'image', width: null, height: null } as const;
+
 /** The part of a bubble that shows one stored attachment. It must be keyed by `media.id`. */
 export function AttachmentContent(props: AttachmentProps): ReactNode {
   const { kind, state } = props.media;
@@ -34,7 +36,7 @@ function AttachmentPlaceholder({ media, isOutbound, footer }: AttachmentProps): 
 
   if (isVisual) {
     return (
-      <VisualFrame source={{ ...media, kind: 'image' }} imageUri={null} badge={`${kindLabel} · ${stateLabel}`}>
+      <VisualFrame source={PLACEHOLDER_SOURCE} imageUri={null} badge={`${kindLabel} · ${stateLabel}`}>
         {icon}
       </VisualFrame>
     );

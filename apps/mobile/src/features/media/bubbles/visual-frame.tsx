@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Circle } from '../../../ui/display/circle';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
 import { useTheme } from '../../../ui/theme/theme';
+import { getAspectRatio } from '../aspect-ratio';
 
 export const CONTENT_WIDTH = 232;
 const MIN_FRAME_SIDE = 132;
 const MAX_FRAME_HEIGHT = 288;
 const STICKER_SIZE = 132;
-const DEFAULT_ASPECT_RATIO = 4 / 3;
 
 /** White text on it keeps a contrast of 4.5 over a white photo. */
 const OVERLAY_COLOR = '#000000A0';
@@ -65,11 +65,11 @@ export function VisualFrame({ source, imageUri, badge, children }: VisualFramePr
 }
 
 /** A panorama or a tall screenshot is cropped rather than drawn as a thin strip. */
-function getFrameSize({ kind, width, height }: FrameSource): { width: number; height: number } {
-  if (kind === 'sticker') {
+function getFrameSize(source: FrameSource): { width: number; height: number } {
+  if (source.kind === 'sticker') {
     return { width: STICKER_SIZE, height: STICKER_SIZE };
   }
-  const aspectRatio = width && height ? width / height : DEFAULT_ASPECT_RATIO;
+  const aspectRatio = getAspectRatio(source);
   const fittedHeight = Math.min(CONTENT_WIDTH / aspectRatio, MAX_FRAME_HEIGHT);
   return {
     width: Math.round(Math.max(fittedHeight * aspectRatio, MIN_FRAME_SIDE)),

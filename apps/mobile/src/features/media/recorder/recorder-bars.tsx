@@ -114,7 +114,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 10,
     paddingStart: spacing.lg,
     // Leaves room for the enlarged record button.
-    paddingEnd: 104,
+    paddingEnd: 110,
     paddingVertical: spacing.lg,
   },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.xxs },

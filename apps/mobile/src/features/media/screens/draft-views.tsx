@@ -1,6 +1,6 @@
 import { radius, spacing } from '@inbox/design-tokens';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../device/device';
@@ -8,6 +8,7 @@ import type { TemporaryAttachment } from '../../../device/media/media-device';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Text } from '../../../ui/text/text';
 import { createThemedStyles } from '../../../ui/theme/theme';
+import { getAspectRatio } from '../aspect-ratio';
 import { AttachmentThumbnail } from '../composer/attachment-thumbnail';
 import { FileIcon } from '../file-icon';
 import { formatTypeAndSize } from '../file-sizes';
@@ -20,17 +21,8 @@ export function DraftContent({ attachment }: { attachment: TemporaryAttachment }
   const { kind, uri } = attachment;
 
   return (
-    <View onTouchStart={() => Keyboard.dismiss()} style={styles.content}>
-      {kind === 'image' && (
-        <Image
-          accessible
-          accessibilityLabel={t('kinds.image', { ns: 'conversation' })}
-          source={{ uri }}
-          contentFit="contain"
-          cachePolicy="memory"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+    <View onTouchStart={() => Keyboard.dismiss()} style={[styles.content, kind !== 'image' && styles.panel]}>
+      {kind === 'image' && <FittedPhoto attachment={attachment} />}
       {kind === 'video' && <VideoPlayer uri={uri} shouldAutoplay={false} />}
       {kind === 'document' && (
         <View style={styles.document}>
@@ -43,6 +35,28 @@ export function DraftContent({ attachment }: { attachment: TemporaryAttachment }
           </Text>
         </View>
       )}
+    </View>
+  );
+}
+
+/** The view has the photo's own proportions, so that the rounded corners apply to the photo. */
+function FittedPhoto({ attachment }: { attachment: TemporaryAttachment }): ReactNode {
+  const { t } = useTranslation('conversation');
+  const styles = useStyles();
+  const [availableSize, setAvailableSize] = useState({ width: 0, height: 0 });
+  const aspectRatio = getAspectRatio(attachment);
+  const width = Math.min(availableSize.width, availableSize.height * aspectRatio);
+
+  return (
+    <View onLayout={({ nativeEvent }) => setAvailableSize(nativeEvent.layout)} style={styles.photoArea}>
+      <Image
+        accessible
+        accessibilityLabel={t('kinds.image')}
+        source={{ uri: attachment.uri }}
+        cachePolicy="memory"
+        allowDownscaling={false}
+        style={{ width, height: width / aspectRatio, borderRadius: radius.sheet }}
+      />
     </View>
   );
 }
@@ -86,8 +100,9 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: spacing.xs,
     borderRadius: radius.sheet,
     overflow: 'hidden',
-    backgroundColor: colors.surface,
   },
+  panel: { backgroundColor: colors.surface },
+  photoArea: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   document: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xxxl },
   selector: { flexGrow: 0 },
   selectorContent: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },

@@ -7,6 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ANIMATION_DURATION_MS } from '../../../ui/theme/theme';
+import { getAspectRatio } from '../aspect-ratio';
 import { clampToViewport, IDENTITY_TRANSFORM, zoomAroundPoint, type Size, type ZoomTransform } from './zoom-transform';
 
 const DOUBLE_TAP_SCALE = 2.5;
@@ -25,7 +26,7 @@ export function ZoomableImage({ media, uri, onDismiss, onError }: ZoomableImageP
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const canDismiss = useSharedValue(false);
-  const aspectRatio = media.width && media.height ? media.width / media.height : 1;
+  const aspectRatio = getAspectRatio(media);
 
   const animateTo = (target: ZoomTransform): void => {
     'worklet';
