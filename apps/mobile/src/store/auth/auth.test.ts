@@ -2,11 +2,12 @@ import { http, HttpResponse } from 'msw';
 import { createDeferred } from '../../../test/deferred';
 import { COLLEAGUE_ID, createUser, createWorkspace, OTHER_WORKSPACE_ID, WORKSPACE_ID } from '../../../test/factories';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
-import { startSignedInStore, waitUntil } from '../../../test/test-store';
+import { startSignedInStore, startStore, waitUntil } from '../../../test/test-store';
 import { toRequestError } from '../../api/api-error';
 import { selectConversation } from '../conversations/conversation-selectors';
 import { fetchConversation } from '../conversations/conversation-thunks';
 import { draftChanged, selectDraft } from '../drafts/drafts-slice';
+import { preferencesChanged, selectPreferences } from '../preferences/preferences-slice';
 import { refreshWorkspaces } from '../workspaces/workspace-thunks';
 import { selectCurrentWorkspaceId, workspaceSelected } from '../workspaces/workspaces-slice';
 import { selectAuthStatus } from './auth-slice';
@@ -34,6 +35,19 @@ describe('sign-in', () => {
     await app.restart();
 
     expect(getStoredText(app.device)).not.toMatch(/access-|refresh-/);
+  });
+
+  it.each([
+    ['system', 'ar'],
+    ['en', 'en'],
+  ])('to an Arabic account changes locale=%s to %s', async (locale, expectedLocale) => {
+    fakeApi.user = createUser({ locale: 'ar' });
+    const app = await startStore(fakeApi);
+    app.dispatch(preferencesChanged({ locale }));
+
+    await app.signIn();
+
+    expect(app.select(selectPreferences).locale).toBe(expectedLocale);
   });
 
   it('selects the only workspace', async () => {

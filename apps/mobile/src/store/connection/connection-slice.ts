@@ -10,6 +10,7 @@ interface ConnectionState {
   isSocketConnected: boolean;
   isForeground: boolean;
   hasSyncFailed: boolean;
+  syncCount: number;
   /** Server time minus phone time. */
   clockOffsetMs: number;
 }
@@ -20,6 +21,7 @@ const initialState: ConnectionState = {
   isSocketConnected: false,
   isForeground: true,
   hasSyncFailed: false,
+  syncCount: 0,
   clockOffsetMs: 0,
 };
 
@@ -30,6 +32,10 @@ export const connectionSlice = createSlice({
     connectionChanged(state, { payload }: PayloadAction<Partial<ConnectionState>>) {
       Object.assign(state, payload);
     },
+    syncStarted(state) {
+      state.hasSyncFailed = false;
+      state.syncCount += 1;
+    },
     serverResponded(state, { payload: { clockOffsetMs } }: PayloadAction<{ clockOffsetMs: number | null }>) {
       state.isServerReachable = true;
       if (clockOffsetMs !== null && Math.abs(clockOffsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
@@ -39,7 +45,7 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { connectionChanged, serverResponded } = connectionSlice.actions;
+export const { connectionChanged, syncStarted, serverResponded } = connectionSlice.actions;
 
 export function selectIsOffline({ connection }: RootState): boolean {
   return !connection.isNetworkAvailable || !connection.isServerReachable;

@@ -17,19 +17,21 @@ function getRestoredConversationIds(state: RootState, previousState: RootState):
 export function addMessageListeners(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(conversationRemoved, conversationsEvicted, workspaceRemoved),
-    effect: (_action, { dispatch, getState, getOriginalState }) => {
-      const removedIds = getState().messages.threads.ids.filter(
-        (id) => selectConversation(getOriginalState(), id) && !selectConversation(getState(), id),
-      );
-      dispatch(threadsCleared(removedIds));
+    effect: (_action, listener) => {
+      const removedIds = listener
+        .getState()
+        .messages.threads.ids.filter(
+          (id) => selectConversation(listener.getOriginalState(), id) && !selectConversation(listener.getState(), id),
+        );
+      listener.dispatch(threadsCleared(removedIds));
     },
   });
 
   startListening({
     predicate: (_action, state, previousState) => getRestoredConversationIds(state, previousState).length > 0,
-    effect: async (_action, { dispatch, getState, getOriginalState }) => {
-      const restoredIds = getRestoredConversationIds(getState(), getOriginalState());
-      await dispatch(runInBackground(...restoredIds.map(refreshThread)));
+    effect: async (_action, listener) => {
+      const restoredIds = getRestoredConversationIds(listener.getState(), listener.getOriginalState());
+      await listener.dispatch(runInBackground(...restoredIds.map(refreshThread)));
     },
   });
 }

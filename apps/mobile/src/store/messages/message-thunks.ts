@@ -18,6 +18,11 @@ import { FIRST_SEQUENCE, getHighestSequence, MESSAGE_PAGE_SIZE, trimThread } fro
 /** After more missed messages than this, a thread restarts at its newest page instead of loading them all. */
 const MAX_MISSED_MESSAGE_COUNT = 300;
 
+interface HistoryQuery {
+  before?: number;
+  limit: number;
+}
+
 /** Both ends are inclusive. */
 interface SequenceRange {
   first: number;
@@ -31,12 +36,22 @@ function selectVisibleRange(state: RootState, conversationId: string): SequenceR
 }
 
 /** Stores one page, and returns its lowest sequence. */
-function fetchPage(conversationId: string, query: { before?: number; limit: number }): AppThunk<Promise<number>> {
+function fetchPage(conversationId: string, query: HistoryQuery): AppThunk<Promise<number>> {
   return async (dispatch) => {
     const path = `/conversations/${encodeURIComponent(conversationId)}/messages`;
     const { items } = await dispatch(requestInWorkspace<Page<Message>>({ path, query }));
     dispatch(messagesReceived(items));
     return items.at(-1)?.sequence ?? FIRST_SEQUENCE;
+  };
+}
+
+/** A sync refetches only visible messages, so a page that was in flight during one is fetched again. */
+function fetchAdditionalPage(conversationId: string, before: number): AppThunk<Promise<number>> {
+  return async (dispatch, getState) => {
+    const { syncCount } = getState().connection;
+    const firstSequence = await dispatch(fetchPage(conversationId, { before, limit: MESSAGE_PAGE_SIZE }));
+    const isCurrent = getState().connection.syncCount === syncCount;
+    return isCurrent ? firstSequence : dispatch(fetchAdditionalPage(conversationId, before));
   };
 }
 
@@ -79,7 +94,7 @@ export function loadOlderMessages(conversationId: string): AppThunk<Promise<void
     if (before === FIRST_SEQUENCE) {
       return;
     }
-    const firstSequence = await dispatch(fetchPage(conversationId, { before, limit: MESSAGE_PAGE_SIZE }));
+    const firstSequence = await dispatch(fetchAdditionalPage(conversationId, before));
     const isStillAdjacent = selectVisibleRange(getState(), conversationId)?.first === before;
     if (isStillAdjacent) {
       dispatch(threadStartMoved({ conversationId, firstSequence }));
@@ -91,7 +106,7 @@ export function loadNewerMessages(conversationId: string): AppThunk<Promise<void
   return async (dispatch, getState) => {
     const range = selectVisibleRange(getState(), conversationId);
     if (range && selectThread(getState(), conversationId).hasNewer) {
-      await dispatch(fetchRange(conversationId, { first: range.last + 1, last: range.last + MESSAGE_PAGE_SIZE }));
+      await dispatch(fetchAdditionalPage(conversationId, range.last + MESSAGE_PAGE_SIZE + 1));
     }
   };
 }
@@ -102,8 +117,7 @@ export function loadMessagesAround(conversationId: string, sequence: number): Ap
     if (range && range.first <= sequence && sequence <= range.last) {
       return;
     }
-    const query = { before: sequence + MESSAGE_PAGE_SIZE / 2, limit: MESSAGE_PAGE_SIZE };
-    const firstSequence = await dispatch(fetchPage(conversationId, query));
+    const firstSequence = await dispatch(fetchAdditionalPage(conversationId, sequence + MESSAGE_PAGE_SIZE / 2));
     dispatch(threadStartMoved({ conversationId, firstSequence }));
   };
 }

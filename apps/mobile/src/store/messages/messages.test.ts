@@ -1,5 +1,8 @@
-import { setUpFakeApi } from '../../../test/fake-api';
+import { http, HttpResponse } from 'msw';
+import { createDeferred } from '../../../test/deferred';
+import { SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { startSignedInStore, waitUntil } from '../../../test/test-store';
+import { syncWithServer } from '../sync/sync-thunks';
 import {
   loadLatestMessages,
   loadMessagesAround,
@@ -138,6 +141,21 @@ describe('refresh', () => {
     fakeApi.updateMessage(messages[0].id, { body: 'Edited' });
 
     await app.dispatch(refreshThread(id));
+
+    expect(app.getMessages(id)[0].body).toBe('Edited');
+  });
+
+  it('applies a missed change to a page that was in flight during a sync', async () => {
+    const { app, id, messages } = await openThreadWithMessages(51);
+    const staleResponse = createDeferred();
+    fakeApi.use(http.get(`${SERVER_URL}/conversations/:id/messages`, () => staleResponse.promise, { once: true }));
+    const olderPage = app.dispatch(loadOlderMessages(id));
+    fakeApi.getSocket().isStalled = true;
+    fakeApi.updateMessage(messages[0].id, { body: 'Edited' });
+    await app.dispatch(syncWithServer());
+
+    staleResponse.resolve(HttpResponse.json({ items: [messages[0]], nextCursor: null }));
+    await olderPage;
 
     expect(app.getMessages(id)[0].body).toBe('Edited');
   });

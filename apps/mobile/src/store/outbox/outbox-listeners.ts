@@ -7,25 +7,27 @@ import { entryDeferred } from './outbox-slice';
 export function addOutboxListeners(startListening: StartListening): void {
   startListening({
     actionCreator: entryDeferred,
-    effect: async ({ payload: entry }, { cancelActiveListeners, delay, dispatch }) => {
+    effect: async ({ payload: entry }, listener) => {
       // One timer serves every conversation.
-      cancelActiveListeners();
-      await delay(getBackoffDelayMs(entry.retryCount));
-      await dispatch(flushOutbox());
+      listener.cancelActiveListeners();
+      await listener.delay(getBackoffDelayMs(entry.retryCount));
+      await listener.dispatch(flushOutbox());
     },
   });
 
   // Delivery, cancellation and sign-out all remove entries, whose uploads and files are released here.
   startListening({
     predicate: (_action, state, previousState) => state.outbox.entries.length < previousState.outbox.entries.length,
-    effect: async (_action, { getState, getOriginalState, extra }) => {
-      const remainingIds = new Set(getState().outbox.entries.map(({ clientId }) => clientId));
-      const removedEntries = getOriginalState().outbox.entries.filter(({ clientId }) => !remainingIds.has(clientId));
+    effect: async (_action, listener) => {
+      const remainingIds = new Set(listener.getState().outbox.entries.map(({ clientId }) => clientId));
+      const removedEntries = listener
+        .getOriginalState()
+        .outbox.entries.filter(({ clientId }) => !remainingIds.has(clientId));
       for (const { clientId, message } of removedEntries) {
-        extra.uploadControllersByClientId.get(clientId)?.abort();
+        listener.extra.uploadControllersByClientId.get(clientId)?.abort();
         const attachment = getAttachment(message);
         if (attachment) {
-          await extra.device.media.files.deleteAttachment(attachment.fileKey);
+          await listener.extra.device.media.files.deleteAttachment(attachment.fileKey);
         }
       }
     },

@@ -1,5 +1,6 @@
 import type { LocalePreference, ThemePreference } from '@inbox/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { signedIn } from '../auth/auth-slice';
 import type { RootState } from '../store-types';
 
 export interface Preferences {
@@ -24,6 +25,17 @@ export const preferencesSlice = createSlice({
     preferencesChanged(state, { payload }: PayloadAction<Partial<Preferences>>) {
       Object.assign(state, payload);
     },
+  },
+  extraReducers: (builder) => {
+    // A choice that was made on this phone takes precedence over the account's.
+    builder.addCase(signedIn, (state, { payload: user }) => {
+      if (state.locale === 'system') {
+        state.locale = user.locale;
+      }
+      if (state.theme === 'system') {
+        state.theme = user.theme;
+      }
+    });
   },
 });
 

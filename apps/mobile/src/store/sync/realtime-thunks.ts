@@ -1,6 +1,7 @@
 import { socketCloseCodes, type ServerFrame, type WorkspaceResource } from '@inbox/domain';
 import { refreshAccessToken } from '../auth/auth-thunks';
 import { connectionChanged } from '../connection/connection-slice';
+import { invalidateContact } from '../contacts/contacts-api';
 import { fetchConversation } from '../conversations/conversation-thunks';
 import {
   conversationEventReceived,
@@ -58,7 +59,7 @@ function handleFrame(frame: ServerFrame): AppThunk {
         break;
       case 'contact.updated':
       case 'contact.removed':
-        dispatch(refetchResource('contacts'));
+        dispatch(invalidateContact(frame.payload));
         break;
       case 'resource.changed':
         dispatch(refetchResource(frame.payload.resource));

@@ -1,6 +1,6 @@
 import { selectAuthStatus } from '../auth/auth-slice';
 import { refreshCurrentUser } from '../auth/auth-thunks';
-import { connectionChanged } from '../connection/connection-slice';
+import { syncStarted } from '../connection/connection-slice';
 import { refreshInbox } from '../conversations/inbox-thunks';
 import { refreshThread } from '../messages/message-thunks';
 import { selectOpenConversationIds } from '../messages/messages-slice';
@@ -26,7 +26,7 @@ export function syncWithServer(): AppThunk<Promise<void>> {
     if (selectAuthStatus(getState()) !== 'signed_in') {
       return;
     }
-    dispatch(connectionChanged({ hasSyncFailed: false }));
+    dispatch(syncStarted());
     dispatch(serverApi.util.invalidateTags(RESOURCE_TAGS));
     await Promise.all([
       dispatch(flushOutbox()),

@@ -34,13 +34,13 @@ function isCountedAsUnread(conversation: Conversation | undefined): boolean {
 export function addUnreadCountListeners(startListening: StartListening): void {
   startListening({
     matcher: isConversationChange,
-    effect: ({ payload }, { dispatch, getState, getOriginalState }) => {
+    effect: ({ payload }, listener) => {
       const conversationId = 'conversationId' in payload ? payload.conversationId : payload.id;
-      const previous = selectConversation(getOriginalState(), conversationId);
-      const current = selectConversation(getState(), conversationId);
+      const previous = selectConversation(listener.getOriginalState(), conversationId);
+      const current = selectConversation(listener.getState(), conversationId);
       const difference = Number(isCountedAsUnread(current)) - Number(isCountedAsUnread(previous));
       if (previous && difference !== 0) {
-        dispatch(unreadCountAdjusted({ workspaceId: previous.workspaceId, difference }));
+        listener.dispatch(unreadCountAdjusted({ workspaceId: previous.workspaceId, difference }));
       }
     },
   });
@@ -48,14 +48,14 @@ export function addUnreadCountListeners(startListening: StartListening): void {
   let isRecountScheduled = false;
   startListening({
     matcher: isConversationChange,
-    effect: async (_action, { delay, dispatch }) => {
+    effect: async (_action, listener) => {
       if (isRecountScheduled) {
         return;
       }
       isRecountScheduled = true;
-      await delay(RECOUNT_DELAY_MS);
+      await listener.delay(RECOUNT_DELAY_MS);
       isRecountScheduled = false;
-      await dispatch(runInBackground(refreshWorkspaces()));
+      await listener.dispatch(runInBackground(refreshWorkspaces()));
     },
   });
 }

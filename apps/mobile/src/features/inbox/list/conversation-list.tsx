@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { selectInboxConversationIds, selectInboxError } from '../../../store/conversations/conversation-selectors';
 import { refreshInbox } from '../../../store/conversations/inbox-thunks';
@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { runInBackground } from '../../../store/sync/run-in-background';
 import { refreshWorkspaces } from '../../../store/workspaces/workspace-thunks';
 import { Banner } from '../../../ui/feedback/banner';
-import { useTheme } from '../../../ui/theme/theme';
+import { PullToRefresh } from '../../../ui/feedback/pull-to-refresh';
 import { ConversationRow } from '../row/conversation-row';
 import { ListHeader } from './list-header';
 import { ListPlaceholder } from './list-placeholder';
@@ -22,24 +22,16 @@ const renderRow: ListRenderItem<string> = ({ item }) => <ConversationRow convers
 
 export function ConversationList(): ReactNode {
   const { t } = useTranslation(['inbox', 'common']);
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const conversationIds = useAppSelector(selectInboxConversationIds);
   const hasServerError = useAppSelector((state) => selectInboxError(state) !== undefined && !selectIsOffline(state));
   const { hasNextPage, hasFailed, requestMoreRows } = useNextPage(conversationIds.length);
-  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
   const hasRows = conversationIds.length > 0;
   const listRef = useRef<FlashListRef<string>>(null);
   useScrollToTop(listRef);
 
   function refreshList(): Promise<void> {
     return dispatch(runInBackground(refreshInbox(), refreshWorkspaces()));
-  }
-
-  async function handlePull(): Promise<void> {
-    setIsPullRefreshing(true);
-    await refreshList();
-    setIsPullRefreshing(false);
   }
 
   return (
@@ -68,15 +60,7 @@ export function ConversationList(): ReactNode {
         ListHeaderComponent={hasRows ? <ListHeader /> : null}
         ListEmptyComponent={<ListPlaceholder onRetry={() => void refreshList()} />}
         ListFooterComponent={hasNextPage ? <NextPageFooter hasFailed={hasFailed} onRetry={requestMoreRows} /> : null}
-        refreshControl={
-          <RefreshControl
-            refreshing={isPullRefreshing}
-            onRefresh={() => void handlePull()}
-            tintColor={colors.textTertiary}
-            colors={[colors.accentText]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<PullToRefresh onRefresh={refreshList} />}
       />
     </>
   );
