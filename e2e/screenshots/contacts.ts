@@ -1,17 +1,12 @@
+import { closeSheet } from '../harness/conversation-scene';
 import { scene } from '../harness/scene';
 import { tapButton } from '../harness/tap-button';
 
-const BACKDROP_POINT = { x: 160, y: 10 };
 const SERVER_ERROR = { error: { code: 'internal_error', message: 'Internal error' } };
 
 async function openSheet(page, buttonName) {
   await page.getByRole('button', { name: buttonName }).first().tap();
   await page.getByRole('dialog').getByRole('heading').tap();
-}
-
-async function closeSheet(page) {
-  await page.touchscreen.tap(BACKDROP_POINT.x, BACKDROP_POINT.y);
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
 async function openCard(page, contactName) {
@@ -69,7 +64,8 @@ scene('placeholders', async ({ workspace, openApp, capture, stack, t }) => {
   await capture(page, 'card-deleted');
 
   for (const [screenName, path] of Object.entries({ list: '/contacts', card: unknownContactPath })) {
-    const { promise: captured, resolve: markCaptured } = Promise.withResolvers();
+    let markCaptured;
+    const captured = new Promise((resolve) => (markCaptured = resolve));
     await page.route(
       (url) => url.origin === stack.url && url.pathname === path,
       (route) => captured.then(() => route.fulfill({ status: 500, json: SERVER_ERROR })),
@@ -86,6 +82,7 @@ scene('placeholders', async ({ workspace, openApp, capture, stack, t }) => {
 
 scene('card', { tag: '@narrow' }, async ({ workspace, openApp, capture, t }) => {
   await workspace.seedDemoData();
+  await workspace.seedChannel({ type: 'whatsapp', name: 'Support', address: '+966555010200' });
   await workspace.seedContact({ name: 'سلمى القحطاني', phone: '+966555010190' });
   const page = await openApp(workspace.agent, { path: '/contacts' });
   await openCard(page, 'سلمى القحطاني');

@@ -122,7 +122,10 @@ export function setUpFakeContacts(fakeApi: FakeApi) {
       return createEmptyResponse();
     }),
     http.get(`${contactUrl}/notes`, ({ params, request }) =>
-      createPageResponse(request, server.notes.filter(({ contactId }) => contactId === params.id)),
+      createPageResponse(
+        request,
+        server.notes.filter(({ contactId }) => contactId === params.id),
+      ),
     ),
     http.post(`${contactUrl}/notes`, async ({ params, request }) => {
       const { body } = await request.json();

@@ -20,6 +20,7 @@ export const contacts = {
     noMatchMessage: 'يمكنك مراجعة الإملاء أو البحث بجزء من رقم الهاتف.',
     filteredTitle: 'لا توجد جهات اتصال تطابق التصفية',
     filteredMessage: 'يمكنك مسح التصفية لعرض المزيد.',
+    resetFilters: 'إعادة ضبط التصفية',
     clearFilters: 'مسح التصفية',
   },
 

@@ -13,6 +13,7 @@ export const contacts = {
     noMatchMessage: 'Check the spelling, or try part of the phone number.',
     filteredTitle: 'No contacts match these filters',
     filteredMessage: 'Remove a filter to see more.',
+    resetFilters: 'Reset filters',
     clearFilters: 'Clear filters',
   },
 

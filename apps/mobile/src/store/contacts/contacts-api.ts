@@ -9,8 +9,9 @@ import {
   type Tag,
   type UpdateContactRequest,
 } from '@inbox/domain';
+import type { Dispatch } from '@reduxjs/toolkit';
 import { CURSOR_PAGINATION, serverApi } from '../server-api';
-import type { AppDispatch, AppThunk, RootState } from '../store-types';
+import type { AppThunk, RootState } from '../store-types';
 
 export type ContactFilters = Pick<ContactListQuery, 'search' | 'tagId' | 'blocked'>;
 
@@ -80,7 +81,7 @@ export const {
 } = contactsApi;
 
 /** Shows the saved contact without waiting for a refetch. The caller of the mutation reports a failure. */
-async function cacheSavedContact(dispatch: AppDispatch, request: Promise<{ data: Contact }>): Promise<void> {
+async function cacheSavedContact(dispatch: Dispatch, request: Promise<{ data: Contact }>): Promise<void> {
   const response = await request.catch(() => null);
   if (response) {
     const { data: contact } = response;

@@ -17,8 +17,8 @@ const fakeContacts = setUpFakeContacts(fakeApi);
 
 async function renderCard(overrides = {}) {
   const contact = fakeContacts.addContact({ phone: PHONE, ...overrides });
-  const { device } = await renderApp(fakeApi, { path: '/contacts' });
-  await pressButton(/Layla Haddad/);
+  const { device } = await renderApp(fakeApi, { path: `/contacts/${contact.id}` });
+  await screen.findByTestId('contact-card');
   return { contact, device };
 }
 
@@ -178,13 +178,15 @@ describe('deletion', () => {
     expect(await screen.findByTestId('messageCount')).toHaveTextContent('Messages48');
   });
 
-  it('returns to the list without the contact', async () => {
+  it('returns to the tabs after deleting the contact', async () => {
     await openConfirmation();
     await screen.findByTestId('messageCount');
 
     await pressButton('Delete contact');
 
-    expect(await screen.findByText('No contacts yet')).toBeOnTheScreen();
+    await screen.findByText('Contact deleted');
+    expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
+    expect(fakeContacts.contactsById.size).toBe(0);
   });
 
   it('explains why an agent cannot delete the contact', async () => {

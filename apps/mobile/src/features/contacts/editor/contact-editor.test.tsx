@@ -100,7 +100,11 @@ describe('an existing contact', () => {
     { type: 'text', expectedValue: 'Oud House', editField: () => fillField('Company', ' Oud House ') },
     { type: 'number', expectedValue: 14, editField: () => fillField('Orders', '١٤') },
     { type: 'boolean', expectedValue: true, editField: () => pressControl('switch', 'Newsletter') },
-    { type: 'select', expectedValue: 'Gold', editField: () => pressButton(/Tier/).then(() => pressControl('radio', 'Gold')) },
+    {
+      type: 'select',
+      expectedValue: 'Gold',
+      editField: () => pressButton(/Tier/).then(() => pressControl('radio', 'Gold')),
+    },
   ])('sends only the changed $type field', async ({ type, expectedValue, editField }) => {
     await renderEditor();
 

@@ -47,6 +47,16 @@ export function createFormValues(contact: Contact | undefined, defaultCountry: C
   };
 }
 
+/** Ignores order, and treats an emptied custom field like one that never had a value. */
+function serializeFormValues({ tagIds, customValues, ...otherValues }: ContactFormValues): string {
+  const filledInputs = Object.entries(customValues).filter(([, input]) => Boolean(input));
+  return JSON.stringify([otherValues, [...tagIds].sort(), filledInputs.map(String).sort()]);
+}
+
+export function areFormValuesEqual(first: ContactFormValues, second: ContactFormValues): boolean {
+  return serializeFormValues(first) === serializeFormValues(second);
+}
+
 const emptyInputSchema = z
   .string()
   .trim()

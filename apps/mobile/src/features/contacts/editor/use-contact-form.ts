@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Contact } from '@inbox/domain';
 import { useState } from 'react';
-import { useForm, type UseFormSetFocus } from 'react-hook-form';
+import { useForm, useWatch, type UseFormSetFocus } from 'react-hook-form';
 import { toRequestError, type RequestError } from '../../../api/api-error';
 import {
   useCreateContactMutation,
@@ -11,6 +11,7 @@ import {
 import { useAppSelector } from '../../../store/hooks';
 import { selectCurrentWorkspace } from '../../../store/workspaces/workspaces-slice';
 import {
+  areFormValuesEqual,
   createFormSchema,
   createFormValues,
   getContactChanges,
@@ -42,11 +43,12 @@ export function useContactForm(contact: Contact | undefined): ContactForm {
   const { data: customFields = [] } = useGetCustomFieldsQuery();
   const [createContact] = useCreateContactMutation();
   const [updateContact] = useUpdateContactMutation();
+  const defaultValues = createFormValues(originalContact, country);
   const { control, setFocus, handleSubmit, formState } = useForm({
-    mode: 'onTouched',
     resolver: zodResolver(createFormSchema(originalContact, customFields)),
-    defaultValues: createFormValues(originalContact, country),
+    defaultValues,
   });
+  const isEdited = useWatch({ control, compute: (values) => !areFormValuesEqual(values, defaultValues) });
 
   async function saveContact(fields: ContactFields): Promise<Contact> {
     if (!originalContact) {
@@ -70,7 +72,7 @@ export function useContactForm(contact: Contact | undefined): ContactForm {
   return {
     control,
     setFocus,
-    hasUnsavedChanges: formState.isDirty && savedContactId === null,
+    hasUnsavedChanges: isEdited && savedContactId === null,
     isSaving: formState.isSubmitting || savedContactId !== null,
     savedContactId,
     saveError,

@@ -67,7 +67,9 @@ describe('placeholders', () => {
 
   it('loads the rows after Retry', async () => {
     let isFailing = true;
-    fakeApi.use(http.get(`${SERVER_URL}/contacts`, () => (isFailing ? createErrorResponse(400, 'invalid_cursor') : undefined)));
+    fakeApi.use(
+      http.get(`${SERVER_URL}/contacts`, () => (isFailing ? createErrorResponse(400, 'invalid_cursor') : undefined)),
+    );
     fakeContacts.addContact({ name: 'Dana Mansour' });
     await renderApp(fakeApi, { path: '/contacts' });
     const retryButton = await screen.findByRole('button', { name: 'Retry' });
@@ -102,15 +104,18 @@ describe('a list of several pages', () => {
   it.each([
     { name: 'Adam', position: 'within', expectedRequestCount: 1 },
     { name: 'Zaid', position: 'after', expectedRequestCount: 0 },
-  ])('sends $expectedRequestCount requests for a contact $position the loaded pages', async ({ name, expectedRequestCount }) => {
-    const { waitForRequests } = await renderLongList();
-    fakeContacts.listRequestCount = 0;
+  ])(
+    'sends $expectedRequestCount requests for a contact $position the loaded pages',
+    async ({ name, expectedRequestCount }) => {
+      const { waitForRequests } = await renderLongList();
+      fakeContacts.listRequestCount = 0;
 
-    await act(async () => fakeContacts.addContact({ name }));
+      await act(async () => fakeContacts.addContact({ name }));
 
-    await waitForRequests();
-    expect(fakeContacts.listRequestCount).toBe(expectedRequestCount);
-  });
+      await waitForRequests();
+      expect(fakeContacts.listRequestCount).toBe(expectedRequestCount);
+    },
+  );
 });
 
 describe('live updates', () => {

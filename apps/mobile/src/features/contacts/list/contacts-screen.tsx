@@ -4,8 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useGetTagsQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
-import { FilterChip, FilterChipRow } from '../../../ui/controls/filter-chip';
+import { useGetCustomFieldsQuery, useGetTagsQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
+import { FilterChip } from '../../../ui/controls/filter-chip';
+import { ResettableChipRow } from '../../../ui/controls/resettable-chip-row';
 import { SearchField } from '../../../ui/forms/search-field';
 import { LargeHeader } from '../../../ui/layout/headers';
 import { Screen } from '../../../ui/layout/screen';
@@ -21,6 +22,8 @@ const SEARCH_DELAY_MS = 200;
 export function ContactsScreen(): ReactNode {
   const { t } = useTranslation(['contacts', 'common']);
   const { data: tags } = useGetTagsQuery();
+  // A listed contact's card needs the field definitions to show its values at once, and while offline.
+  useGetCustomFieldsQuery();
   const offlineReason = useOfflineReason();
   const [searchText, setSearchText] = useState('');
   const [tagIds, setTagIds] = useState<string[]>([]);
@@ -64,7 +67,11 @@ export function ContactsScreen(): ReactNode {
         placeholder={t('list.search')}
         style={styles.search}
       />
-      <FilterChipRow>
+      <ResettableChipRow
+        isFiltered={isBlockedOnly || selectedTags.length > 0}
+        resetLabel={t('list.resetFilters')}
+        onReset={clearFilters}
+      >
         <FilterChip
           icon={Ban}
           label={t('blocked')}
@@ -79,7 +86,7 @@ export function ContactsScreen(): ReactNode {
             onPress={() => setTagIds(toggleValue(tagIds, id))}
           />
         ))}
-      </FilterChipRow>
+      </ResettableChipRow>
       <OfflineBanner message={t('offline')} />
       <ContactList filters={filters} onClearFilters={clearFilters} />
     </Screen>

@@ -49,6 +49,7 @@ export function PhoneField({ control, onSubmitEditing }: PhoneFieldProps): React
     <TextField
       ref={field.ref}
       label={t('fields.phone')}
+      placeholder={t('editor.optional')}
       inputMode="tel"
       autoComplete="off"
       enterKeyHint="next"
