@@ -21,3 +21,12 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet'),
   BottomSheetScrollView: require('react-native').ScrollView,
 }));
+
+// VirtualizedList sets its state from a timer after every render, which can fire between two `act` scopes.
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isListTimerWarning = String(message).includes('not wrapped in act') && values[0] === 'VirtualizedList';
+  if (!isListTimerWarning) {
+    logError(message, ...values);
+  }
+};

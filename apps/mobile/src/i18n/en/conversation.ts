@@ -35,6 +35,7 @@ export const conversation = {
     reopen: 'Reopen',
     botOn: 'Bot on',
     botOff: 'Bot off',
+    noBotFlow: 'This channel has no bot flow. Ask your administrator to add one.',
   },
 
   menu: {

@@ -56,7 +56,7 @@ export function HeaderChips({ conversation, onOpenSheet }: HeaderProps): ReactNo
 }
 
 function BotChip({ conversation: { id, channelId, botActive } }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation(['conversation', 'errors']);
+  const { t } = useTranslation('conversation');
   const dispatch = useAppDispatch();
   const channel = useChannel(channelId);
   const runServerAction = useServerAction();
@@ -64,7 +64,7 @@ function BotChip({ conversation: { id, channelId, botActive } }: { conversation:
 
   function toggleBot(): void {
     if (!botActive && channel?.defaultFlowId === null) {
-      showToast({ message: t('errors:request.no_flow_configured'), icon: Bot });
+      showToast({ message: t('header.noBotFlow'), icon: Bot });
     }
     runServerAction(() => dispatch(updateConversation(id, { botActive: !botActive })));
   }
