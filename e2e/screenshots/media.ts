@@ -2,7 +2,7 @@ import { createSampleFile } from '@inbox/simulator';
 import { pickFiles } from '../harness/file-picker';
 import { expect } from '../harness/fixtures';
 import { scene } from '../harness/scene';
-import { startTouch, swipeElement } from '../harness/touch';
+import { startTouch } from '../harness/touch';
 
 const OVERSIZE_VIDEO_BYTES = 25_000_000;
 const UPLOAD_BYTES_PER_SEC = 3000;
@@ -56,8 +56,8 @@ mediaScene('camera', { tag: '@narrow' }, async ({ openConversation, capture, t }
   await page.getByLabel(t('media:preview.caption')).waitFor();
   await capture(page, 'camera-preview');
 
-  const json = { error: { code: 'invalid_request', message: 'The multipart body ended inside the file' } };
-  await page.route('**/media?*', (route) => route.fulfill({ status: 400, json }), { times: 1 });
+  const json = { error: { code: 'payload_too_large', message: 'Request body is too large' } };
+  await page.route('**/media?*', (route) => route.fulfill({ status: 413, json }), { times: 1 });
   await getButton('common:send').tap();
   await getButton('conversation:message.resend').waitFor();
   await capture(page, 'upload-failed');
@@ -171,7 +171,7 @@ mediaScene('viewers', async ({ openConversation, capture }) => {
   await getButton('media:viewer.share').waitFor();
   await capture(page, 'image-viewer');
 
-  await swipeElement(page.locator('body'), { y: 200 });
+  await getButton('common:close').tap();
   await getButton('conversation:kinds.video').tap();
   await expect(page.locator('video')).toHaveJSProperty('ended', true);
   await capture(page, 'video-player');

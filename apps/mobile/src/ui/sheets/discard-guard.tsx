@@ -9,6 +9,7 @@ interface DiscardGuardProps {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
 }
 
 /** Asks for confirmation before any navigation removes the current screen, Android Back and the iOS swipe included. */
