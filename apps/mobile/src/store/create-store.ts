@@ -60,6 +60,8 @@ export async function createStore({
     stopSync();
     stopSaving();
     persistence.saveChanges();
+    // Cancels the timers with which RTK Query expires unused entries.
+    store.dispatch(serverApi.util.resetApiState());
   }
   return { store, stop };
 }
