@@ -12,6 +12,7 @@ body {
 
 input,
 textarea {
+  min-width: 0;
   outline: none;
 }
 

@@ -3,14 +3,22 @@ import { hideAsync } from 'expo-splash-screen';
 import { Text } from 'react-native';
 import { createFakeDevice } from '../test/fake-device';
 import { AppLoader } from './app-loader';
+import { useLanguage } from './i18n/i18n';
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-splash-screen', () => ({ hideAsync: jest.fn() }));
 
+const recordLanguage = jest.fn();
+
+function FirstScreen() {
+  recordLanguage(useLanguage());
+  return <Text>First screen</Text>;
+}
+
 function renderLoader(device = createFakeDevice()) {
   render(
     <AppLoader options={{ device, defaultServerUrl: '', isHttpAllowed: false }}>
-      <Text>First screen</Text>
+      <FirstScreen />
     </AppLoader>,
   );
 }
@@ -36,4 +44,14 @@ it('retries after storage could not be read', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('First screen')).toBeOnTheScreen();
+});
+
+it('renders the first frame in the stored language', async () => {
+  const device = createFakeDevice();
+  device.keyValueStorage.setItem('local/1/preferences', JSON.stringify({ locale: 'ar' }));
+
+  renderLoader(device);
+  await screen.findByText('First screen');
+
+  expect(recordLanguage).toHaveBeenNthCalledWith(1, 'ar');
 });

@@ -1,11 +1,14 @@
 import { useFonts } from 'expo-font';
+import { getLocales } from 'expo-localization';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 import { DeviceContext, type Device } from './device/device';
 import { IsHttpAllowedContext } from './features/auth/server-address';
 import { CrashScreen } from './features/navigation/crash-screen';
+import { i18n, resolveLanguage } from './i18n/i18n';
 import { createStore } from './store/create-store';
+import { selectPreferences } from './store/preferences/preferences-slice';
 import type { AppStore } from './store/store-types';
 import { FONT_ASSETS } from './ui/text/fonts';
 
@@ -20,6 +23,12 @@ export interface AppOptions {
 type StoreState =
   { status: 'loading' } | { status: 'failed'; retry: () => void } | { status: 'ready'; store: AppStore };
 
+/** Without this, an Arabic interface would first be laid out in English and from left to right. */
+function applyStoredLanguage(store: AppStore): void {
+  const { locale } = selectPreferences(store.getState());
+  void i18n.changeLanguage(resolveLanguage(locale, getLocales()));
+}
+
 function useStoreState({ device, defaultServerUrl }: AppOptions): StoreState {
   const [storeState, setStoreState] = useState<StoreState>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(1);
@@ -27,6 +36,7 @@ function useStoreState({ device, defaultServerUrl }: AppOptions): StoreState {
   useEffect(() => {
     const creation = createStore({ device, defaultServerUrl }).then(
       ({ store, stop }) => {
+        applyStoredLanguage(store);
         setStoreState({ status: 'ready', store });
         return stop;
       },

@@ -22,7 +22,6 @@ function createFakeSecureStorage() {
     values: storage.values,
     getItem: async (key: string) => storage.getItem(key),
     setItem: async (key: string, value: string) => storage.setItem(key, value),
-    removeItem: async (key: string) => storage.removeItem(key),
   };
 }
 

@@ -22,9 +22,5 @@ export function createBrowserSecureStorage(): SecureStorage {
       storage.setItem(key, value);
       return Promise.resolve();
     },
-    removeItem(key) {
-      storage.removeItem(key);
-      return Promise.resolve();
-    },
   };
 }

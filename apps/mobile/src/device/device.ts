@@ -7,7 +7,6 @@ import type { PushService } from './push-service';
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
 }
 
 /** Synchronous, so that a value is on disk when `setItem` returns. `setItem` throws when the write fails. */
@@ -23,7 +22,7 @@ interface NetworkStatus {
   subscribe: (listener: (isOnline: boolean) => void) => () => void;
 }
 
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning';
+export type HapticFeedback = 'selection' | 'impact' | 'warning';
 
 export interface Haptics {
   play: (feedback: HapticFeedback) => void;

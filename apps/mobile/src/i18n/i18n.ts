@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, and i18next reads it during initialization.
 import 'intl-pluralrules';
-import type { Language } from '@inbox/domain';
-import { isolateText } from '@inbox/domain';
+import { isolateText, languageSchema, type Language, type LocalePreference } from '@inbox/domain';
+import type { Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { arabicCatalog } from './ar';
@@ -31,6 +31,17 @@ void i18n.use(initReactI18next).init({
 
 // `{{name, isolate}}` keeps a name or number in its own reading order inside a sentence.
 i18n.services.formatter?.add('isolate', (value) => isolateText(String(value)));
+
+/** `system` resolves to the first of `systemLocales` that the app supports. */
+export function resolveLanguage(preference: LocalePreference, systemLocales: Locale[]): Language {
+  if (preference !== 'system') {
+    return preference;
+  }
+  const supportedLanguages = systemLocales.flatMap(
+    ({ languageCode }) => languageSchema.safeParse(languageCode).data ?? [],
+  );
+  return supportedLanguages[0] ?? 'en';
+}
 
 export function useLanguage(): Language {
   return useTranslation().i18n.language === 'ar' ? 'ar' : 'en';

@@ -1,4 +1,4 @@
-import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain';
+import { ACCESSIBLE, getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import type { SecureStorage } from '../device';
 
 /** Each key is its own keychain service. */
@@ -15,9 +15,5 @@ export const nativeSecureStorage: SecureStorage = {
     if (!result) {
       throw new Error(`Keychain write failed: key=${key}`);
     }
-  },
-
-  async removeItem(key) {
-    await resetGenericPassword({ service: key });
   },
 };

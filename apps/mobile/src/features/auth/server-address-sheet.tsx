@@ -10,7 +10,7 @@ import {
   formatServerAddress,
   IsHttpAllowedContext,
   parseServerAddress,
-  type ServerAddressProblem,
+  type ServerAddressErrorCode,
 } from './server-address';
 
 export function ServerAddressSheet({ isOpen, onClose }: SheetVisibilityProps): ReactNode {
@@ -28,17 +28,17 @@ function ServerAddressForm({ onSaved }: { onSaved: () => void }): ReactNode {
   const isHttpAllowed = use(IsHttpAllowedContext);
   const { serverUrl } = useAppSelector(selectPreferences);
   const [address, setAddress] = useState(formatServerAddress(serverUrl));
-  const [problem, setProblem] = useState<ServerAddressProblem | null>(null);
+  const [errorCode, setErrorCode] = useState<ServerAddressErrorCode | null>(null);
 
   function changeAddress(nextAddress: string): void {
     setAddress(nextAddress);
-    setProblem(null);
+    setErrorCode(null);
   }
 
   function saveAddress(): void {
     const result = parseServerAddress(address, isHttpAllowed);
-    if ('problem' in result) {
-      setProblem(result.problem);
+    if ('errorCode' in result) {
+      setErrorCode(result.errorCode);
       return;
     }
     dispatch(preferencesChanged(result));
@@ -51,7 +51,7 @@ function ServerAddressForm({ onSaved }: { onSaved: () => void }): ReactNode {
         label={t('server.label')}
         placeholder="inbox.example.com"
         hint={t('server.hint')}
-        error={problem && t(`server.${problem}`)}
+        error={errorCode && t(`server.${errorCode}`)}
         value={address}
         onChangeText={changeAddress}
         onSubmitEditing={saveAddress}

@@ -11,11 +11,11 @@ it.each([
 });
 
 it.each(['', 'my server', 'sara@example.com', 'ftp://example.com', 'https://'])('refuses %j as invalid', (address) => {
-  expect(parseServerAddress(address, false)).toEqual({ problem: 'invalid' });
+  expect(parseServerAddress(address, false)).toEqual({ errorCode: 'invalid' });
 });
 
 it('refuses HTTP in a release build', () => {
-  expect(parseServerAddress('http://inbox.example.com', false)).toEqual({ problem: 'insecure' });
+  expect(parseServerAddress('http://inbox.example.com', false)).toEqual({ errorCode: 'insecure' });
 });
 
 it('accepts HTTP in a development build', () => {

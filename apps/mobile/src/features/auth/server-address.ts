@@ -7,25 +7,25 @@ const httpUrlSchema = z.url({ protocol: /^https?$/, hostname: /^[\w.:[\]-]+$/ })
 
 export const IsHttpAllowedContext = createContext(false);
 
-export type ServerAddressProblem = 'invalid' | 'insecure';
+export type ServerAddressErrorCode = 'invalid' | 'insecure';
 
 /** Accepts an address as people type or paste it, and returns it with a scheme and without a trailing slash. */
 export function parseServerAddress(
   address: string,
   isHttpAllowed: boolean,
-): { serverUrl: string } | { problem: ServerAddressProblem } {
+): { serverUrl: string } | { errorCode: ServerAddressErrorCode } {
   const trimmedAddress = convertToWesternDigits(address)
     .replace(/\p{Format}/gu, '')
     .trim();
   const absoluteAddress = SCHEME_PATTERN.test(trimmedAddress) ? trimmedAddress : `https://${trimmedAddress}`;
   // An email address would parse as a URL with a user name.
   if (absoluteAddress.includes('@') || !httpUrlSchema.safeParse(absoluteAddress).success) {
-    return { problem: 'invalid' };
+    return { errorCode: 'invalid' };
   }
 
   const url = new URL(absoluteAddress);
   if (url.protocol === 'http:' && !isHttpAllowed) {
-    return { problem: 'insecure' };
+    return { errorCode: 'insecure' };
   }
   // Administrators tend to share the address of the console.
   return { serverUrl: url.origin + url.pathname.replace(/(\/console(\/.*)?|\/)$/, '') };

@@ -1,16 +1,16 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { createWorkspace, WORKSPACE_ID } from '../../../test/factories';
+import { createWorkspace, OTHER_WORKSPACE_ID, WORKSPACE_ID } from '../../../test/factories';
 import { setUpFakeApi } from '../../../test/fake-api';
 import { createFakeDevice } from '../../../test/fake-device';
 import { renderApp } from '../../../test/render-app';
 import { pressButton, pressControl, waitForPathname } from '../../../test/user-actions';
 
-const CLINIC_ID = '00000000-0000-4000-8000-000000000011';
-
 const fakeApi = setUpFakeApi();
 
 function addClinicWorkspace() {
-  fakeApi.workspaces.push(createWorkspace({ id: CLINIC_ID, name: 'Palm Dental', role: 'admin', unreadCount: 23 }));
+  fakeApi.workspaces.push(
+    createWorkspace({ id: OTHER_WORKSPACE_ID, name: 'Palm Dental', role: 'admin', unreadCount: 23 }),
+  );
 }
 
 describe('tab bar', () => {
@@ -39,7 +39,7 @@ describe('workspace switcher', () => {
 
   beforeEach(async () => {
     addClinicWorkspace();
-    fakeApi.addConversation({ workspaceId: CLINIC_ID, contact: { name: 'Hassan Noor' } });
+    fakeApi.addConversation({ workspaceId: OTHER_WORKSPACE_ID, contact: { name: 'Hassan Noor' } });
     ({ device } = await renderApp(fakeApi));
     await pressButton(/switch workspace/);
   });

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createWorkspace, WORKSPACE_ID } from '../../../test/factories';
+import { createWorkspace, OTHER_WORKSPACE_ID, WORKSPACE_ID } from '../../../test/factories';
 import { PASSWORD, setUpFakeApi } from '../../../test/fake-api';
 import { createFakeDevice, type FakeDevice } from '../../../test/fake-device';
 import { renderApp } from '../../../test/render-app';
@@ -8,8 +8,6 @@ import { setAppState } from '../../../test/test-store';
 import { fillField, pressButton, waitForPathname } from '../../../test/user-actions';
 import { signOut } from '../../store/auth/auth-thunks';
 import { preferencesChanged } from '../../store/preferences/preferences-slice';
-
-const CLINIC_ID = '00000000-0000-4000-8000-000000000011';
 
 const fakeApi = setUpFakeApi();
 let device: FakeDevice;
@@ -127,9 +125,9 @@ describe('a tap on a notification of another workspace', () => {
   let tap;
 
   beforeEach(() => {
-    fakeApi.workspaces.push(createWorkspace({ id: CLINIC_ID, name: 'Palm Dental' }));
-    const conversation = fakeApi.addConversation({ workspaceId: CLINIC_ID });
-    tap = { type: 'new_message', workspaceId: CLINIC_ID, conversationId: conversation.id };
+    fakeApi.workspaces.push(createWorkspace({ id: OTHER_WORKSPACE_ID, name: 'Palm Dental' }));
+    const conversation = fakeApi.addConversation({ workspaceId: OTHER_WORKSPACE_ID });
+    tap = { type: 'new_message', workspaceId: OTHER_WORKSPACE_ID, conversationId: conversation.id };
   });
 
   it('opens the conversation in the running app', async () => {
@@ -203,7 +201,10 @@ describe('an open conversation', () => {
 });
 
 it('sets the app badge to the unread count of all workspaces', async () => {
-  fakeApi.workspaces = [createWorkspace({ unreadCount: 7 }), createWorkspace({ id: CLINIC_ID, unreadCount: 23 })];
+  fakeApi.workspaces = [
+    createWorkspace({ unreadCount: 7 }),
+    createWorkspace({ id: OTHER_WORKSPACE_ID, unreadCount: 23 }),
+  ];
 
   await renderApp(fakeApi, { device });
 

@@ -5,7 +5,7 @@ import { selectIsForeground } from '../../store/connection/connection-slice';
 import { useAppSelector } from '../../store/hooks';
 
 interface PushPermissionState {
-  /** Null until the system has answered. */
+  /** Null until `getPermission` has resolved. */
   permission: PushPermission | null;
   requestPermission: () => void;
 }

@@ -20,7 +20,7 @@ export function updateCurrentUser(changes: UpdateUserRequest): AppThunk<Promise<
   };
 }
 
-/** Applies at once, also offline. The server's copy selects only the language of emails. */
+/** Applies at once, also offline. The server's copy applies to emails, and to a new phone at sign-in. */
 export function changeAppearance(changes: Pick<UpdateUserRequest, 'locale' | 'theme'>): AppThunk {
   return (dispatch) => {
     dispatch(preferencesChanged(changes));

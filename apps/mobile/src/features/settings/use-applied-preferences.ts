@@ -1,20 +1,16 @@
 import { colorsByScheme, type ColorScheme } from '@inbox/design-tokens';
-import { languageSchema } from '@inbox/domain';
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { useDevice } from '../../device/device';
-import { i18n } from '../../i18n/i18n';
+import { i18n, resolveLanguage } from '../../i18n/i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectPreferences } from '../../store/preferences/preferences-slice';
 
-/** Switches the translations to the preferred language. `system` is the phone's first language that the app has. */
+/** Switches the translations to the preferred language. */
 export function useAppliedLanguage(): void {
   const { locale } = useAppSelector(selectPreferences);
-  const [systemLanguage = 'en'] = useLocales().flatMap(
-    ({ languageCode }) => languageSchema.safeParse(languageCode).data ?? [],
-  );
-  const language = locale === 'system' ? systemLanguage : locale;
+  const language = resolveLanguage(locale, useLocales());
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

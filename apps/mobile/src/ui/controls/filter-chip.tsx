@@ -5,6 +5,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../display/icon';
 import { Text } from '../text/text';
+import { useDirection } from '../theme/direction';
 import { useTheme } from '../theme/theme';
 import { TONE_COLORS, type Tone } from '../theme/tones';
 import { Pressable, type ControlProps } from './pressable';
@@ -52,9 +53,15 @@ export function FilterChip({
 }
 
 export function FilterChipRow({ children }: PropsWithChildren): ReactNode {
+  const direction = useDirection();
+
   return (
     <ScrollView
+      // Android keeps the scroll offset when the direction changes, which would show the last chips.
+      key={direction}
       horizontal
+      // On iOS, a tap on the status bar scrolls a list to the top only if no other scroll view accepts it.
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}

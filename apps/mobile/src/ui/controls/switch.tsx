@@ -2,7 +2,7 @@ import { radius } from '@inbox/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useDirection } from '../theme/direction';
+import { useDirectionSign } from '../theme/direction';
 import { ANIMATION_DURATION_MS, createThemedStyles } from '../theme/theme';
 
 const TRACK_WIDTH = 48;
@@ -14,7 +14,7 @@ const TIMING = { duration: ANIMATION_DURATION_MS };
 /** An indicator: the row around it handles the press and carries the role. */
 export function Switch({ isOn }: { isOn: boolean }): ReactNode {
   const styles = useStyles();
-  const onOffset = useDirection() === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
+  const onOffset = useDirectionSign() * THUMB_TRAVEL;
   const fillStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOn ? 1 : 0, TIMING) }));
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(isOn ? onOffset : 0, TIMING) }] }));
 

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme/theme';
 import { Circle } from './circle';
+import { LabeledGraphic } from './labeled-graphic';
 
 const GLYPH_SIZE_RATIO = 0.6;
 const SQUARE_RADIUS_RATIO = 0.3;
@@ -48,14 +49,14 @@ export function ChannelIcon({ type, size = 36, shape = 'circle' }: ChannelIconPr
     );
   }
   return (
-    <Circle
-      role="img"
-      aria-label={t(`channelTypes.${type}`)}
-      size={size}
-      backgroundColor={channelColors[type]}
-      style={shape === 'square' && { borderRadius: size * SQUARE_RADIUS_RATIO }}
-    >
-      <ChannelGlyph type={type} size={Math.round(size * GLYPH_SIZE_RATIO)} color={colors.onAccent} />
-    </Circle>
+    <LabeledGraphic label={t(`channelTypes.${type}`)}>
+      <Circle
+        size={size}
+        backgroundColor={channelColors[type]}
+        style={shape === 'square' && { borderRadius: size * SQUARE_RADIUS_RATIO }}
+      >
+        <ChannelGlyph type={type} size={Math.round(size * GLYPH_SIZE_RATIO)} color={colors.onAccent} />
+      </Circle>
+    </LabeledGraphic>
   );
 }

@@ -2,9 +2,9 @@ import { radius } from '@inbox/design-tokens';
 import { MAX_REPORTED_COUNT } from '@inbox/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../text/text';
 import { createThemedStyles } from '../theme/theme';
+import { LabeledGraphic } from './labeled-graphic';
 
 export function formatCount(count: number): string {
   return count >= MAX_REPORTED_COUNT ? `${MAX_REPORTED_COUNT - 1}+` : String(count);
@@ -20,7 +20,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
 
   const formattedCount = formatCount(count);
   return (
-    <View role="img" aria-label={t('unreadCount', { formattedCount })} style={styles.badge}>
+    <LabeledGraphic label={t('unreadCount', { formattedCount })} style={styles.badge}>
       <Text
         variant="caption"
         weight={600}
@@ -30,7 +30,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
       >
         {formattedCount}
       </Text>
-    </View>
+    </LabeledGraphic>
   );
 }
 

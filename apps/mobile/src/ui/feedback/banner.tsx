@@ -28,10 +28,12 @@ export function Banner({ message, tone = 'warning', icon, action, isRounded = fa
   return (
     <View role="alert" style={[styles.banner, isRounded && styles.rounded, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={18} color={foreground} />}
-      <Text variant="subhead" weight={500} color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton {...action} variant="subhead" weight={700} color={foreground} />}
+      <View style={styles.content}>
+        <Text variant="subhead" weight={500} color={foreground} style={styles.message}>
+          {message}
+        </Text>
+        {action && <TextButton {...action} variant="subhead" weight={700} color={foreground} />}
+      </View>
     </View>
   );
 }
@@ -44,5 +46,7 @@ export function ErrorBanner({ message, action }: { message?: string | null; acti
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg },
   rounded: { paddingHorizontal: 14, paddingVertical: 3, borderRadius: radius.field },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  // At a large font size, the action moves below the message.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
 });

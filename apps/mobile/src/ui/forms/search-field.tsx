@@ -54,5 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.surfaceMuted,
   },
-  input: { flex: 1, minWidth: 0, minHeight: size.touchTarget, paddingHorizontal: spacing.sm },
+  input: { flex: 1, minHeight: size.touchTarget, paddingHorizontal: spacing.sm },
 }));

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { textStyles } from '@inbox/design-tokens';
 import { detectTextDirection } from '@inbox/domain';
-import { use, type ComponentType, type ReactNode, type Ref } from 'react';
+import { use, useDeferredValue, type ComponentType, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput as NativeTextInput,
@@ -29,6 +29,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
   const Input = use(IsInsideSheetContext) ? SheetTextInput : NativeTextInput;
 
   const { value = '', placeholder = '', multiline } = props;
+  const isMeasurementStale = useDeferredValue(value) !== value;
   const wordDirection = detectTextDirection(value);
   // A value without words, such as a phone number or an email address, reads from left to right.
   const contentDirection = value === '' ? interfaceDirection : (wordDirection ?? 'ltr');
@@ -49,7 +50,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[styles.input, textStyle, style]}
+      style={[styles.input, textStyle, style, multiline && isMeasurementStale && styles.staleMeasurement]}
     />
   );
 }
@@ -57,4 +58,6 @@ export function TextInput({ style, ...props }: TextInputProps): ReactNode {
 const styles = StyleSheet.create({
   // Android gives an input a default padding.
   input: { padding: 0 },
+  // When code sets `value`, iOS measures the previous text. Removing this style on the next render measures the new one.
+  staleMeasurement: { minWidth: 1 },
 });

@@ -79,13 +79,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.textTertiary,
     opacity: 0.35,
   },
+  // At a large font size, the accessory moves below the title.
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     minHeight: size.touchTarget,
     marginBottom: spacing.xs,
   },
   backButton: { marginStart: -spacing.md, marginEnd: -spacing.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexBasis: '35%' },
 }));

@@ -1,4 +1,4 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { spacing } from '@inbox/design-tokens';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -15,6 +15,7 @@ import {
   type SheetHeaderProps,
 } from './sheet-parts';
 import { useOpenSheetRegistration } from './sheet-provider';
+import { useScrollToFocusedInput } from './use-scroll-to-focused-input';
 
 const TALL_SNAP_POINTS = ['88%'];
 const ANIMATION = { duration: 250, easing: Easing.out(Easing.cubic) };
@@ -51,7 +52,10 @@ function PresentedSheet({
 }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const topInset = insets.top + spacing.sm;
   useOpenSheetRegistration();
+  useScrollToFocusedInput(scrollViewRef, topInset);
   useHardwareBack(headerProps.onBack ?? onClose);
 
   useEffect(() => {
@@ -73,7 +77,7 @@ function PresentedSheet({
       stackBehavior="push"
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-      topInset={insets.top + spacing.sm}
+      topInset={topInset}
       animationConfigs={ANIMATION}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
@@ -85,7 +89,7 @@ function PresentedSheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-modal

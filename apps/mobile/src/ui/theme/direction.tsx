@@ -10,7 +10,12 @@ export function useDirection(): TextDirection {
   return use(DirectionContext);
 }
 
-/** Applies the interface direction. A `Modal` needs its own, because it starts a new layout tree. */
+/** Converts a distance in the reading direction to a `translateX` value, which React Native does not mirror. */
+export function useDirectionSign(): 1 | -1 {
+  return useDirection() === 'rtl' ? -1 : 1;
+}
+
+/** Lays out `children` in the interface direction. */
 export function DirectionRoot({ children }: PropsWithChildren): ReactNode {
   const { RootView } = useDevice().layoutDirection;
   const direction = useDirection();
