@@ -18,7 +18,7 @@ async function addAgent(page) {
   await clickButton(page, 'Add a teammate');
   await getField(page, 'Name').fill('Sara Aziz');
   await getField(page, 'Email').fill(agentCredentials.email);
-  await page.getByText('Send an invitation').click();
+  await page.getByRole('switch', { name: 'Send an invitation' }).uncheck();
   await getField(page, 'Initial password').fill(agentCredentials.password);
   await clickButton(page, 'Create account');
 }

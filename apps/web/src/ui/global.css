@@ -59,6 +59,15 @@ body {
   border-color: var(--border);
 }
 
+.mantine-Overlay-root {
+  background: var(--scrim);
+}
+
+/* Each line of a bilingual text gets its own direction. */
+textarea {
+  unicode-bidi: plaintext;
+}
+
 .mantine-Modal-title {
   font-size: 20px;
   font-weight: 600;

@@ -16,7 +16,7 @@ export function Notice({ tone, action, children }: NoticeProps): ReactElement {
   const role = tone === 'danger' ? 'alert' : 'status';
   return (
     <Group role={role} {...getToneProps(tone)} px="md" py="sm" gap="xs" fz="sm" bdrs={12} wrap="nowrap" align="start">
-      <Box component={Icon} size={18} mt={2} flex="none" />
+      <Box component={Icon} w={18} h={18} mt={2} flex="none" />
       <Group flex={1} justify="space-between" gap={4}>
         <div>{children}</div>
         {action}

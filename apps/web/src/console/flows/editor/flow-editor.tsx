@@ -41,16 +41,7 @@ export function FlowEditor({ flow, references }: FlowEditorProps): ReactElement 
     return <Navigate to="/flows" />;
   }
   return (
-    <Page
-      title={flow?.name ?? t('flows.add')}
-      parent={{ title: t('flows.title'), path: '/flows' }}
-      action={
-        <Button loading={save.isPending} onClick={() => saveFlow()}>
-          {t('flowEditor.save')}
-        </Button>
-      }
-    >
-      <ErrorNotice error={save.error} />
+    <Page title={flow?.name ?? t('flows.add')} parent={{ title: t('flows.title'), path: '/flows' }}>
       <Grid gap="lg">
         <Grid.Col span={{ base: 12, lg: 7.5 }}>
           <FlowFormProvider form={form}>
@@ -73,7 +64,13 @@ export function FlowEditor({ flow, references }: FlowEditorProps): ReactElement 
           </FlowFormProvider>
         </Grid.Col>
         <Grid.Col span={{ base: 12, lg: 4.5 }}>
-          <FlowPreview steps={form.values.steps} references={references} />
+          <Stack pos="sticky" top={24} gap="sm">
+            <FlowPreview steps={form.values.steps} references={references} />
+            <ErrorNotice error={save.error} />
+            <Button loading={save.isPending} onClick={() => saveFlow()}>
+              {t('flowEditor.save')}
+            </Button>
+          </Stack>
         </Grid.Col>
       </Grid>
       {form.isDirty() && <LeaveGuard message={t('flowEditor.unsavedChanges')} />}

@@ -26,7 +26,7 @@ export function FlowPreview({ steps, references }: { steps: FlowStep[]; referenc
   }
 
   return (
-    <Card p="md" pos="sticky" top={24}>
+    <Card p="md">
       <Group justify="space-between" mb="xs">
         <Title order={2}>{t('common.preview')}</Title>
         <ActionIcon aria-label={t('flowEditor.restartPreview')} onClick={() => setAnswers({})}>
@@ -38,7 +38,7 @@ export function FlowPreview({ steps, references }: { steps: FlowStep[]; referenc
         aria-label={t('common.preview')}
         tabIndex={0}
         direction="column-reverse"
-        h={480}
+        h="clamp(240px, 100dvh - 300px, 480px)"
         bdrs="md"
         bg="var(--backgroundGrouped)"
         style={{ overflowY: 'auto' }}
