@@ -139,3 +139,21 @@ describe('GET /metrics', () => {
     expect((await server.anonymous.get('/metrics')).status).toBe(404);
   });
 });
+
+describe('an API response', () => {
+  it('forbids caching', async () => {
+    const { agent } = await createTestWorkspace(server);
+
+    const response = await agent.get('/conversations');
+
+    expect(response.headers.get('Cache-Control')).toBe('no-store');
+  });
+
+  it('omits the fields that its schema does not declare', async () => {
+    const { agent } = await createTestWorkspace(server);
+
+    const response = await agent.get('/workspaces');
+
+    expect(response.body.items[0]).not.toHaveProperty('userId');
+  });
+});

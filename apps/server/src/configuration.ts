@@ -26,6 +26,7 @@ const configurationSchema = z.object({
       z.string().refine(isProxyList, 'expected true, false, loopback or a list of IP addresses and CIDR ranges'),
     ])
     .default(false),
+  MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(120_000),
   METRICS_TOKEN: z.string().min(16).optional(),
 
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp or smtps URL' }).optional(),

@@ -1,6 +1,9 @@
-import type { Page } from '@inbox/domain';
-import type { z } from 'zod';
+import { idSchema, timestampSchema, type Page } from '@inbox/domain';
+import { z } from 'zod';
 import { InvalidRequestError } from '../http/api-errors';
+
+/** The sort key of a list that is ordered by a time, then by ID. */
+export const timeSortKeySchema = z.tuple([timestampSchema.transform((timestamp) => new Date(timestamp)), idSchema]);
 
 /** A cursor holds the sort key of the last row of a page, as base64url JSON. */
 export function encodeCursor(sortKey: unknown[]): string {

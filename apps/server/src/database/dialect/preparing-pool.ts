@@ -8,6 +8,11 @@ const MAX_STATEMENT_COUNT = 500;
 const MAX_PARAMETER_COUNT = 40;
 /** PostgreSQL's code for "cached plan must not change result type". */
 const STALE_STATEMENT_ERROR_CODE = '0A000';
+/**
+ * PostgreSQL can reuse one plan for every call of a prepared statement. The best plan for a page or a search depends
+ * on the workspace's size and the filter values, so such a statement is planned for each call.
+ */
+const PAGE_QUERY_PATTERN = /limit \$\d/;
 
 const statementNames = new Map<string, string>();
 
@@ -38,7 +43,7 @@ function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
 }
 
 function getStatementName(text: string, values: unknown[]): string | undefined {
-  if (values.length === 0 || values.length > MAX_PARAMETER_COUNT) {
+  if (values.length === 0 || values.length > MAX_PARAMETER_COUNT || PAGE_QUERY_PATTERN.test(text)) {
     return undefined;
   }
   if (!statementNames.has(text) && statementNames.size < MAX_STATEMENT_COUNT) {

@@ -33,6 +33,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on conversations (channel_id, last_message_at desc, id desc);
     create index on conversations (workspace_id, last_message_at desc, id desc) where tracked;
     create index on conversations (workspace_id, needs_reply_since, id) where needs_reply_since is not null;
+    create index on conversations (assignee_id, workspace_id) where status = 'open' and assignee_id is not null;
     create index on conversations (snoozed_until) where snoozed_until is not null;
     create index on conversations (contact_id);
 
@@ -52,7 +53,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       version integer not null default 1,
       primary key (conversation_id, user_id)
     );
-    create index on read_states (user_id, forced_unread, conversation_id) include (read_inbound_count);
+    create index on read_states (user_id) where forced_unread;
 
     create table unread_snapshots (
       workspace_id uuid not null references workspaces on delete cascade,

@@ -3,7 +3,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../database/database';
 import type { ContactRow } from '../../database/tables/contacts';
 import { refreshContactConversations } from '../conversations/contact-conversations';
-import { publishChanges } from '../realtime/publish-changes';
+import { createPublishExpression, type Change } from '../realtime/publish-changes';
 
 export type ContactChanges = Partial<
   Pick<ContactRow, 'name' | 'isNameEdited' | 'phone' | 'email' | 'blocked' | 'customValues'>
@@ -16,6 +16,7 @@ export async function applyContactChanges(
   changes: ContactChanges,
   now: Date,
 ): Promise<void> {
+  const contactChange: Change = { type: 'contact.updated', workspaceId: contact.workspaceId, contactId: contact.id };
   const { name, phone } = await transaction
     .updateTable('contacts')
     .set({
@@ -26,11 +27,9 @@ export async function applyContactChanges(
     })
     .where('id', '=', contact.id)
     .returning(['name', 'phone'])
+    .returning(createPublishExpression([contactChange]).as('publishedCount'))
     .executeTakeFirstOrThrow();
 
-  await publishChanges(transaction, [
-    { type: 'contact.updated', workspaceId: contact.workspaceId, contactId: contact.id },
-  ]);
   if (name !== contact.name || phone !== contact.phone) {
     await refreshContactConversations(transaction, contact.id);
   }

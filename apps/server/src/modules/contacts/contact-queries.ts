@@ -1,5 +1,5 @@
 import { idSchema, storableTextSchema, type Contact, type ContactListQuery, type Page } from '@inbox/domain';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type AliasableExpression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Database, Tables } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/pagination';
@@ -7,11 +7,25 @@ import type { ContactRow } from '../../database/tables/contacts';
 import { createContactNotFoundError } from './contact-access';
 import { createContactSearchPredicate } from './contact-search';
 
+type ContactQuery = SelectQueryBuilder<Tables, 'contacts', ContactRow>;
 type ContactDetailsRow = ContactRow & Pick<Contact, 'tagIds' | 'channels'>;
+
+const SEARCH_SCAN_ROW_COUNT = 500;
 
 const sortKeySchema = z.tuple([storableTextSchema, idSchema]);
 /** Code point order is alphabetical for normalized Latin and Arabic text, in every database locale. */
 const sortName = sql`contacts.normalized_name collate "C"`;
+const sortOrder = sql`${sortName}, contacts.id`;
+
+const detailColumns = [
+  sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id order by tag_id)`.as('tagIds'),
+  sql<Contact['channels']>`to_json(array(
+    select json_build_object('channelId', channels.id, 'channelType', channels.type, 'username', username)
+    from contact_channels join channels on channels.id = contact_channels.channel_id
+    where contact_id = contacts.id
+    order by channels.created_at
+  ))`.as('channels'),
+];
 
 export async function getContact(database: Database, workspaceId: string, contactId: string): Promise<Contact> {
   const row = await selectContacts(database)
@@ -34,10 +48,7 @@ export async function listContacts(
   workspaceId: string,
   { search, tagId, blocked, cursor, limit }: ContactListQuery,
 ): Promise<Page<Contact>> {
-  let query = selectContacts(database).where('workspaceId', '=', workspaceId);
-  if (search) {
-    query = query.where(createContactSearchPredicate(search));
-  }
+  let query = database.selectFrom('contacts').selectAll().where('workspaceId', '=', workspaceId);
   if (tagId !== undefined) {
     query = query.where('id', 'in', database.selectFrom('contactTags').select('contactId').where('tagId', 'in', tagId));
   }
@@ -49,28 +60,46 @@ export async function listContacts(
     query = query.where(sql<SqlBool>`(${sortName}, contacts.id) > (${normalizedName}, ${id})`);
   }
 
-  const rows = await query
-    .orderBy(sortName)
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
+  const rows = search
+    ? await searchContacts(database, query, search, limit + 1)
+    : await loadFirstContacts(database, query, limit + 1);
   const { items, nextCursor } = createPage(rows, limit, (row) => [row.normalizedName, row.id]);
   return { items: items.map(serializeContact), nextCursor };
 }
 
-function selectContacts(database: Database): SelectQueryBuilder<Tables, 'contacts', ContactDetailsRow> {
+/**
+ * Frequent text fills the page from the first contacts. Other text uses the trigram index, because its matches can be
+ * far into the alphabet. `offset 0` keeps the planner from scanning in name order to reach them.
+ */
+async function searchContacts(
+  database: Database,
+  candidates: ContactQuery,
+  search: string,
+  rowCount: number,
+): Promise<ContactDetailsRow[]> {
+  const isMatch = createContactSearchPredicate(search);
+  const firstCandidates = candidates.orderBy(sortOrder).limit(SEARCH_SCAN_ROW_COUNT);
+  const firstMatches = database.selectFrom(firstCandidates.as('contacts')).selectAll().where(isMatch);
+  const rows = await loadFirstContacts(database, firstMatches, rowCount);
+  return rows.length === rowCount ? rows : loadFirstContacts(database, candidates.where(isMatch).offset(0), rowCount);
+}
+
+async function loadFirstContacts(
+  database: Database,
+  contacts: AliasableExpression<ContactRow>,
+  rowCount: number,
+): Promise<ContactDetailsRow[]> {
   return database
-    .selectFrom('contacts')
+    .selectFrom(contacts.as('contacts'))
     .selectAll()
-    .select([
-      sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id order by tag_id)`.as('tagIds'),
-      sql<Contact['channels']>`to_json(array(
-        select json_build_object('channelId', channels.id, 'channelType', channels.type, 'username', username)
-        from contact_channels join channels on channels.id = contact_channels.channel_id
-        where contact_id = contacts.id
-        order by channels.created_at
-      ))`.as('channels'),
-    ]);
+    .select(detailColumns)
+    .orderBy(sortOrder)
+    .limit(rowCount)
+    .execute();
+}
+
+function selectContacts(database: Database): SelectQueryBuilder<Tables, 'contacts', ContactDetailsRow> {
+  return database.selectFrom('contacts').selectAll().select(detailColumns);
 }
 
 function serializeContact({ normalizedName, isNameEdited, ...row }: ContactDetailsRow): Contact {

@@ -75,7 +75,10 @@ export async function loadConversationDetailsById(
   if (conversationIds.length === 0) {
     return new Map();
   }
-  const conversationQuery = database.selectFrom('conversations').selectAll().where('id', 'in', conversationIds);
+  const conversationQuery = database
+    .selectFrom('conversations')
+    .selectAll()
+    .where(sql<boolean>`id = any(${conversationIds})`);
   const rows = await loadConversationDetails(database, conversationQuery, { userIds });
   return new Map(rows.map((row) => [row.id, row]));
 }
@@ -111,7 +114,15 @@ export function getReadState(details: ConversationDetails, userId: string): Read
 }
 
 export function toConversation(details: ConversationDetails, userId: string): Conversation {
-  const readState = getReadState(details, userId);
+  return createResponse(details, getReadState(details, userId));
+}
+
+/** The response for every user who has no read state. */
+export function toUnopenedConversation(details: ConversationDetails): Conversation {
+  return createResponse(details, { conversationId: details.id, ...initialReadState });
+}
+
+function createResponse(details: ConversationDetails, readState: ReadState): Conversation {
   const channel = { type: details.channelType, settings: details.channelSettings };
   return {
     id: details.id,

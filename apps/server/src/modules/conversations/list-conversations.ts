@@ -1,16 +1,14 @@
 import {
-  idSchema,
+  canViewConversation,
   normalizeSearchText,
-  timestampSchema,
   type Conversation,
   type ConversationFilters,
   type ConversationListQuery,
   type Page,
 } from '@inbox/domain';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { Database, Tables } from '../../database/database';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { createPage, decodeCursor, timeSortKeySchema } from '../../database/pagination';
 import type { ConversationRow } from '../../database/tables/conversations';
 import { createContactSearchPredicate } from '../contacts/contact-search';
 import { createContactPredicate } from './contact-conversations';
@@ -19,9 +17,6 @@ import { loadConversationDetails, toConversation } from './conversation-details'
 import { loadUnreadPredicate } from './read-states/unread-predicate';
 
 type ConversationQuery = SelectQueryBuilder<Tables, 'conversations', ConversationRow>;
-
-/** The sort key of a list that is ordered by a time, then by ID. */
-export const timeSortKeySchema = z.tuple([timestampSchema.transform((timestamp) => new Date(timestamp)), idSchema]);
 
 const newestFirstOrder = sql`conversations.last_message_at desc, conversations.id desc`;
 const longestWaitFirstOrder = sql`conversations.needs_reply_since, conversations.id`;
@@ -60,7 +55,7 @@ function selectFilteredConversations(
 ): ConversationQuery {
   const hasSearch = normalizeSearchText(search) !== '';
   const isContactLookup = hasSearch || contactId !== undefined;
-  let query = database.selectFrom('conversations').selectAll().where(createVisibilityPredicate(viewer));
+  let query = selectVisibleConversations(database, viewer, assignee);
 
   if (contactId === undefined) {
     query = query.where('lastMessage', 'is not', null);
@@ -86,11 +81,6 @@ function selectFilteredConversations(
   } else if (!isContactLookup) {
     query = query.where('snoozedUntil', 'is', null);
   }
-  if (assignee === 'unassigned') {
-    query = query.where('assigneeId', 'is', null);
-  } else if (assignee !== undefined) {
-    query = query.where('assigneeId', '=', assignee === 'me' ? viewer.userId : assignee);
-  }
 
   if (channelId !== undefined) {
     query = query.where('channelId', 'in', channelId);
@@ -102,4 +92,29 @@ function selectFilteredConversations(
     query = query.where('needsReplySince', 'is not', null);
   }
   return query;
+}
+
+function selectVisibleConversations(
+  database: Database,
+  viewer: WorkspaceViewer,
+  assignee: ConversationFilters['assignee'],
+): ConversationQuery {
+  const query = database.selectFrom('conversations').selectAll();
+  if (assignee === undefined) {
+    return query.where(createVisibilityPredicate(viewer));
+  }
+
+  // The assignee decides visibility. A second condition on that column would make the planner underestimate the rows.
+  const assigneeId = resolveAssigneeId(viewer, assignee);
+  return query
+    .where('workspaceId', '=', viewer.workspaceId)
+    .where('assigneeId', assigneeId === null ? 'is' : '=', assigneeId)
+    .where(sql.lit(canViewConversation(viewer, { assigneeId })));
+}
+
+function resolveAssigneeId(viewer: WorkspaceViewer, assignee: string): string | null {
+  if (assignee === 'unassigned') {
+    return null;
+  }
+  return assignee === 'me' ? viewer.userId : assignee;
 }

@@ -1,11 +1,13 @@
 import type { ServerModule } from '../server-module';
 import { endExpiredSnoozes } from './actions/snooze';
 import { registerConversationRoutes } from './routes';
+import { BULK_READ_JOB, continueBulkRead } from './read-states/bulk-read';
 import { refreshUnreadSnapshots } from './read-states/unread-snapshots';
 import { sendWindowReminders } from './window-reminders';
 
 export const conversationsModule: ServerModule = {
   registerRoutes: registerConversationRoutes,
+  jobHandlers: { [BULK_READ_JOB]: continueBulkRead },
   periodicTasks: {
     end_expired_snoozes: endExpiredSnoozes,
     refresh_unread_snapshots: refreshUnreadSnapshots,

@@ -16,8 +16,8 @@ import { patchConversation } from './actions/patch-conversation';
 import { startConversation } from './actions/start-conversation';
 import { getVisibleConversation } from './conversation-details';
 import { listConversations } from './list-conversations';
+import { markAllConversationsRead } from './read-states/bulk-read';
 import { updateReadState } from './read-states/read-state';
-import { markAllConversationsRead } from './unread';
 
 const participantParamsSchema = idParamsSchema.extend({ contactId: idSchema });
 

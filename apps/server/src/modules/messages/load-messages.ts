@@ -1,4 +1,5 @@
 import { truncateText, type Media, type Message, type QuotedMessage } from '@inbox/domain';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
 import type { MessageRow } from '../../database/tables/conversations';
@@ -72,16 +73,39 @@ async function loadMessageRows(database: Database, messageIds: string[]): Promis
   if (messageIds.length === 0) {
     return [];
   }
-  return database.selectFrom('messages').select(messageColumns).where('id', 'in', messageIds).execute();
+  return database
+    .selectFrom('messages')
+    .select(messageColumns)
+    .where(sql<boolean>`id = any(${messageIds})`)
+    .execute();
 }
 
+/** Names every field, because adding fields to a spread copy is several times slower. */
 function toMessage(row: MessageResponseRow, attachments: Media[], replyTo: QuotedMessage | null): Message {
   return {
-    ...row,
+    id: row.id,
+    clientId: row.clientId,
+    conversationId: row.conversationId,
+    sequence: row.sequence,
+    direction: row.direction,
+    senderType: row.senderType,
+    senderUserId: row.senderUserId,
+    kind: row.kind,
+    body: row.body,
+    content: row.content,
+    origin: row.origin,
+    replyToId: row.replyToId,
+    templateId: row.templateId,
+    templateVars: row.templateVars,
+    reaction: row.reaction,
+    status: row.status,
+    errorCode: row.errorCode,
+    providerMessageId: row.providerMessageId,
     providerTimestamp: row.providerTimestamp?.toISOString() ?? null,
     editedAt: row.editedAt?.toISOString() ?? null,
     unsentAt: row.unsentAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
+    version: row.version,
     mediaId: attachments[0]?.id ?? null,
     attachments,
     replyTo,

@@ -3,14 +3,15 @@ import { sql, type SqlBool } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
 import { escapeLikePattern } from '../../database/like-pattern';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { createPage, decodeCursor, timeSortKeySchema } from '../../database/pagination';
 import type { MessageRow } from '../../database/tables/conversations';
 import { createVisibilityPredicate, type WorkspaceViewer } from '../conversations/conversation-access';
 import { loadConversationDetailsById, toConversation } from '../conversations/conversation-details';
-import { timeSortKeySchema } from '../conversations/list-conversations';
 import { loadMessagesById } from './load-messages';
 
 const RECENT_MESSAGE_COUNT = 10_000;
+/** The scan is extended by this factor when the rate of recent matches shows that it will then fill the page. */
+const EXTENDED_SCAN_FACTOR = 10;
 /** The trigram index can only look up text that has three consecutive letters or digits. */
 const TRIGRAM_PATTERN = /[\p{Letter}\p{Number}]{3}/u;
 
@@ -71,13 +72,15 @@ async function findMatches(
       .execute();
   }
 
-  const recentMessages = searchableMessages
+  const newestMessages = searchableMessages
     .where('normalizedBody', 'is not', null)
-    .orderBy(sql`created_at desc, id desc`)
-    .limit(RECENT_MESSAGE_COUNT);
-  const recentMatches = await findVisibleMatches(recentMessages);
-  if (recentMatches.length > limit || !TRIGRAM_PATTERN.test(search)) {
-    return recentMatches;
+    .orderBy(sql`created_at desc, id desc`);
+  let matches = await findVisibleMatches(newestMessages.limit(RECENT_MESSAGE_COUNT));
+  if (matches.length <= limit && matches.length * EXTENDED_SCAN_FACTOR > limit) {
+    matches = await findVisibleMatches(newestMessages.limit(RECENT_MESSAGE_COUNT * EXTENDED_SCAN_FACTOR));
+  }
+  if (matches.length > limit || !TRIGRAM_PATTERN.test(search)) {
+    return matches;
   }
   // `offset 0` keeps the planner from merging the subquery and scanning the whole workspace in time order.
   return findVisibleMatches(searchableMessages.where(containsSearch).offset(0));

@@ -1,4 +1,5 @@
 import { canViewConversation, type NotificationType, type UpdateMembershipRequest } from '@inbox/domain';
+import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { DeviceRow } from '../../database/tables/accounts';
 import { selectActiveMemberships } from '../workspaces/memberships';
@@ -23,32 +24,31 @@ export async function listRecipientDevices(
   job: NotificationJob,
   subject: NotificationSubject,
 ): Promise<RecipientDevice[]> {
-  const devices = await selectActiveMemberships(database)
+  let query = selectActiveMemberships(database)
     .innerJoin('workspaces', 'workspaces.id', 'memberships.workspaceId')
     .innerJoin('authSessions', 'authSessions.userId', 'memberships.userId')
     .innerJoin('deviceTokens', 'deviceTokens.authSessionId', 'authSessions.id')
     .selectAll('deviceTokens')
     .select(['memberships.userId', 'role', 'agentVisibility', 'notifyNewMessage', 'notifyAssigned'])
-    .where('workspaceId', '=', subject.workspaceId)
-    .execute();
+    .where('workspaceId', '=', subject.workspaceId);
+  const addressedUserIds = getAddressedUserIds(job, subject);
+  if (addressedUserIds !== null) {
+    query = query.where(sql<boolean>`memberships.user_id = any(${addressedUserIds})`);
+  }
+  const devices = await query.execute();
 
   const setting = settingByType[job.type];
   return devices
-    .filter((device) => isAddressed(device.userId, job, subject) && canViewConversation(device, subject))
+    .filter((device) => device.userId !== job.actorUserId && canViewConversation(device, subject))
     .filter((device) => setting === null || device[setting])
     .filter((device) => job.retry === undefined || device.authSessionId === job.retry.authSessionId);
 }
 
-function isAddressed(userId: string, job: NotificationJob, { assigneeId }: NotificationSubject): boolean {
-  if (userId === job.actorUserId) {
-    return false;
-  }
+/** Returns null when the notification is for every member. */
+function getAddressedUserIds(job: NotificationJob, { assigneeId }: NotificationSubject): string[] | null {
   // The conversation may have been reassigned since the job was enqueued.
   if (job.type === 'assigned') {
-    return userId === assigneeId;
+    return assigneeId === null ? [] : [assigneeId];
   }
-  if (job.recipientUserIds !== undefined) {
-    return job.recipientUserIds.includes(userId);
-  }
-  return assigneeId === null || userId === assigneeId;
+  return job.recipientUserIds ?? (assigneeId === null ? null : [assigneeId]);
 }

@@ -1,10 +1,11 @@
 import { socketCloseCodes } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
-import { loadChangedRecords } from './changed-records';
+import { loadChangedRecords, type ChangedRecords } from './changed-records';
 import type { Change } from './publish-changes';
 import { createRealtimeEvent } from './realtime-events';
-import { closeRemovedSubscriber, refreshSubscriberAccess, sendToSubscriber, type Subscriber } from './subscribers';
+import { encodeFrame, sendEncodedFrame } from './socket-connection';
+import { closeRemovedSubscriber, refreshSubscriberAccess, type Subscriber } from './subscribers';
 
 export async function dispatchChanges(
   context: ServerContext,
@@ -25,12 +26,27 @@ export async function dispatchChanges(
   const recipientUserIds = new Set(recipients.map(({ member }) => member.userId));
   const records = await loadChangedRecords(context, workspaceChanges, [...recipientUserIds]);
 
-  for (const change of workspaceChanges) {
-    for (const recipient of recipients.filter(({ member }) => member.workspaceId === change.workspaceId)) {
-      const event = createRealtimeEvent(change, records, recipient.member);
-      if (event !== undefined) {
-        sendToSubscriber(recipient, event);
-      }
+  // Corking writes all the frames of a socket with one system call.
+  recipients.forEach(({ tcpSocket }) => tcpSocket.cork());
+  try {
+    for (const change of workspaceChanges) {
+      const workspaceRecipients = recipients.filter(({ member }) => member.workspaceId === change.workspaceId);
+      sendChange(change, records, workspaceRecipients);
+    }
+  } finally {
+    recipients.forEach(({ tcpSocket }) => tcpSocket.uncork());
+  }
+}
+
+/** A payload that several recipients share is encoded once. */
+function sendChange(change: Change, records: ChangedRecords, recipients: Subscriber[]): void {
+  const framesByPayload = new Map<object, Buffer>();
+  for (const { socket, member } of recipients) {
+    const event = createRealtimeEvent(change, records, member);
+    if (event !== undefined) {
+      const frame = framesByPayload.get(event.payload) ?? encodeFrame(event);
+      framesByPayload.set(event.payload, frame);
+      sendEncodedFrame(socket, frame);
     }
   }
 }

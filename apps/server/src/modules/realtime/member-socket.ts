@@ -1,4 +1,3 @@
-import type { WebSocket } from '@fastify/websocket';
 import { clientFrameSchema, type ClientFrame, type Presence } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
@@ -18,7 +17,7 @@ interface SocketRegistry {
 
 export function handleMemberSocket(
   context: ServerContext,
-  socket: WebSocket,
+  { socket, tcpSocket }: Omit<Subscriber, 'member'>,
   { subscribers, changeListener }: SocketRegistry,
 ): void {
   const { database, logger } = context;
@@ -30,7 +29,7 @@ export function handleMemberSocket(
     if (!changeListener.isConnected) {
       throw new ServiceUnavailableError('service_unavailable', 'The LISTEN connection is not established');
     }
-    subscriber = { socket, member };
+    subscriber = { socket, tcpSocket, member };
     subscribers.add(subscriber);
     sendToSubscriber(subscriber, { type: 'subscribed' });
     // A revocation that was dispatched during authentication did not reach this socket.

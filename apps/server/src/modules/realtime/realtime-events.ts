@@ -18,7 +18,7 @@ export function createRealtimeEvent(
     }
     case 'conversation.updated': {
       const conversation = records.conversationsById.get(change.conversationId);
-      return conversation && createConversationEvent(conversation, viewer, change.previousAssigneeId);
+      return conversation && createConversationEvent(records, conversation, viewer, change.previousAssigneeId);
     }
     case 'conversation.removed':
       return { type: change.type, payload: { id: change.conversationId, version: change.version } };
@@ -57,12 +57,15 @@ function findVisibleConversation(
 }
 
 function createConversationEvent(
+  { unopenedConversationsById }: ChangedRecords,
   conversation: ConversationDetails,
   viewer: Viewer,
   previousAssigneeId = conversation.assigneeId,
 ): RealtimeEvent | undefined {
   if (canViewConversation(viewer, conversation)) {
-    return { type: 'conversation.updated', payload: toConversation(conversation, viewer.userId) };
+    const hasReadState = conversation.readStatesByUserId?.[viewer.userId] !== undefined;
+    const sharedPayload = hasReadState ? undefined : unopenedConversationsById.get(conversation.id);
+    return { type: 'conversation.updated', payload: sharedPayload ?? toConversation(conversation, viewer.userId) };
   }
   if (canViewConversation(viewer, { assigneeId: previousAssigneeId })) {
     return { type: 'conversation.removed', payload: { id: conversation.id, version: conversation.version } };

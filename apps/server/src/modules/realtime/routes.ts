@@ -17,6 +17,7 @@ export function registerRealtimeRoutes(app: ApiServer, context: ServerContext): 
   app.get(
     '/ws',
     { websocket: true, config: { access: 'public' }, schema: { summary: 'Receive workspace events over a WebSocket' } },
-    (socket) => handleMemberSocket(context, socket, { subscribers, changeListener }),
+    (socket, request) =>
+      handleMemberSocket(context, { socket, tcpSocket: request.socket }, { subscribers, changeListener }),
   );
 }

@@ -15,6 +15,8 @@ const closeCodesByHttpStatus: Partial<Record<number, number>> = {
   404: socketCloseCodes.workspaceNotFound,
 };
 
+type WritableSocket = Pick<WebSocket, 'bufferedAmount' | 'send' | 'terminate'>;
+
 interface FrameHandlers<Frame> {
   frameSchema: z.ZodType<Frame>;
   /** Receives frames one at a time, in order. An error closes the socket. */
@@ -74,13 +76,21 @@ export function receiveFrames<Frame>(
   });
 }
 
+export function sendFrame(socket: WritableSocket, frame: object): void {
+  sendEncodedFrame(socket, encodeFrame(frame));
+}
+
+export function encodeFrame(frame: object): Buffer {
+  return Buffer.from(JSON.stringify(frame));
+}
+
 /** Disconnects a client that reads too slowly, so that it cannot exhaust memory. It refetches when it reconnects. */
-export function sendFrame(socket: Pick<WebSocket, 'bufferedAmount' | 'send' | 'terminate'>, frame: object): void {
+export function sendEncodedFrame(socket: WritableSocket, encodedFrame: Buffer): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
     socket.terminate();
     return;
   }
-  socket.send(JSON.stringify(frame));
+  socket.send(encodedFrame, { binary: false });
 }
 
 function parseFrame<Frame>(data: Buffer, frameSchema: z.ZodType<Frame>): Frame | undefined {

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { WebSocket } from '@fastify/websocket';
 import { canViewAllConversations, socketCloseCodes, type ServerFrame } from '@inbox/domain';
 import type { Database } from '../../database/database';
@@ -6,6 +7,7 @@ import { sendFrame } from './socket-connection';
 
 export interface Subscriber {
   socket: WebSocket;
+  tcpSocket: Socket;
   member: AuthenticatedMember;
 }
 

@@ -3,7 +3,7 @@ import type { SelectQueryBuilder, Updateable } from 'kysely';
 import type { Database, Tables, Transaction } from '../../database/database';
 import { ConflictError } from '../../http/api-errors';
 import { unassignMemberConversations, type ChangeSource } from '../conversations/conversation-changes';
-import { markClosedConversationsRead } from '../conversations/unread';
+import { markClosedConversationsRead } from '../conversations/read-states/bulk-read';
 import { publishChanges } from '../realtime/publish-changes';
 
 export interface MembershipKey {

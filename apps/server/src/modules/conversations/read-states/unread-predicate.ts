@@ -10,16 +10,16 @@ export async function loadUnreadPredicate(
   database: Database,
   { workspaceId, userId }: MembershipKey,
 ): Promise<RawBuilder<SqlBool>> {
-  const forcedUnreadIds = sql`(select conversation_id from read_states where user_id = ${userId} and forced_unread)`;
-  const isUnread = sql<SqlBool>`(
-    not exists (
-      select from read_states
-      where conversation_id = conversations.id and user_id = ${userId}
-        and read_inbound_count >= conversations.inbound_count and not forced_unread
-    )
-    and (conversations.inbound_count > 0 or conversations.id in ${forcedUnreadIds})
+  // A scalar subquery is one primary key lookup for each row, even when the member's statistics are out of date.
+  const isUnread = sql<SqlBool>`coalesce(
+    (
+      select forced_unread or read_inbound_count < conversations.inbound_count
+      from read_states where conversation_id = conversations.id and user_id = ${userId}
+    ),
+    conversations.inbound_count > 0
   )`;
 
+  const forcedUnreadIds = sql`(select conversation_id from read_states where user_id = ${userId} and forced_unread)`;
   const snapshot = await database
     .selectFrom('unreadSnapshots')
     .select(['completeUntil', sql<string[]>`conversation_ids || array${forcedUnreadIds}`.as('candidateIds')])

@@ -3,6 +3,8 @@ import type { ServerContext } from '../../../context';
 import { selectActiveMemberships, type MembershipKey } from '../../workspaces/memberships';
 import { loadUnreadPredicate } from './unread-predicate';
 
+type SnapshotContext = Pick<ServerContext, 'database' | 'clock'>;
+
 /** A smaller workspace is scanned in a few milliseconds. */
 const MIN_CONVERSATION_COUNT = 5000;
 /** With more unread conversations than this, a scan fills its page early and needs no snapshot. */
@@ -14,7 +16,7 @@ const COMMIT_MARGIN_MINUTES = 10;
  * Finding the few unread conversations of a member who has read nearly everything would scan the whole workspace.
  * A snapshot lists them, so that later queries examine only that list and the conversations with a newer message.
  */
-export async function refreshUnreadSnapshots(context: ServerContext): Promise<void> {
+export async function refreshUnreadSnapshots(context: SnapshotContext): Promise<void> {
   const largeWorkspaces = await context.database
     .selectFrom('workspaces')
     .select('id')
@@ -44,7 +46,7 @@ export async function refreshUnreadSnapshots(context: ServerContext): Promise<vo
 
 /** Ignores status and visibility, because either can change without a new message. */
 export async function refreshUnreadSnapshot(
-  { database, clock }: ServerContext,
+  { database, clock }: SnapshotContext,
   { workspaceId, userId }: MembershipKey,
 ): Promise<void> {
   const completeUntil = subMinutes(clock.now(), COMMIT_MARGIN_MINUTES);

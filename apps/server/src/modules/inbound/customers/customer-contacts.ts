@@ -60,5 +60,5 @@ function selectContactByPhone(
     .where('workspaceId', '=', workspaceId)
     .where(sql<boolean>`phone = any(${phones})`)
     .orderBy(sql`array_position(${phones}, phone)`)
-    .limit(1);
+    .limit(sql.lit(1));
 }

@@ -34,7 +34,7 @@ export async function lockCustomer(
     .where('contactChannels.channelId', '=', channelId)
     .where(sql<boolean>`(${hasUserId} or external_phone = any(${phoneForms}))`)
     .orderBy(hasUserId, (order) => order.desc().nullsLast())
-    .limit(1)
+    .limit(sql.lit(1))
     .forNoKeyUpdate(['contacts', 'conversations'])
     .executeTakeFirst();
   if (row === undefined) {
