@@ -1,16 +1,20 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createSecureServer } from 'node:http2';
 import { text as readText } from 'node:stream/consumers';
+import { generate as generateCertificate } from 'selfsigned';
 import { onTestFinished } from 'vitest';
 import { verifyJwt } from './verify-jwt';
 
 const BUNDLE_ID = 'com.example.inbox';
 const MAX_PAYLOAD_BYTES = 4096;
+const IP_ADDRESS_NAME_TYPE = 7;
 
-/** A self-signed certificate for 127.0.0.1 with its key. Only these tests trust it. */
-const loopbackPem = readFileSync(new URL('loopback-certificate.pem', import.meta.url));
+const { cert, private: key } = await generateCertificate([{ name: 'commonName', value: '127.0.0.1' }], {
+  keyType: 'ec',
+  algorithm: 'sha256',
+  extensions: [{ name: 'subjectAltName', altNames: [{ type: IP_ADDRESS_NAME_TYPE, ip: '127.0.0.1' }] }],
+});
 
 const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 const providerToken = { key: privateKey.export({ type: 'pkcs8', format: 'pem' }), keyId: 'KEY123', teamId: 'TEAM123' };
@@ -21,7 +25,7 @@ export async function startFakeApns() {
   const queuedErrors = [];
   const sessions = [];
 
-  const httpServer = createSecureServer({ key: loopbackPem, cert: loopbackPem }, async (request, response) => {
+  const httpServer = createSecureServer({ key, cert }, async (request, response) => {
     const body = await readText(request);
     const error = queuedErrors.shift() ?? findRequestError(request.headers, body);
     if (error !== null) {
@@ -40,7 +44,7 @@ export async function startFakeApns() {
     httpServer.close();
   });
 
-  const endpoint = { address: '127.0.0.1', port: httpServer.address().port, ca: [loopbackPem] };
+  const endpoint = { address: '127.0.0.1', port: httpServer.address().port, ca: [cert] };
   return { providerToken, bundleId: BUNDLE_ID, endpoint, acceptedRequests, queuedErrors, sessions };
 }
 
