@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import pg from 'pg';
 import type { ServerContext } from '../../context';
 import type { ApiServer } from '../../http/api-server';
@@ -15,29 +16,37 @@ interface ChangeHandlers {
   onChangesMissed(): void;
 }
 
-/** Listens for as long as `app` runs. While `isConnected` is false, changes are missed. */
+/** Each module has its own Fastify scope, so the HTTP server identifies the replica. */
+const listenersByServer = new WeakMap<Server, ChangeListener>();
+
+/** Listens for as long as `app` runs, on one connection per replica. While `isConnected` is false, changes are missed. */
 export function registerChangeListener(
   app: ApiServer,
   context: ServerContext,
   handlers: ChangeHandlers,
 ): { readonly isConnected: boolean } {
-  const listener = new ChangeListener(context, handlers);
+  const listener = listenersByServer.get(app.server) ?? createChangeListener(app, context);
+  listener.consumers.push(handlers);
+  return listener;
+}
+
+function createChangeListener(app: ApiServer, context: ServerContext): ChangeListener {
+  const listener = new ChangeListener(context);
+  listenersByServer.set(app.server, listener);
   app.addHook('onReady', () => listener.connect());
   app.addHook('onClose', () => listener.stop());
   return listener;
 }
 
 class ChangeListener {
+  readonly consumers: ChangeHandlers[] = [];
   isConnected = false;
   private client: pg.Client | null = null;
   private timer: NodeJS.Timeout | undefined;
   private queuedChanges: Change[] = [];
   private isDispatching = false;
 
-  constructor(
-    private readonly context: ServerContext,
-    private readonly handlers: ChangeHandlers,
-  ) {}
+  constructor(private readonly context: ServerContext) {}
 
   async connect(): Promise<void> {
     const client = new pg.Client({
@@ -82,7 +91,7 @@ class ChangeListener {
     }
     this.context.logger.warn({ error }, 'LISTEN connection failed');
     void this.stop();
-    this.handlers.onChangesMissed();
+    this.consumers.forEach((consumer) => consumer.onChangesMissed());
     this.timer = setTimeout(() => void this.connect(), RECONNECT_DELAY_MS);
   }
 
@@ -97,13 +106,18 @@ class ChangeListener {
 
   private async dispatchQueuedChanges(): Promise<void> {
     while (this.queuedChanges.length > 0) {
-      try {
-        await this.handlers.onChanges(this.queuedChanges.splice(0, MAX_BATCH_SIZE));
-      } catch (error) {
-        this.context.logger.error({ error }, 'Dispatching changes failed');
-        this.handlers.onChangesMissed();
-      }
+      const changes = this.queuedChanges.splice(0, MAX_BATCH_SIZE);
+      await Promise.all(this.consumers.map((consumer) => this.dispatchToConsumer(consumer, changes)));
     }
     this.isDispatching = false;
+  }
+
+  private async dispatchToConsumer(consumer: ChangeHandlers, changes: Change[]): Promise<void> {
+    try {
+      await consumer.onChanges(changes);
+    } catch (error) {
+      this.context.logger.error({ error }, 'Dispatching changes failed');
+      consumer.onChangesMissed();
+    }
   }
 }

@@ -94,6 +94,17 @@ describe('a subscribed socket', () => {
   });
 });
 
+describe('a replica', () => {
+  it('has one LISTEN connection for all sockets', async () => {
+    const { rows } = await sql`
+      select from pg_stat_activity
+      where datname = current_database() and application_name = ${CHANGE_NOTIFICATION_CHANNEL}
+    `.execute(server.database);
+
+    expect(rows).toHaveLength(1);
+  });
+});
+
 describe('the loss of the LISTEN connection', () => {
   /** A replica refuses subscriptions until it listens again. */
   async function waitUntilListening(member) {
