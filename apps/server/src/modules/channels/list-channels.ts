@@ -1,15 +1,11 @@
-import { idSchema, timestampSchema, type AdminChannel, type Channel, type Page, type PageQuery } from '@inbox/domain';
-import { sql } from 'kysely';
-import { z } from 'zod';
+import type { AdminChannel, Channel, Page, PageQuery } from '@inbox/domain';
 import type { ServerContext } from '../../context';
+import { loadPageInCreationOrder } from '../../database/creation-order';
 import type { Database } from '../../database/database';
-import { createPage, decodeCursor } from '../../database/pagination';
 import type { ChannelRow } from '../../database/tables/channels';
 import { getSetupValues } from './channel-setup';
 
 const RECENT_CONVERSATION_COUNT = 500;
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function listChannels(database: Database, workspaceId: string, query: PageQuery): Promise<Page<Channel>> {
   const { items, nextCursor } = await listChannelRows(database, workspaceId, query);
@@ -35,22 +31,9 @@ export async function getAdminChannel(context: ServerContext, channelId: string)
   return toAdminChannel(context, row);
 }
 
-async function listChannelRows(
-  database: Database,
-  workspaceId: string,
-  { limit, cursor }: PageQuery,
-): Promise<Page<ChannelRow>> {
-  let query = database.selectFrom('channels').selectAll().where('workspaceId', '=', workspaceId);
-  if (cursor !== undefined) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(sql<boolean>`(created_at, id) > (${new Date(createdAt)}, ${id})`);
-  }
-  const rows = await query
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => [row.createdAt, row.id]);
+function listChannelRows(database: Database, workspaceId: string, query: PageQuery): Promise<Page<ChannelRow>> {
+  const channels = database.selectFrom('channels').selectAll().where('workspaceId', '=', workspaceId);
+  return loadPageInCreationOrder(channels, query);
 }
 
 function toChannel(row: ChannelRow): Channel {

@@ -1,18 +1,11 @@
-import {
-  getTemplateVariables,
-  idSchema,
-  storableTextSchema,
-  type Page,
-  type Template,
-  type TemplateListQuery,
-} from '@inbox/domain';
+import { getTemplateVariables, type Page, type Template, type TemplateListQuery } from '@inbox/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Database, Tables } from '../../database/database';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { createPage } from '../../database/pagination';
 import type { TemplateRow } from '../../database/tables/channels';
+import { isAfterNameCursor } from '../workspaces/name-cursor';
 
-const sortKeySchema = z.tuple([storableTextSchema, idSchema]);
+const sortColumns = sql`name, id`;
 
 export async function listTemplates(
   database: Database,
@@ -23,13 +16,10 @@ export async function listTemplates(
   if (channelId !== undefined) {
     query = query.where('channelId', '=', channelId);
   }
-  if (cursor !== undefined) {
-    const [name, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(sql<boolean>`(name, id) > (${name}, ${id})`);
-  }
+
   const rows = await query
-    .orderBy('name')
-    .orderBy('id')
+    .where(isAfterNameCursor(sortColumns, cursor))
+    .orderBy(sortColumns)
     .limit(limit + 1)
     .execute();
   return createPage(rows.map(toTemplate), limit, (template) => [template.name, template.id]);

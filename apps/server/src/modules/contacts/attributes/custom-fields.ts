@@ -1,18 +1,15 @@
-import {
-  idSchema,
-  timestampSchema,
-  type AttributeUsage,
-  type CreateCustomFieldRequest,
-  type CustomField,
-  type CustomFieldType,
-  type Page,
-  type PageQuery,
-  type UpdateCustomFieldRequest,
+import type {
+  AttributeUsage,
+  CreateCustomFieldRequest,
+  CustomField,
+  CustomFieldType,
+  Page,
+  PageQuery,
+  UpdateCustomFieldRequest,
 } from '@inbox/domain';
 import { sql, type SqlBool } from 'kysely';
-import { z } from 'zod';
+import { loadPageInCreationOrder } from '../../../database/creation-order';
 import type { Database, Transaction } from '../../../database/database';
-import { createPage, decodeCursor } from '../../../database/pagination';
 import { InvalidRequestError, NotFoundError } from '../../../http/api-errors';
 import { changeResource, type NamedResource } from '../../realtime/change-resource';
 import { publishChanges } from '../../realtime/publish-changes';
@@ -24,27 +21,17 @@ const fieldResource: NamedResource = {
   nameConstraint: 'custom_fields_key_key',
 };
 const fieldColumns = ['id', 'key', 'label', 'type', 'options'] as const;
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function listCustomFields(
   database: Database,
   workspaceId: string,
-  { limit, cursor }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<CustomField>> {
-  let query = database
+  const fields = database
     .selectFrom('customFields')
     .select([...fieldColumns, 'createdAt'])
     .where('workspaceId', '=', workspaceId);
-  if (cursor !== undefined) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(sql<SqlBool>`(created_at, id) > (${new Date(createdAt)}, ${id})`);
-  }
-  const rows = await query
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return loadPageInCreationOrder(fields, query);
 }
 
 export async function getCustomFields(database: Database, workspaceId: string): Promise<CustomField[]> {

@@ -5,7 +5,7 @@ import type { Transaction } from '../../../database/database';
 import type { ContactRow } from '../../../database/tables/contacts';
 import type { ConversationRow } from '../../../database/tables/conversations';
 import { ConflictError, InvalidRequestError } from '../../../http/api-errors';
-import { createChannelNotFoundError, findConnectedChannel } from '../../channels/connected-channels';
+import { getAuthorizedChannel } from '../../channels/connected-channels';
 import { lockAuthorizedContact } from '../../contacts/contact-access';
 import { openPhoneConversation } from '../../inbound/customers/customer-conversations';
 import type { WorkspaceViewer } from '../conversation-access';
@@ -17,10 +17,7 @@ export async function startConversation(
   viewer: WorkspaceViewer,
   { contactId, channelId }: StartConversationRequest,
 ): Promise<Conversation> {
-  const channel = await findConnectedChannel(context, channelId);
-  if (channel?.workspaceId !== viewer.workspaceId) {
-    throw createChannelNotFoundError(channelId);
-  }
+  const channel = await getAuthorizedChannel(context, viewer.workspaceId, channelId);
 
   return context.database.transaction().execute(async (transaction) => {
     const contact = await lockAuthorizedContact(transaction, viewer.workspaceId, contactId);
