@@ -3,14 +3,13 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer, request as createRequest } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { execa, execaNode } from 'execa';
+import { execaNode } from 'execa';
 import getPort from 'get-port';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createEmptyDatabase } from '../test/empty-database';
 
-beforeAll(async () => {
-  await execa`npm run build`;
-});
+const ADMIN_SHUTDOWN_ERROR_CODE = '57P01';
 
 /** Runs the production bundle on an empty database. `overrides` sets environment variables. */
 async function spawnServer(overrides = {}) {
@@ -31,7 +30,9 @@ async function spawnServer(overrides = {}) {
     TELEGRAM_API_URL: url,
     ...overrides,
   };
-  const serverProcess = execaNode('dist/main.js', { env, reject: false, nodeOptions: [] });
+  const serverProcess = execaNode('dist/main.js', { env, reject: false, all: true, nodeOptions: [] });
+  let output = '';
+  serverProcess.all.on('data', (chunk) => (output += chunk));
   onTestFinished(async () => {
     serverProcess.kill('SIGKILL');
     await rm(mediaDirectory, { recursive: true });
@@ -42,7 +43,7 @@ async function spawnServer(overrides = {}) {
       (response) => response.ok,
       () => false,
     );
-  return { url, serverProcess, isHealthy };
+  return { url, databaseUrl: env.DATABASE_URL, serverProcess, isHealthy, getOutput: () => output };
 }
 
 async function startHealthyServer() {
@@ -72,6 +73,24 @@ describe('the production server', () => {
     process.kill(serverProcess.pid, signal);
 
     expect((await serverProcess).exitCode).toBe(0);
+  });
+
+  it('keeps running when the connection that releases a job is terminated', async () => {
+    const { databaseUrl, isHealthy, getOutput } = await startHealthyServer();
+    const client = new pg.Client(databaseUrl);
+    await client.connect();
+
+    await client.query(`
+      create function terminate_connection() returns trigger language plpgsql
+        as 'begin perform pg_terminate_backend(pg_backend_pid()); return old; end';
+      create trigger terminate_connection before delete on graphile_worker._private_jobs
+        for each row execute function terminate_connection();
+      select from graphile_worker.add_job('delete_expired_rows');
+    `);
+    await client.end();
+
+    await expect.poll(getOutput).toContain(ADMIN_SHUTDOWN_ERROR_CODE);
+    expect(await isHealthy()).toBe(true);
   });
 
   it('answers a request that was in progress at SIGTERM', async () => {

@@ -14,6 +14,9 @@ await runEntryPoint(async () => {
   const context = await createServerContext(configuration, logger);
   await migrateDatabase(configuration.DATABASE_URL, logger);
 
+  // graphile-worker does not await the query that releases a job, so a lost connection would end the process.
+  process.on('unhandledRejection', (error) => logger.error({ error }, 'Unhandled promise rejection'));
+
   const stopSignal = waitForStopSignal();
   const server = await startServer(context);
 

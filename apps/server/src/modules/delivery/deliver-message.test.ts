@@ -1,8 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { appendTestMessage } from '../../../test/conversation-fixtures';
 import { createErrorResponse, HOUR_MS, MINUTE_MS, setUpMessagingServer } from '../../../test/messaging-server';
 
-const { server, createThread } = await setUpMessagingServer();
+const { server, createThread, holdSendResult } = await setUpMessagingServer();
 const rateLimitFault = { type: 'reject', reason: 'rate_limited' };
 
 describe('a retryable provider error', () => {
@@ -141,6 +141,23 @@ describe('a lost provider response', () => {
 
     const expected = { lastMessage: { status: 'sent' }, hasFailedMessage: false, needsReplySince: null };
     expect(await getConversation()).toMatchObject(expected);
+  });
+});
+
+describe('a database error after the provider call', () => {
+  it('does not discard the provider’s result', async () => {
+    const { postMessage, getMessage } = await createThread();
+    const sendResultHold = holdSendResult();
+    const { body: message } = await postMessage();
+    await sendResultHold.providerCall;
+    vi.spyOn(server.database, 'transaction').mockImplementationOnce(() => {
+      throw new Error('Connection terminated unexpectedly');
+    });
+
+    sendResultHold.release();
+
+    await server.waitForJobs();
+    expect(await getMessage(message.id)).toMatchObject({ status: 'sent' });
   });
 });
 
