@@ -1,0 +1,81 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { backOff } from 'exponential-backoff';
+import { sql } from 'kysely';
+import { createDatabase } from '../../src/database/database';
+import { createLogger } from '../../src/logger';
+import { createLocalDatabase, dropLocalDatabase } from '../local-databases';
+import { createRange, REPLICA_COUNT } from './fault-plan';
+import { startReplica } from './replica';
+
+const REQUEST_RETRY_OPTIONS = { numOfAttempts: 100, startingDelay: 10, maxDelay: 500 };
+/** Empty values override a `.env` file, so that the replicas reach no real service. */
+const DISABLED_SERVICES = { SMTP_URL: '', FCM_SERVICE_ACCOUNT_FILE: '', APNS_KEY_FILE: '' };
+
+/** Starts replicas together on one new, unmigrated database. */
+export async function startCluster(environment) {
+  const databaseName = `inbox_test_${randomUUID()}`;
+  const replicaEnvironment = {
+    ...environment,
+    ...DISABLED_SERVICES,
+    DATABASE_URL: await createLocalDatabase(databaseName),
+    MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'inbox-media-')),
+    SECRET_KEY: randomBytes(32).toString('hex'),
+  };
+  const database = createDatabase(replicaEnvironment.DATABASE_URL, createLogger('silent'));
+  const replicas = await Promise.all(createRange(REPLICA_COUNT).map(() => startReplica(replicaEnvironment)));
+  let requestCount = 0;
+  let isStopped = false;
+
+  const getNextUrl = () => replicas[requestCount++ % REPLICA_COUNT].url;
+
+  async function attemptRequest(path, init) {
+    const response = await fetch(`${getNextUrl()}${path}`, init);
+    const body = await response.text();
+    if (!response.ok) {
+      const error = new Error(`Request failed: path=${path}, status=${response.status}, body=${body}`);
+      throw Object.assign(error, { isPermanent: response.status < 500 });
+    }
+    return body;
+  }
+
+  /** Like the app and the providers, repeats a request after a network error or a 5xx status. */
+  function sendRequest(path, init) {
+    const shouldRetry = (error) => !error.isPermanent && !isStopped;
+    return backOff(() => attemptRequest(path, init), { ...REQUEST_RETRY_OPTIONS, retry: shouldRetry });
+  }
+
+  return {
+    database,
+    getNextUrl,
+    sendRequest,
+    getJson: async (member, path) => JSON.parse(await sendRequest(path, { headers: member.headers })),
+    waitUntilHealthy: () => Promise.all(replicas.map((replica) => replica.waitUntilHealthy())),
+
+    /** Sends SIGKILL, then starts the replica again. */
+    async crashReplica(replicaIndex) {
+      const replica = replicas[replicaIndex];
+      replica.assertRunning();
+      await replica.killProcess();
+      replica.spawnProcess();
+      await replica.waitUntilHealthy();
+    },
+
+    async terminateConnections() {
+      await sql`
+        select pg_terminate_backend(pid) from pg_stat_activity
+        where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()
+      `.execute(database);
+    },
+
+    async stop() {
+      isStopped = true;
+      await Promise.all(replicas.map((replica) => replica.killProcess()));
+      await database.destroy();
+      await dropLocalDatabase(databaseName);
+      await rm(replicaEnvironment.MEDIA_DIRECTORY, { recursive: true });
+    },
+  };
+}

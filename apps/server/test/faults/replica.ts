@@ -1,0 +1,45 @@
+import { execaNode } from 'execa';
+import getPort from 'get-port';
+import { vi } from 'vitest';
+
+const STARTUP_TIMEOUT_MS = 60_000;
+
+/** Runs the production bundle on a free loopback port. */
+export async function startReplica(environment) {
+  const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
+  const env = { ...environment, HOST: '127.0.0.1', PORT: String(port) };
+  let subprocess;
+
+  function assertRunning() {
+    if (subprocess.exitCode !== null) {
+      throw new Error(`Replica exited without a signal: port=${port}, exitCode=${subprocess.exitCode}`);
+    }
+  }
+
+  async function isHealthy() {
+    assertRunning();
+    const response = await fetch(`${url}/health`).catch(() => null);
+    return response?.ok;
+  }
+
+  function spawnProcess() {
+    subprocess = execaNode('dist/main.js', {
+      env,
+      nodeOptions: [],
+      stdout: 'ignore',
+      stderr: 'inherit',
+      reject: false,
+    });
+  }
+
+  async function killProcess() {
+    subprocess.kill('SIGKILL');
+    await subprocess;
+  }
+
+  const waitUntilHealthy = () => vi.waitUntil(isHealthy, { timeout: STARTUP_TIMEOUT_MS, interval: 100 });
+
+  spawnProcess();
+  return { url, assertRunning, spawnProcess, killProcess, waitUntilHealthy };
+}
