@@ -1,4 +1,5 @@
-import type { ChannelType, Media, MediaKind, SendableMediaKind } from '@inbox/domain';
+import type { ChannelType, Media, SendableMediaKind } from '@inbox/domain';
+import type { InboundAttachment } from '../../channels/inbound-event';
 import type { Configuration } from '../../configuration';
 import type { Database, Transaction } from '../../database/database';
 import type { MediaRow } from '../../database/tables/media';
@@ -17,13 +18,6 @@ interface UploadReference {
   uploaderUserId: string | null;
   kind: SendableMediaKind;
   channelType: ChannelType;
-}
-
-interface InboundAttachment {
-  kind: MediaKind;
-  providerReference: string;
-  mime?: string | null;
-  fileName?: string | null;
 }
 
 export function toMedia(configuration: Configuration, row: MediaRow): Media {

@@ -1,7 +1,7 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { startOfHour } from 'date-fns/startOfHour';
+import { computeHmac, matchesSecret } from '../../channels/signatures';
 import { deriveKey, type Configuration } from '../../configuration';
 import type { ServerContext } from '../../context';
 import { UnauthorizedError } from '../../http/api-errors';
@@ -26,7 +26,7 @@ export function createSignedMediaUrl(
   variant: MediaVariant,
 ): string {
   const expires = getUnixTime(addHours(startOfHour(clock.now()), SIGNATURE_LIFETIME_HOURS));
-  const signature = computeSignature(configuration, getMediaPath(mediaId, variant), expires).toString('hex');
+  const signature = computeSignature(configuration, getMediaPath(mediaId, variant), expires);
   return `${getMediaUrl(configuration, mediaId, variant)}?expires=${expires}&signature=${signature}`;
 }
 
@@ -34,15 +34,12 @@ export function verifyMediaSignature(
   { configuration, clock }: SigningContext,
   { path, expires, signature }: { path: string; expires: number; signature: string },
 ): void {
-  const expectedSignature = computeSignature(configuration, path, expires);
-  const receivedSignature = Buffer.from(signature, 'hex');
-  const isAuthentic =
-    receivedSignature.length === expectedSignature.length && timingSafeEqual(receivedSignature, expectedSignature);
+  const isAuthentic = matchesSecret(signature, computeSignature(configuration, path, expires));
   if (!isAuthentic || expires <= getUnixTime(clock.now())) {
     throw new UnauthorizedError('invalid_signature', `signature is invalid or has expired: expires=${expires}`);
   }
 }
 
-function computeSignature(configuration: Configuration, path: string, expires: number): Buffer {
-  return createHmac('sha256', deriveKey(configuration, 'media-url')).update(`${path}:${expires}`).digest();
+function computeSignature(configuration: Configuration, path: string, expires: number): string {
+  return computeHmac(deriveKey(configuration, 'media-url'), `${path}:${expires}`);
 }

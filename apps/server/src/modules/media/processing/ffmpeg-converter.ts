@@ -1,4 +1,5 @@
 import { execa } from 'execa';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
@@ -13,6 +14,10 @@ const VIDEO_TRACK_OPTIONS = '-map 0:v:0 -map 0:a:0?';
 const VIDEO_SCALE_FILTER =
   "scale='min(1280,iw)':'min(1280,ih)':force_original_aspect_ratio=decrease:force_divisible_by=2";
 export const VIDEO_AUDIO_BITS_PER_SEC = 64_000;
+
+/** Encoding a video occupies two cores, and anonymous website visitors can upload videos. */
+const MAX_CONCURRENT_VIDEO_CONVERSIONS = 2;
+const limitVideoConversions = pLimit(MAX_CONCURRENT_VIDEO_CONVERSIONS);
 
 const probeResultSchema = z.object({
   format: z.object({ duration: z.coerce.number().max(MAX_DURATION_SEC).optional() }),
@@ -81,7 +86,7 @@ function convertToH264(inputPath: string, outputPath: string, maxBitsPerSec: num
     `-c:v libx264 -preset veryfast -profile:v main -bf 0 -crf 25 -maxrate ${maxBitsPerSec} -bufsize ${maxBitsPerSec}`,
     `-c:a aac -ac 2 -b:a ${VIDEO_AUDIO_BITS_PER_SEC} ${MP4_OPTIONS}`,
   ];
-  return runFfmpeg(inputPath, outputOptions.join(' '), outputPath, VIDEO_TIMEOUT_MS);
+  return limitVideoConversions(() => runFfmpeg(inputPath, outputOptions.join(' '), outputPath, VIDEO_TIMEOUT_MS));
 }
 
 async function runFfmpeg(

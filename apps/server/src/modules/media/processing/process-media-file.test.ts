@@ -1,4 +1,4 @@
-import { createSampleFile, readSampleAsset, startSimulator } from '@inbox/simulator';
+import { createSampleFile, startSimulator } from '@inbox/simulator';
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   ARABIC_FILE_NAME,
@@ -17,7 +17,7 @@ import { createMediaServices } from '../media-services';
 const simulator = await startSimulator();
 afterAll(() => simulator.stop());
 const server = await setUpTestServer({ environment: simulator.environment });
-const recording = { bytes: await readSampleAsset('voice.m4a'), fileName: 'voice.m4a', mime: 'audio/mp4' };
+const recording = await createSampleFile('audio');
 
 /** A customer starts a conversation by sending `content`. */
 async function receiveMessage(type, content) {
