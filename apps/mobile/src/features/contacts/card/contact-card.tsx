@@ -28,18 +28,24 @@ import { MoreSheet } from './more-sheet';
 import { QuickActions } from './quick-actions';
 import { useCardActions } from './use-card-actions';
 
+/** The scroll offset at which the name is hidden beneath the header. */
+const NAME_HIDDEN_OFFSET = CARD_AVATAR_SIZE + spacing.xxxl;
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
 export function ContactCard({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation(['contacts', 'common']);
   const insets = useSafeAreaInsets();
   const name = useContactName(contact);
   const offlineReason = useOfflineReason();
   const [openSheet, setOpenSheet] = useState<'more' | 'block' | 'delete' | null>(null);
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const { blockAction, deleteAction } = useCardActions(contact, setOpenSheet);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <Screen background="backgroundGrouped">
       <NavigationHeader
+        title={isNameHidden ? name : undefined}
         trailing={
           <TextButton
             weight={600}
@@ -52,6 +58,8 @@ export function ContactCard({ contact }: { contact: Contact }): ReactNode {
       <OfflineBanner message={t('card.offline')} />
       <ScrollView
         testID="contact-card"
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onScroll={({ nativeEvent }) => setIsNameHidden(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View>

@@ -63,7 +63,7 @@ function ConversationLink({ conversation, isParticipant }: ConversationLinkProps
   return (
     <Pressable feedback="highlight" onPress={() => showConversation(id)} style={styles.row}>
       {isParticipant ? (
-        <Avatar id={contact.id} name={contact.name} size={ICON_SIZE} channelType={channelType} ringColor="surface" />
+        <Avatar id={contact.id} name={contact.name} size={ICON_SIZE} />
       ) : (
         <ChannelIcon type={channelType} shape="square" size={ICON_SIZE} />
       )}

@@ -103,6 +103,7 @@ export function ContactEditor({ contact }: { contact?: Contact }): ReactNode {
         title={t('editor.discardTitle')}
         message={t('editor.discardMessage')}
         confirmLabel={t('editor.discard')}
+        cancelLabel={t('editor.keepEditing')}
       />
     </Screen>
   );

@@ -43,6 +43,7 @@ export function ContactNotes({ contactId }: { contactId: string }): ReactNode {
         title={t('notes.discardTitle')}
         message={t('notes.discardMessage')}
         confirmLabel={t('editor.discard')}
+        cancelLabel={t('editor.keepEditing')}
       />
     </>
   );
