@@ -35,6 +35,10 @@ body {
   line-height: 1.45;
 }
 
+.mantine-Select-input {
+  text-overflow: ellipsis;
+}
+
 .mantine-Pill-root {
   background: var(--surfaceMuted);
   color: var(--text);

@@ -1,11 +1,12 @@
 import { createTeamMemberSchema, type CreateTeamMemberRequest, type TeamMember } from '@inbox/domain';
-import { PasswordInput, Switch, TextInput } from '@mantine/core';
+import { Switch, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/i18n';
 import { FormDialog } from '../../ui/dialogs/form-dialog';
 import { validateWithSchema } from '../../ui/forms/form-validation';
+import { SecretInput } from '../../ui/forms/secret-input';
 import { showSuccessToast, useWorkspaceMutation } from '../data/mutations';
 import { useServerFeatures } from '../data/queries';
 import { RoleChoice } from './role-choice';
@@ -52,7 +53,7 @@ export function AddMemberDialog({ onClose }: { onClose: () => void }): ReactElem
         />
       )}
       {!isInvitation && (
-        <PasswordInput
+        <SecretInput
           label={t('team.initialPassword')}
           description={t('team.initialPasswordHint')}
           autoComplete="new-password"

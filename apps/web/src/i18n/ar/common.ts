@@ -12,6 +12,7 @@ export const common: typeof english.common = {
   deleteTitle: 'حذف «{{name, isolate}}»؟',
   copy: 'نسخ: {{label}}',
   copied: 'تم النسخ',
+  toggleVisibility: 'إظهار النص أو إخفاؤه',
   choose: 'اختيار…',
   noOptions: 'لا توجد نتائج',
   none: 'لا يوجد',

@@ -10,6 +10,7 @@ export const common = {
   deleteTitle: 'Delete “{{name, isolate}}”?',
   copy: 'Copy: {{label}}',
   copied: 'Copied',
+  toggleVisibility: 'Show or hide the text',
   choose: 'Choose…',
   noOptions: 'Nothing matches',
   none: 'None',

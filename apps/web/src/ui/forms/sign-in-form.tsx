@@ -1,5 +1,5 @@
 import { signInSchema, type SignInRequest } from '@inbox/domain';
-import { Button, PasswordInput, Stack, Text, TextInput } from '@mantine/core';
+import { Button, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -8,6 +8,7 @@ import type { AuthClient } from '../../api/auth-client';
 import { Card } from '../card';
 import { ErrorNotice, Notice } from '../notice';
 import { focusFirstInvalidField, validateWithSchema } from './form-validation';
+import { SecretInput } from './secret-input';
 
 interface SignInFormProps {
   authClient: AuthClient;
@@ -36,7 +37,7 @@ export function SignInForm({ authClient, submitLabel }: SignInFormProps): ReactE
             autoComplete="username"
             {...form.getInputProps('email')}
           />
-          <PasswordInput
+          <SecretInput
             label={t('common.password')}
             autoComplete="current-password"
             {...form.getInputProps('password')}

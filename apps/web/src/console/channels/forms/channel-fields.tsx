@@ -1,8 +1,9 @@
 import { requiredCredentialsByChannelType, type ChannelType } from '@inbox/domain';
-import { PasswordInput, Select, Switch, TagsInput, TextInput } from '@mantine/core';
+import { Select, Switch, TagsInput, TextInput } from '@mantine/core';
 import type { GetInputPropsReturnType } from '@mantine/form';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SecretInput } from '../../../ui/forms/secret-input';
 import { addDefaultScheme, initialSettingsByType } from './channel-values';
 
 const INSTAGRAM_LOGINS = ['facebook', 'instagram'] as const;
@@ -18,7 +19,7 @@ interface ChannelFieldsProps {
 export function CredentialFields({ type, form }: ChannelFieldsProps): ReactElement[] {
   const { t } = useTranslation();
   return requiredCredentialsByChannelType[type].map((key) => {
-    const Input = key === 'businessAccountId' ? TextInput : PasswordInput;
+    const Input = key === 'businessAccountId' ? TextInput : SecretInput;
     return (
       <Input
         key={key}

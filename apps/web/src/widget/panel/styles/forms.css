@@ -26,6 +26,7 @@
 
 .welcome p {
   margin: 0 0 20px;
+  text-wrap: balance;
   color: var(--textSecondary);
   font-size: 14px;
 }
