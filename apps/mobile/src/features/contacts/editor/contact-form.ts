@@ -82,7 +82,7 @@ function createPhoneSchema(storedPhone: string | null): z.ZodType<string | null,
     const result = parsePhoneInput(text, country);
     if (!result.isValid) {
       context.addIssue(`phone is not valid for country=${country}: reason=${result.error}`);
-      return z.NEVER;
+      return null;
     }
     return result.phone;
   });
