@@ -30,7 +30,7 @@ it('opens a secure socket without the token in its URL', async () => {
   expect(createSocket).toHaveBeenCalledWith('wss://inbox.test/ws');
 });
 
-it('keeps a socket that answers heartbeats', async () => {
+it('keeps a socket that responds to heartbeats', async () => {
   const { server } = await connectClient();
 
   await jest.advanceTimersByTimeAsync(120_000);

@@ -19,22 +19,31 @@ type StoredSessions = z.infer<typeof storedSessionsSchema>;
 /** Both fields share one record, so that a single write ends a session and schedules its revocation. */
 export class TokenStorage {
   private readonly queue = new SerialQueue();
+  /** Read once, so that a later read failure cannot replace a valid session with an empty record. */
+  private sessions: StoredSessions | null = null;
 
   constructor(private readonly secureStorage: SecureStorage) {}
 
   loadSessions(): Promise<StoredSessions> {
-    return this.queue.runTask(STORAGE_KEY, () => this.readRecord());
+    return this.queue.runTask(STORAGE_KEY, () => this.getSessions());
   }
 
   updateSessions(getChanges: (sessions: StoredSessions) => Partial<StoredSessions>): Promise<void> {
     return this.queue.runTask(STORAGE_KEY, async () => {
-      const sessions = await this.readRecord();
-      await this.secureStorage.setItem(STORAGE_KEY, JSON.stringify({ ...sessions, ...getChanges(sessions) }));
+      const sessions = await this.getSessions();
+      const updatedSessions = { ...sessions, ...getChanges(sessions) };
+      await this.secureStorage.setItem(STORAGE_KEY, JSON.stringify(updatedSessions));
+      this.sessions = updatedSessions;
     });
   }
 
+  private async getSessions(): Promise<StoredSessions> {
+    this.sessions ??= await this.readRecord();
+    return this.sessions;
+  }
+
   private async readRecord(): Promise<StoredSessions> {
-    // Android cannot decrypt a record that was restored from a backup. The user then signs in again.
+    // Android cannot decrypt the record after a reset of its keystore. The user then signs in again.
     const json = await this.secureStorage.getItem(STORAGE_KEY).catch(() => null);
     return storedSessionsSchema.safeParse(parseJson(json ?? '')).data ?? { current: null, ended: [] };
   }

@@ -5,6 +5,7 @@ import { selectAuthStatus, sessionExpired } from './auth/auth-slice';
 import { createServices } from './create-services';
 import { addMessageListeners } from './messages/message-listeners';
 import { addOutboxListeners } from './outbox/outbox-listeners';
+import { addMediaCacheListeners } from './persistence/media-cache-listeners';
 import { preferencesChanged } from './preferences/preferences-slice';
 import { addPresenceListeners } from './presence/presence-listeners';
 import { rootReducer } from './root-reducer';
@@ -43,6 +44,7 @@ export async function createStore({
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
+  addMediaCacheListeners(listeners.startListening);
   if (selectAuthStatus(store.getState()) === 'signed_in' && !(await sessions.restoreSession())) {
     store.dispatch(sessionExpired());
   }

@@ -24,16 +24,16 @@ export function signIn(credentials: SignInRequest): AppThunk<Promise<void>> {
 
 /** Works offline: the session is then revoked when the server is next reachable. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { sessions, device, persistence }) => {
+  return async (dispatch, getState, { sessions, persistence }) => {
     const userId = selectCurrentUserId(getState());
     if (!userId) {
       return;
     }
-    await sessions.endSession();
+    // After a failed write, the stored tokens are never restored, and the next sign-in revokes them.
+    await sessions.endSession().catch((error: unknown) => console.warn('Cannot write to secure storage', error));
     dispatch(signedOut(userId));
     persistence.saveChanges();
     void sessions.revokeEndedSessions();
-    await device.media.files.clearCache();
   };
 }
 

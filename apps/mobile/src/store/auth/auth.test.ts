@@ -50,6 +50,19 @@ describe('sign-in', () => {
     expect(app.select(selectPreferences).locale).toBe(expectedLocale);
   });
 
+  it.each([
+    ['system', 'dark'],
+    ['light', 'light'],
+  ])('to an account with the dark theme changes theme=%s to %s', async (theme, expectedTheme) => {
+    fakeApi.user = createUser({ theme: 'dark' });
+    const app = await startStore(fakeApi);
+    app.dispatch(preferencesChanged({ theme }));
+
+    await app.signIn();
+
+    expect(app.select(selectPreferences).theme).toBe(expectedTheme);
+  });
+
   it('selects the only workspace', async () => {
     const app = await startSignedInStore(fakeApi);
 
@@ -127,6 +140,12 @@ describe('session expiry', () => {
     expect(app.select(selectConversation, id)).toBeUndefined();
   });
 
+  it('clears cached media', async () => {
+    const { app } = await expireSessionWithDraft();
+
+    expect(app.device.media.files.clearCache).toHaveBeenCalled();
+  });
+
   it('returns a draft to the same user', async () => {
     const { app, id } = await expireSessionWithDraft();
 
@@ -184,6 +203,16 @@ describe('sign-out', () => {
     await app.dispatch(signOut());
 
     expect(app.device.media.files.clearCache).toHaveBeenCalled();
+  });
+
+  it('completes when secure storage refuses the write', async () => {
+    const app = await startSignedInStore(fakeApi);
+    jest.spyOn(console, 'warn').mockReturnValueOnce();
+    jest.spyOn(app.device.secureStorage, 'setItem').mockRejectedValueOnce(new Error('Keychain write failed'));
+
+    await app.dispatch(signOut());
+
+    expect(app.select(selectAuthStatus)).toBe('signed_out');
   });
 
   it('discards a response that arrives afterwards', async () => {

@@ -27,6 +27,8 @@ export function addOutboxListeners(startListening: StartListening): void {
         listener.extra.uploadControllersByClientId.get(clientId)?.abort();
         const attachment = getAttachment(message);
         if (attachment) {
+          // Otherwise a restart could restore a delivered entry without its file, and report it as failed.
+          listener.extra.persistence.saveChanges();
           await listener.extra.device.media.files.deleteAttachment(attachment.fileKey);
         }
       }

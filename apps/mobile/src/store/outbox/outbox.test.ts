@@ -251,6 +251,17 @@ describe('attachments', () => {
     await waitUntil(() => expect(app.device.media.files.storedFileKeys.size).toBe(0));
   });
 
+  it('removes the entry from storage before it deletes the file', async () => {
+    const storedOutbox = createDeferred();
+    app.device.media.files.deleteAttachment.mockImplementationOnce(async () =>
+      storedOutbox.resolve(app.device.keyValueStorage.getItem('local/1/outbox')),
+    );
+
+    await sendPhoto('Photo');
+
+    expect(await storedOutbox.promise).toBe('[]');
+  });
+
   it('refreshes an expired token for the upload', async () => {
     fakeApi.expireAccessTokens();
 

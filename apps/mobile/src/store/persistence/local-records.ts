@@ -2,7 +2,10 @@ import type { OutboxEntry } from '../outbox/outbox-entry';
 import type { RootState } from '../store-types';
 import type { Records } from './record-store';
 
-/** Data that the app needs to start, or that exists only on this phone. A change to its shape needs a migration. */
+/**
+ * Data that the app needs to start, or that exists only on this phone. A change to its shape needs a migration, which
+ * `storage-format.test.ts` checks.
+ */
 interface LocalData extends Pick<RootState, 'auth' | 'preferences' | 'workspaces' | 'inboxFilters' | 'drafts'> {
   outbox: OutboxEntry[];
   clockOffsetMs: number;

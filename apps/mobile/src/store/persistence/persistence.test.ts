@@ -52,7 +52,7 @@ describe('after a restart without a network', () => {
     expect(restartedApp.getMessages(id)).toEqual(messages.slice(-50));
   });
 
-  it('answers a query with its last response', async () => {
+  it('returns the last response of a query', async () => {
     const app = await startSignedInStore(fakeApi);
     const restartedApp = await restartOffline(app);
 

@@ -138,6 +138,14 @@ it.each([
   expect([app.select(selectConversation, id), app.getMessages(id)]).toEqual([undefined, []]);
 });
 
+it('clears cached media when a membership is removed', async () => {
+  const app = await startSignedInStore(fakeApi);
+
+  fakeApi.publish({ type: 'membership.removed', payload: { workspaceId: WORKSPACE_ID } });
+
+  expect(app.device.media.files.clearCache).toHaveBeenCalled();
+});
+
 it('refetches a collection that an event reports as changed', async () => {
   const app = await startSignedInStore(fakeApi);
   fakeApi.channels = [createChannel({ name: 'Support' })];
