@@ -13,6 +13,7 @@ const englishStrings = {
   NSMicrophoneUsageDescription: 'The microphone is used only while you record a voice message.',
   NSPhotoLibraryUsageDescription: 'The app receives only the photos and videos that you choose to send.',
   NSPhotoLibraryAddUsageDescription: 'Photos and videos are added to your library only when you choose to save them.',
+  NSLocalNetworkUsageDescription: 'The local network is used only to reach your business’s server.',
 };
 
 const arabicStrings: typeof englishStrings = {
@@ -21,6 +22,7 @@ const arabicStrings: typeof englishStrings = {
   NSMicrophoneUsageDescription: 'يُستخدم الميكروفون فقط أثناء تسجيل رسالة صوتية.',
   NSPhotoLibraryUsageDescription: 'لا يصل التطبيق إلا إلى الصور والفيديوهات المختارة للإرسال.',
   NSPhotoLibraryAddUsageDescription: 'تُضاف الصور والفيديوهات إلى مكتبتك فقط عند اختيار حفظها.',
+  NSLocalNetworkUsageDescription: 'تُستخدم الشبكة المحلية فقط للاتصال بخادم نشاطك التجاري.',
 };
 
 /** Libraries declare these, but attachments come through the system picker and the app draws no overlay. */

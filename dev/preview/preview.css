@@ -26,6 +26,11 @@ div[style*='overflow: hidden;'] {
   overflow: clip !important;
 }
 
+/* Gesture Handler stops a browser from scrolling at a swipeable row. On a phone, the list scrolls. */
+div:has(> div > :is([data-testid='conversation-row'], [data-testid='message-bubble'])) {
+  touch-action: pan-y !important;
+}
+
 .date-input {
   padding: 14px;
   border: 1px solid #8884;

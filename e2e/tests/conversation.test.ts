@@ -110,6 +110,14 @@ test('scrolls to the original of a quote that is not loaded', async ({ workspace
   await expect(page.getByText('Message 21', { exact: true })).toBeInViewport();
 });
 
+test('opens at the unread divider when the unread messages exceed the screen', async ({ workspace, openApp }) => {
+  const { id } = await workspace.seedConversation({ messages: createLongThreadSeed().messages.slice(0, 40) });
+
+  const page = await openApp(workspace.agent, { path: `/conversations/${id}` });
+
+  await expect(page.getByText('Unread messages')).toBeInViewport();
+});
+
 test('jumps from an old message to the latest one', async ({ workspace, openApp }) => {
   const { id } = await workspace.seedConversation(createLongThreadSeed());
   const page = await openApp(workspace.agent, { path: `/conversations/${id}?sequence=20` });

@@ -49,7 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
   noteField: { paddingEnd: 14, backgroundColor: colors.surface },
   input: {
     flex: 1,
-    minWidth: 0,
+
     minHeight: size.touchTarget,
     maxHeight: MAX_VISIBLE_LINE_COUNT * LINE_HEIGHT + 2 * VERTICAL_PADDING,
     paddingTop: VERTICAL_PADDING,

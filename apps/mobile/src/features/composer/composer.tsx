@@ -32,7 +32,7 @@ export function Composer(props: ComposerProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Shrinking lets the suggestion list give way when the keyboard leaves little height.
+  // `flexShrink` shortens the suggestion list when the keyboard leaves little height.
   composer: { flexShrink: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   note: { borderColor: colors.star, backgroundColor: colors.warningSoft },
 }));

@@ -229,6 +229,19 @@ describe('bubbles', () => {
     expect(device.links.openUrl).toHaveBeenCalledWith(expectedUrl);
   });
 
+  it.each([
+    ['text', {}],
+    ['location', { kind: 'location', content: location }],
+  ])('opens the menu of a %s message for a screen reader', async (_description, message) => {
+    await renderConversation(fakeApi, {
+      messages: [{ ...message, createdAt: new Date('2027-01-09T10:00').toISOString() }],
+    });
+
+    fireEvent(screen.getByText('10:00'), 'accessibilityAction');
+
+    expect(await screen.findByRole('menuitem', { name: 'Reply' })).toBeOnTheScreen();
+  });
+
   it('does not link a URL with an app scheme', async () => {
     await renderConversation(fakeApi, { messages: [{ content: { type: 'link', title: 'Gift', url: 'bank://pay' } }] });
 

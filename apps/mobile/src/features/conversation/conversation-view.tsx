@@ -15,6 +15,7 @@ import { Thread } from './thread/thread';
 import { ThreadContext } from './thread/thread-context';
 import type { ThreadRequest } from './thread/use-open-thread';
 import { useThreadRows } from './thread/use-thread-rows';
+import { useUnreadScrollRequest } from './thread/use-unread-scroll-request';
 import { useViewState, type InitialViewState } from './use-view-state';
 
 interface ConversationViewProps {
@@ -28,6 +29,7 @@ export function ConversationView({ conversation, threadRequest, initialState }: 
   const insets = useSafeAreaInsets();
   const rows = useThreadRows(conversation);
   const view = useViewState(conversation, initialState);
+  const unreadScrollRequest = useUnreadScrollRequest(conversation, rows);
   const menuRow = rows.find((row) => row.key === view.menuTarget?.messageKey);
 
   return (
@@ -54,7 +56,7 @@ export function ConversationView({ conversation, threadRequest, initialState }: 
                 conversation={conversation}
                 rows={rows}
                 request={threadRequest}
-                highlightRequest={view.highlightRequest}
+                scrollRequest={view.scrollRequest ?? unreadScrollRequest}
               />
               <PresenceIndicator conversation={conversation} />
             </View>

@@ -5,7 +5,7 @@ import { useContactName } from './contact-name';
 import type { SheetName } from './header/header-props';
 import { useSendRestriction } from './send-restriction';
 import type { MessageMenuTarget, ThreadContextValue } from './thread/thread-context';
-import type { HighlightRequest } from './thread/use-message-highlight';
+import type { ScrollRequest } from './thread/use-scroll-to-message';
 
 export interface InitialViewState {
   /** The message to scroll to and highlight. */
@@ -17,7 +17,7 @@ interface ViewState {
   composerMode: ComposerMode;
   openSheet: SheetName | null;
   menuTarget: MessageMenuTarget | null;
-  highlightRequest: HighlightRequest | null;
+  scrollRequest: ScrollRequest | null;
   threadContext: ThreadContextValue;
   setComposerMode: (mode: ComposerMode) => void;
   setOpenSheet: (sheet: SheetName | null) => void;
@@ -32,8 +32,8 @@ export function useViewState(conversation: Conversation, initialState: InitialVi
   const [composerMode, setComposerMode] = useState(REPLY_MODE);
   const [openSheet, setOpenSheet] = useState(initialState.sheet);
   const [menuTarget, setMenuTarget] = useState<MessageMenuTarget | null>(null);
-  const [highlightRequest, setHighlightRequest] = useState(
-    initialState.sequence ? { conversationId, sequence: initialState.sequence } : null,
+  const [scrollRequest, setScrollRequest] = useState<ScrollRequest | null>(
+    initialState.sequence ? { conversationId, sequence: initialState.sequence, target: 'message' } : null,
   );
 
   const threadContext = useMemo<ThreadContextValue>(
@@ -43,7 +43,7 @@ export function useViewState(conversation: Conversation, initialState: InitialVi
       sendRestriction,
       startReply: (message) => setComposerMode({ type: 'reply', quote: message }),
       startEdit: (message) => setComposerMode({ type: 'edit', message }),
-      showMessage: (sequence) => setHighlightRequest({ conversationId, sequence }),
+      showMessage: (sequence) => setScrollRequest({ conversationId, sequence, target: 'message' }),
       openMessageMenu: setMenuTarget,
       openTemplates: () => setOpenSheet('templates'),
     }),
@@ -54,7 +54,7 @@ export function useViewState(conversation: Conversation, initialState: InitialVi
     composerMode,
     openSheet,
     menuTarget,
-    highlightRequest,
+    scrollRequest,
     threadContext,
     setComposerMode,
     setOpenSheet,

@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useDevice } from '../../device/device';
 import { Icon } from '../display/icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../text/text';
-import { useDirection } from '../theme/direction';
+import { useDirectionSign } from '../theme/direction';
 import { ANIMATION_DURATION_MS, useTheme } from '../theme/theme';
 
 const ACTION_WIDTH = 92;
@@ -66,7 +66,7 @@ interface SwipeableRowProps {
 export function SwipeableRow({ startAction, endAction, testID, children }: SwipeableRowProps): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useDevice();
-  const directionSign = useDirection() === 'rtl' ? -1 : 1;
+  const directionSign = useDirectionSign();
   // Positive in the reading direction.
   const offset = useSharedValue(0);
   // The panels are mounted only during a swipe, which keeps scrolling cheap.
@@ -81,7 +81,7 @@ export function SwipeableRow({ startAction, endAction, testID, children }: Swipe
     action.onTrigger();
   }
 
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
     .withTestId(testID)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
@@ -108,7 +108,7 @@ export function SwipeableRow({ startAction, endAction, testID, children }: Swipe
   const translationStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.value * directionSign }] }));
 
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={panGesture}>
       <View collapsable={false} style={styles.container}>
         {isSwiping && <ActionPanel action={startAction} edge="start" offset={offset} />}
         {isSwiping && <ActionPanel action={endAction} edge="end" offset={offset} />}

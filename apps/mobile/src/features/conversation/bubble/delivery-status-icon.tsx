@@ -7,8 +7,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '../../../ui/display/icon';
+import { LabeledGraphic } from '../../../ui/display/labeled-graphic';
 
 const STATUS_ICONS: Record<MessageStatus, { icon: LucideIcon; color: ColorRole; size: number }> = {
   pending: { icon: Clock, color: 'textTertiary', size: 13 },
@@ -21,9 +22,9 @@ const STATUS_ICONS: Record<MessageStatus, { icon: LucideIcon; color: ColorRole; 
 export function DeliveryStatusIcon({ status }: { status: MessageStatus }): ReactNode {
   const { t } = useTranslation('conversation');
   return (
-    <View role="img" aria-label={t(`message.statuses.${status}`)} style={styles.container}>
+    <LabeledGraphic label={t(`message.statuses.${status}`)} style={styles.container}>
       <Icon {...STATUS_ICONS[status]} />
-    </View>
+    </LabeledGraphic>
   );
 }
 

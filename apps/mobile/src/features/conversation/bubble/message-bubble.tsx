@@ -3,6 +3,7 @@ import type { MediaKind } from '@inbox/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewStyle } from 'react-native';
+import { LabeledGraphic } from '../../../ui/display/labeled-graphic';
 import { Text } from '../../../ui/text/text';
 import { ColorSchemeContext, createThemedStyles, useTheme } from '../../../ui/theme/theme';
 import { CONTENT_WIDTH, isVisualKind } from '../../media/bubbles/visual-frame';
@@ -47,11 +48,11 @@ export function MessageBubble({ message, hasSenderName }: MessageBubbleProps): R
         )}
       </View>
       {message.reaction ? (
-        <View role="img" aria-label={t('message.reaction', { emoji: message.reaction })} style={styles.reaction}>
+        <LabeledGraphic label={t('message.reaction', { emoji: message.reaction })} style={styles.reaction}>
           <Text variant="subhead" numberOfLines={1}>
             {message.reaction}
           </Text>
-        </View>
+        </LabeledGraphic>
       ) : null}
     </>
   );

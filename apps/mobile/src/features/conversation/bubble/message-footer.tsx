@@ -1,14 +1,16 @@
 import { spacing } from '@inbox/design-tokens';
 import Bot from 'lucide-react-native/icons/bot';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTime } from '../../../i18n/date-formats';
 import { useLanguage } from '../../../i18n/i18n';
 import { Icon } from '../../../ui/display/icon';
 import { Text, type TextProps } from '../../../ui/text/text';
+import { BubbleLongPressContext } from '../thread/thread-context';
 import { getSentAt, type ThreadMessage } from '../thread/thread-message';
 import { DeliveryStatusIcon } from './delivery-status-icon';
+import { useMenuAccessibility } from './use-menu-accessibility';
 import { useSenderName } from './use-sender-name';
 
 interface MessageFooterProps {
@@ -22,6 +24,7 @@ export function MessageFooter({ message, hasSenderName, isOverlay }: MessageFoot
   const { t } = useTranslation('conversation');
   const language = useLanguage();
   const senderName = useSenderName(message);
+  const accessibilityProps = useMenuAccessibility('footer', message, use(BubbleLongPressContext));
   const isOutbound = message.direction === 'out';
   const textProps: TextProps = { variant: 'caption', weight: 400, color: isOverlay ? 'text' : 'textSecondary' };
 
@@ -40,7 +43,7 @@ export function MessageFooter({ message, hasSenderName, isOverlay }: MessageFoot
   }
 
   return (
-    <View style={styles.footer}>
+    <View {...accessibilityProps} style={styles.footer}>
       {message.senderType === 'bot' && <Icon icon={Bot} size={14} color="bot" />}
       {isOutbound && hasSenderName && renderLabel(senderName)}
       {message.editedAt !== null && message.unsentAt === null && renderLabel(t('message.edited'))}

@@ -10,10 +10,10 @@ import { Icon } from '../../../ui/display/icon';
 import { Text } from '../../../ui/text/text';
 import { BubbleSection } from '../bubble/bubble-parts';
 import type { ThreadMessage } from '../thread/thread-message';
-import { ContactCard } from './cards/contact-card';
 import { FormReplyCard } from './cards/form-reply-card';
 import { LocationCard } from './cards/location-card';
 import { OrderCard } from './cards/order-card';
+import { SharedContactCard } from './cards/shared-contact-card';
 import { SummaryCard } from './cards/summary-card';
 import { MessageText, NoteText } from './message-text';
 import { ButtonLabels, TemplateContent } from './template-content';
@@ -63,7 +63,7 @@ function ContentCard({ message: { kind, content } }: { message: ThreadMessage })
     case 'location':
       return <LocationCard location={content} />;
     case 'contact_card':
-      return content.cards.map((card, index) => <ContactCard key={index} {...card} />);
+      return content.cards.map((card, index) => <SharedContactCard key={index} {...card} />);
     case 'order':
       return <OrderCard items={content.items} />;
     case 'form_reply':

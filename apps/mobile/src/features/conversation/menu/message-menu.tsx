@@ -64,7 +64,7 @@ function MenuItem({ action, onClose }: { action: MessageAction; onClose: () => v
 
   function handlePress(): void {
     onClose();
-    action.run();
+    action.onPress();
   }
 
   return (

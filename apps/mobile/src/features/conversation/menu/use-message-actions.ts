@@ -19,7 +19,7 @@ export interface MessageAction {
   label: string;
   icon: LucideIcon;
   isDestructive?: boolean;
-  run: () => void;
+  onPress: () => void;
 }
 
 /** Lists only the actions that are possible for `message` now. */
@@ -36,20 +36,20 @@ export function useMessageActions(message: ThreadMessage): MessageAction[] {
   const actions: MessageAction[] = [];
 
   if (canQuoteMessage(message, thread)) {
-    actions.push({ label: t('message.reply'), icon: Reply, run: () => thread.startReply(message) });
+    actions.push({ label: t('message.reply'), icon: Reply, onPress: () => thread.startReply(message) });
   }
   if (canSend && !isQueuedMessage(message) && canEditMessage(message, { userId, channelType, now })) {
-    actions.push({ label: t('common:edit'), icon: Pencil, run: () => thread.startEdit(message) });
+    actions.push({ label: t('common:edit'), icon: Pencil, onPress: () => thread.startEdit(message) });
   }
   if (body) {
-    actions.push({ label: t('common:copy'), icon: Copy, run: () => copyText(body) });
+    actions.push({ label: t('common:copy'), icon: Copy, onPress: () => copyText(body) });
   }
   if (isQueuedMessage(message) && message.outboxEntry.status !== 'sending') {
     actions.push({
       label: status === 'failed' ? t('common:delete') : t('message.cancelSending'),
       icon: Trash,
       isDestructive: true,
-      run: () => dispatch(cancelOutboxEntry(message.outboxEntry.clientId)),
+      onPress: () => dispatch(cancelOutboxEntry(message.outboxEntry.clientId)),
     });
   }
   return actions;

@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, type View } from 'react-native';
 import { useDevice } from '../../../device/device';
 import { getBubbleAlignment, MessageBubble, type MessageBubbleProps } from '../bubble/message-bubble';
+import { useMenuAccessibility } from '../bubble/use-menu-accessibility';
 import { canQuoteMessage } from '../thread/message-permissions';
 import { BubbleLongPressContext, useThreadContext } from '../thread/thread-context';
 import { getMessageKey } from '../thread/thread-message';
@@ -12,7 +12,6 @@ const LONG_PRESS_DELAY_MS = 350;
 
 /** Adds the gestures to a bubble: long press for its menu, and swipe to reply. */
 export function InteractiveBubble({ message, hasSenderName }: MessageBubbleProps): ReactNode {
-  const { t } = useTranslation('conversation');
   const { haptics } = useDevice();
   const thread = useThreadContext();
   const bubbleRef = useRef<View>(null);
@@ -23,17 +22,14 @@ export function InteractiveBubble({ message, hasSenderName }: MessageBubbleProps
   }
 
   const handleReply = canQuoteMessage(message, thread) ? () => thread.startReply(message) : undefined;
-  // An accessible view hides its children from screen readers, which suits only a bubble without controls.
-  const isTextOnly = message.kind === 'note' || (message.kind === 'text' && !message.content && !message.origin);
+  const accessibilityProps = useMenuAccessibility('bubble', message, openMenu);
 
   return (
     <SwipeToReply onReply={handleReply}>
       <Pressable
         ref={bubbleRef}
         testID="message-bubble"
-        accessible={isTextOnly}
-        accessibilityActions={[{ name: 'longpress', label: t('message.options') }]}
-        onAccessibilityAction={openMenu}
+        {...accessibilityProps}
         delayLongPress={LONG_PRESS_DELAY_MS}
         onLongPress={openMenu}
         style={getBubbleAlignment(message)}

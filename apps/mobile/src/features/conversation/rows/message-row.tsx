@@ -13,8 +13,8 @@ import { SystemMessage } from './system-message';
 const HIGHLIGHT_ALPHA_HEX = '33';
 
 interface MessageRowProps extends Omit<ThreadRow, 'key'> {
-  /** Drawn behind the message. */
-  highlight: ReactNode;
+  /** Drawn behind the message that the list scrolls to. */
+  marker: ReactNode;
 }
 
 export const MessageRow = memo(function MessageRow({
@@ -22,7 +22,7 @@ export const MessageRow = memo(function MessageRow({
   isFirstOfDay,
   isFirstOfGroup,
   isFirstUnread,
-  highlight,
+  marker,
 }: MessageRowProps): ReactNode {
   const styles = useStyles();
   // An inverted list reverses the children of a cell, so the row needs a single root view.
@@ -31,7 +31,7 @@ export const MessageRow = memo(function MessageRow({
       {isFirstOfDay && <DayDivider date={getSentAt(message)} />}
       {isFirstUnread && <UnreadDivider />}
       <View style={[styles.message, isFirstOfGroup && styles.firstOfGroup]}>
-        {highlight}
+        {marker}
         {message.content?.type === 'system' ? (
           <SystemMessage event={message.content.event} actorUserId={message.senderUserId} />
         ) : (

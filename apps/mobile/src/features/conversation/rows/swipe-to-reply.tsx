@@ -6,7 +6,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { scheduleOnRN } from 'react-native-worklets';
 import { useDevice } from '../../../device/device';
 import { IconCircle } from '../../../ui/display/icon-circle';
-import { useDirection } from '../../../ui/theme/direction';
+import { useDirectionSign } from '../../../ui/theme/direction';
 import { ANIMATION_DURATION_MS } from '../../../ui/theme/theme';
 
 const ACTIVATION_DISTANCE = 14;
@@ -23,7 +23,7 @@ interface SwipeToReplyProps {
 
 export function SwipeToReply({ onReply, children }: SwipeToReplyProps): ReactNode {
   const { play: playHaptic } = useDevice().haptics;
-  const directionSign = useDirection() === 'rtl' ? -1 : 1;
+  const directionSign = useDirectionSign();
   const distance = useSharedValue(0);
 
   const panGesture = Gesture.Pan()
@@ -52,7 +52,7 @@ export function SwipeToReply({ onReply, children }: SwipeToReplyProps): ReactNod
   });
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={panGesture}>
       <View collapsable={false} style={styles.container}>
         <Animated.View style={[styles.icon, iconStyle]}>
           <IconCircle icon={Reply} size={34} />

@@ -10,11 +10,11 @@ import { selectThread } from '../../../store/messages/messages-slice';
 import { ErrorBanner } from '../../../ui/feedback/banner';
 import { Spinner } from '../../../ui/feedback/spinner';
 import { JumpToLatestButton } from '../rows/jump-to-latest-button';
-import { MessageRow, RowHighlight } from '../rows/message-row';
+import { MessageRow } from '../rows/message-row';
 import type { ThreadRow } from './thread-rows';
 import { useHistoryPage, type HistoryPage } from './use-history-page';
 import { AUTO_SCROLL_DISTANCE, useLatestMessageScroll } from './use-latest-message-scroll';
-import { useMessageHighlight, type HighlightRequest } from './use-message-highlight';
+import { useScrollToMessage, type ScrollRequest } from './use-scroll-to-message';
 
 const INITIAL_ROW_COUNT = 14;
 const MOUNTED_SCREEN_COUNT = 7;
@@ -22,17 +22,17 @@ const MOUNTED_SCREEN_COUNT = 7;
 export interface MessageListProps {
   conversation: Conversation;
   rows: ThreadRow[];
-  highlightRequest: HighlightRequest | null;
+  scrollRequest: ScrollRequest | null;
 }
 
 /** Inverted, so that an older page or a change of height leaves the latest message in position. */
-export function MessageList({ conversation, rows, highlightRequest }: MessageListProps): ReactNode {
+export function MessageList({ conversation, rows, scrollRequest }: MessageListProps): ReactNode {
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const { hasOlder, hasNewer } = useAppSelector((state) => selectThread(state, conversation.id));
   const olderPage = useHistoryPage(hasOlder, loadOlderMessages(conversation.id));
   const newerPage = useHistoryPage(hasNewer, loadNewerMessages(conversation.id));
   const { isAtLatest, handleScroll, jumpToLatest } = useLatestMessageScroll(listRef, conversation.id, rows[0]?.key);
-  const highlight = useMessageHighlight(listRef, rows, highlightRequest);
+  const scrollTarget = useScrollToMessage(listRef, rows, scrollRequest);
 
   return (
     <KeyboardGestureArea interpolator="ios" style={styles.container}>
@@ -42,10 +42,7 @@ export function MessageList({ conversation, rows, highlightRequest }: MessageLis
         inverted
         data={rows}
         renderItem={({ item: { key, ...row } }) => (
-          <MessageRow
-            {...row}
-            highlight={key === highlight.rowKey && <RowHighlight onLayout={highlight.handleLayout} />}
-          />
+          <MessageRow {...row} marker={key === scrollTarget.rowKey && scrollTarget.marker} />
         )}
         initialNumToRender={INITIAL_ROW_COUNT}
         removeClippedSubviews={false}
@@ -67,6 +64,8 @@ export function MessageList({ conversation, rows, highlightRequest }: MessageLis
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
+        // In an inverted list, a tap on the iOS status bar would scroll to the bottom.
+        scrollsToTop={false}
       />
       {!isAtLatest && <JumpToLatestButton inboundCount={conversation.inboundCount} onPress={jumpToLatest} />}
     </KeyboardGestureArea>

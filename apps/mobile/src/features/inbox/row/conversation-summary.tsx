@@ -2,10 +2,11 @@ import type { Conversation } from '@inbox/domain';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../ui/display/avatar';
 import { CountBadge } from '../../../ui/display/count-badge';
 import { Icon } from '../../../ui/display/icon';
+import { LabeledGraphic } from '../../../ui/display/labeled-graphic';
 import { useContactName } from '../../conversation/contact-name';
 import { HighlightedText } from '../search/highlighted-text';
 import { RowAssignee } from './row-assignee';
@@ -38,9 +39,9 @@ export function ConversationSummary({
           style={styles.name}
         />
         {tracked && (
-          <View role="img" aria-label={t('row.tracked')}>
+          <LabeledGraphic label={t('row.tracked')}>
             <Icon icon={Star} size={15} color="star" isFilled />
-          </View>
+          </LabeledGraphic>
         )}
       </RowLine>
       <RowLine trailing={<CountBadge count={unreadCount} />}>

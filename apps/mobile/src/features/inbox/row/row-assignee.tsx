@@ -1,9 +1,10 @@
 import { size } from '@inbox/design-tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMember } from '../../../store/server-api';
 import { Avatar, UnassignedAvatar } from '../../../ui/display/avatar';
+import { LabeledGraphic } from '../../../ui/display/labeled-graphic';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
 import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
 
@@ -14,13 +15,13 @@ export function RowAssignee({ assigneeId }: { assigneeId: string | null }): Reac
 
   if (assigneeId === null) {
     return (
-      <View role="img" aria-label={t('common:unassigned')}>
+      <LabeledGraphic label={t('common:unassigned')}>
         <UnassignedAvatar />
-      </View>
+      </LabeledGraphic>
     );
   }
   return (
-    <View role="img" aria-label={t('row.assignedTo', { name: firstName })} style={styles.assignee}>
+    <LabeledGraphic label={t('row.assignedTo', { name: firstName })} style={styles.assignee}>
       <Text
         variant="caption"
         color="textSecondary"
@@ -36,7 +37,7 @@ export function RowAssignee({ assigneeId }: { assigneeId: string | null }): Reac
         imageUrl={member?.avatarUrl}
         size={size.avatarAssignee}
       />
-    </View>
+    </LabeledGraphic>
   );
 }
 

@@ -14,13 +14,13 @@ import { useOpenUrl } from '../../../../ui/use-open-url';
 import { BubbleCard } from '../../bubble/bubble-parts';
 import { createEmailUrl, createPhoneUrl } from '../external-links';
 
-interface ContactCardProps {
+interface SharedContactCardProps {
   name: string | null;
   phones: string[];
   emails: string[];
 }
 
-export function ContactCard({ name, phones, emails }: ContactCardProps): ReactNode {
+export function SharedContactCard({ name, phones, emails }: SharedContactCardProps): ReactNode {
   const { t } = useTranslation('conversation');
   return (
     <BubbleCard style={styles.card}>

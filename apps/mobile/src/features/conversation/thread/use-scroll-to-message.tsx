@@ -1,50 +1,56 @@
-import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
-import type { FlatList } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode, type RefObject } from 'react';
+import { View, type FlatList } from 'react-native';
 import { useAppDispatch } from '../../../store/hooks';
 import { loadMessagesAround } from '../../../store/messages/message-thunks';
 import { useErrorToast } from '../../requests/use-error-toast';
+import { RowHighlight } from '../rows/message-row';
 import { findRowIndex, type ThreadRow } from './thread-rows';
 
 const HIGHLIGHT_DURATION_MS = 2000;
 const SCROLL_RETRY_INTERVAL_MS = 100;
+/** In the inverted list, 0 is the bottom of the viewport and 1 is its top. */
+const VIEW_POSITIONS = { message: 0.5, unreadDivider: 1 };
 
 /** An object, so that a second request for the same sequence is a new value. */
-export interface HighlightRequest {
+export interface ScrollRequest {
   conversationId: string;
   sequence: number;
+  /** Only a `message` is highlighted. */
+  target: keyof typeof VIEW_POSITIONS;
 }
 
-interface MessageHighlight {
+interface ScrollTarget {
   rowKey: string | undefined;
-  /** Reports that the row with `rowKey` has been measured. */
-  handleLayout: () => void;
+  /** The row with `rowKey` renders it. It reports when that row has been measured. */
+  marker: ReactNode;
 }
 
-/** Loads the requested message if necessary, scrolls to it, and highlights it for a moment. */
-export function useMessageHighlight(
+/** Loads the requested message if necessary, and scrolls to it. `rowKey` is set for the duration of the highlight. */
+export function useScrollToMessage(
   listRef: RefObject<FlatList<ThreadRow> | null>,
   rows: ThreadRow[],
-  request: HighlightRequest | null,
-): MessageHighlight {
+  request: ScrollRequest | null,
+): ScrollTarget {
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
-  const [measuredRequest, setMeasuredRequest] = useState<HighlightRequest | null>(null);
-  const [completedRequest, setCompletedRequest] = useState<HighlightRequest | null>(null);
+  const [measuredRequest, setMeasuredRequest] = useState<ScrollRequest | null>(null);
+  const [completedRequest, setCompletedRequest] = useState<ScrollRequest | null>(null);
 
   const activeRequest = request === completedRequest ? null : request;
   const rowIndex = activeRequest ? findRowIndex(rows, activeRequest.sequence) : -1;
   const rowKey = rows[rowIndex]?.key;
   const isRowMeasured = request === measuredRequest;
 
-  const loadMessage = useEffectEvent(({ conversationId, sequence }: HighlightRequest) => {
+  const loadMessage = useEffectEvent(({ conversationId, sequence }: ScrollRequest) => {
     dispatch(loadMessagesAround(conversationId, sequence)).catch((error: unknown) => {
       setCompletedRequest(request);
       showError(error);
     });
   });
   const scrollToRow = useEffectEvent(() => {
-    if (rowKey !== undefined) {
-      listRef.current?.scrollToIndex({ index: rowIndex, viewPosition: 0.5, animated: false });
+    if (activeRequest && rowKey !== undefined) {
+      const viewPosition = VIEW_POSITIONS[activeRequest.target];
+      listRef.current?.scrollToIndex({ index: rowIndex, viewPosition, animated: false });
     }
   });
 
@@ -66,5 +72,11 @@ export function useMessageHighlight(
     return () => clearTimeout(highlightTimer);
   }, [activeRequest, rowKey, isRowMeasured]);
 
-  return { rowKey, handleLayout: () => setMeasuredRequest(request) };
+  // Memoized, so that a render of the list does not re-render the row.
+  const marker = useMemo(() => {
+    const Marker = request?.target === 'message' ? RowHighlight : View;
+    return <Marker onLayout={() => setMeasuredRequest(request)} />;
+  }, [request]);
+
+  return { rowKey, marker };
 }
