@@ -1,20 +1,10 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { toCamelCase } from './column-names';
+import { getStatementName } from './statement-names';
 
-/** Each connection keeps its prepared statements in PostgreSQL's memory. Further statements run unprepared. */
-const MAX_STATEMENT_COUNT = 500;
-/** A statement with more parameters has a list of values, so its text rarely repeats. */
-const MAX_PARAMETER_COUNT = 40;
 /** PostgreSQL's code for "cached plan must not change result type". */
 const STALE_STATEMENT_ERROR_CODE = '0A000';
-/**
- * PostgreSQL can reuse one plan for every call of a prepared statement. The best plan for a page or a search depends
- * on the workspace's size and the filter values, so such a statement is planned for each call.
- */
-const PAGE_QUERY_PATTERN = /limit \$\d/;
-
-const statementNames = new Map<string, string>();
 
 /** Runs Kysely's queries as named statements, which PostgreSQL parses once for each connection. */
 export function createPreparingPool(pool: pg.Pool): PostgresPool {
@@ -40,16 +30,6 @@ function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
     query: executeQuery as PostgresPoolClient['query'],
     release: (shouldDestroy) => client.release(hasStaleStatement || shouldDestroy),
   };
-}
-
-function getStatementName(text: string, values: unknown[]): string | undefined {
-  if (values.length === 0 || values.length > MAX_PARAMETER_COUNT || PAGE_QUERY_PATTERN.test(text)) {
-    return undefined;
-  }
-  if (!statementNames.has(text) && statementNames.size < MAX_STATEMENT_COUNT) {
-    statementNames.set(text, `statement_${statementNames.size}`);
-  }
-  return statementNames.get(text);
 }
 
 function toRows({ fields, rows }: pg.QueryArrayResult<unknown[]>): object[] {

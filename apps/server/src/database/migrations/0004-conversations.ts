@@ -84,6 +84,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       template_id uuid references templates on delete set null,
       template_vars text[],
       reaction text,
+      reacted_at timestamptz(3),
       status text not null check (status in ('pending', 'sent', 'delivered', 'read', 'failed')),
       error_code text check ((error_code is not null) = (status = 'failed')),
       delivery_attempt integer not null default 0,

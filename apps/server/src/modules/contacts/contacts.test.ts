@@ -78,6 +78,12 @@ describe('GET /contacts', async () => {
     expect(await listNames(agent, { cursor: firstPage.body.nextCursor })).toEqual(['فاطمة', 'مُحَمَّد', 'مصطفى']);
   });
 
+  it('continues a search after the cursor', async () => {
+    const firstPage = await agent.get('/contacts?search=had&limit=1');
+
+    expect(await listNames(agent, { search: 'had', cursor: firstPage.body.nextCursor })).toEqual(['Omar Fahad']);
+  });
+
   it.each([
     ['احمد', ['أحمد']],
     ['فاطمه', ['فاطمة']],

@@ -46,6 +46,12 @@ describe.each(['a restricted agent', 'a member of another workspace'])('%s', (vi
     },
   );
 
+  it('gets no row by filtering on its assignee', async () => {
+    const response = await viewer.get(`/conversations?assignee=${thread.colleague.userId}`);
+
+    expect(response.body.items).toEqual([]);
+  });
+
   it('has no unread count for the conversation', async () => {
     const response = await viewer.get('/workspaces');
 
