@@ -31,8 +31,13 @@ export async function createLocalDatabase(databaseName: string, templateName = '
   return databaseUrl.href;
 }
 
+/** `drop database … with (force)` fails while autovacuum runs, unless the role is a superuser. */
 export async function dropLocalDatabase(databaseName: string): Promise<void> {
-  await executeStatement(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+  await executeStatement(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = ${pg.escapeLiteral(databaseName)} and usename = current_user
+  `);
+  await executeStatement(`drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
 
 async function executeStatement(statement: string): Promise<void> {
