@@ -35,7 +35,6 @@ export const errorCodeSchema = z.enum([
 
   'assignment_conflict',
   'assignee_not_member',
-  'no_flow_configured',
   'invalid_flow',
 
   'client_id_conflict',

@@ -49,7 +49,6 @@ export const errors = {
     provider_error: 'The channel didn’t accept the request. Try again in a moment.',
     assignment_conflict: 'A teammate has already taken this conversation.',
     assignee_not_member: 'This person has left the workspace. Choose someone else.',
-    no_flow_configured: 'This channel has no bot flow. Ask your administrator to add one.',
     invalid_flow: 'This flow has a problem. Ask your administrator to check it.',
     client_id_conflict: 'This message couldn’t be saved. Copy it and send it again.',
     contact_blocked: 'This contact is blocked. Unblock them to send messages.',
