@@ -1,10 +1,7 @@
-import { idSchema, timestampSchema, type Page, type PageQuery } from '@inbox/domain';
+import type { Page, PageQuery } from '@inbox/domain';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { Tables } from './database';
-import { createPage, decodeCursor } from './pagination';
-
-const timeSortKeySchema = z.tuple([timestampSchema.transform((timestamp) => new Date(timestamp)), idSchema]);
+import { createPage, decodeCursor, timeSortKeySchema } from './pagination';
 
 /** Loads one page of `query`, ordered by `createdAt` and then by ID. */
 export async function loadPageInCreationOrder<Table extends keyof Tables, Row extends { id: string; createdAt: Date }>(

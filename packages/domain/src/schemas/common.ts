@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const DEFAULT_PAGE_SIZE = 40;
 export const MAX_PAGE_SIZE = 100;
 export const MAX_NAME_LENGTH = 200;
+/** A cursor can hold a normalized name, and normalization expands one character to at most 33 bytes. */
+const MAX_CURSOR_LENGTH = 10_000;
 const MAX_POSTGRES_INTEGER = 2_147_483_647;
 
 export const idSchema = z.uuid().toLowerCase();
@@ -39,7 +41,7 @@ export const idParamsSchema = z.object({ id: idSchema });
 
 export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
-  cursor: z.string().max(2000).optional(),
+  cursor: z.string().max(MAX_CURSOR_LENGTH).optional(),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 

@@ -1,16 +1,13 @@
-import { idSchema, timestampSchema, type ContactNote, type Page, type PageQuery } from '@inbox/domain';
+import type { ContactNote, Page, PageQuery } from '@inbox/domain';
 import { sql, type Selectable, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import type { Database, Tables } from '../../database/database';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { createPage, decodeCursor, timeSortKeySchema } from '../../database/pagination';
 import { ForbiddenError, NotFoundError } from '../../http/api-errors';
 import type { AuthenticatedMember } from '../auth/authentication';
 import { lockAuthorizedContact } from './contact-access';
 import { applyContactChanges } from './contact-changes';
 import { getContact } from './contact-queries';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function listContactNotes(
   database: Database,
@@ -21,8 +18,8 @@ export async function listContactNotes(
   const contact = await getContact(database, workspaceId, contactId);
   let query = database.selectFrom('contactNotes').selectAll().where('contactId', '=', contact.id);
   if (cursor !== undefined) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(sql<SqlBool>`(created_at, id) < (${new Date(createdAt)}, ${id})`);
+    const [createdAt, id] = decodeCursor(cursor, timeSortKeySchema);
+    query = query.where(sql<SqlBool>`(created_at, id) < (${createdAt}, ${id})`);
   }
   const rows = await query
     .orderBy('createdAt', 'desc')
