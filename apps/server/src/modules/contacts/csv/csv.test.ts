@@ -34,6 +34,8 @@ describe('import', () => {
     ['Windows line ends', cleanFile.replaceAll('\n', '\r\n')],
     ['title rows', `Customers, January\n\n${cleanFile.replaceAll(',', ';')}`],
     ['empty rows', cleanFile.replaceAll('\n', '\n,,\n\n')],
+    ['a total row', `${cleanFile}Total,2,\n`],
+    ['a separator row', `${cleanFile}=====,,\n`],
     ['a repeated header', `${cleanFile}Name,Phone,Email\n`],
     ['other header spellings', cleanFile.replace('Name,Phone,Email', 'FULL_NAME, Mobile No. ,E-mail (optional)')],
     ['Arabic headers', cleanFile.replace('Name,Phone,Email', 'الاسم,رقم الجوال,البريد الإلكتروني')],

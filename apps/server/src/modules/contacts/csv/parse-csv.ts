@@ -15,6 +15,7 @@ import { inferValueFormat } from './value-format';
 const DELIMITERS = [',', ';', '\t', '|', '؛'];
 /** The delimiter and the header are looked for in this many rows from the top. */
 const LEADING_ROW_COUNT = 30;
+const TOTAL_LABEL_PATTERN = /^((grand |sub)?totals?|المجموع|ال[إا]جمالي):?$/i;
 const EMAIL_OR_PHONE_PATTERN = /@|\p{Number}{7}/u;
 
 /** Reads a contact list as a spreadsheet program saves it: with any delimiter, title rows and empty rows. */
@@ -29,7 +30,7 @@ export function parseCsv(file: Buffer, customFields: CustomField[]): ParsedCsv {
   const headerIndex = findHeaderIndex(allRows, customFields);
   const headers = allRows[headerIndex]?.cells ?? [];
   const headerLine = headers.join();
-  const rows = allRows.slice(headerIndex + 1).filter(({ cells }) => cells.join() !== headerLine);
+  const rows = allRows.slice(headerIndex + 1).filter(({ cells }) => cells.join() !== headerLine && !isTotalRow(cells));
   if (rows.length === 0) {
     throw createCsvError('no_rows', 'The file has no data rows.');
   }
@@ -65,7 +66,7 @@ function readRows(text: string, delimiter: string): ImportRow[] {
 
   const rows = data
     .map((cells, rowIndex) => ({ rowNumber: rowIndex + 1, cells }))
-    .filter(({ cells }) => cells.some((cell) => cell !== ''));
+    .filter(({ cells }) => cells.some((cell) => /[\p{Letter}\p{Number}]/u.test(cell)));
   if (countColumns(rows) > MAX_CSV_COLUMN_COUNT) {
     throw createCsvError('too_many_columns', `The file has more than ${MAX_CSV_COLUMN_COUNT} columns.`);
   }
@@ -81,11 +82,19 @@ function findHeaderIndex(rows: ImportRow[], customFields: CustomField[]): number
     rowIndex,
     targetCount: suggestColumnTargets(cells, customFields).filter((target) => target !== null).length,
     cellCount: cells.filter((cell) => cell !== '').length,
-    hasContactData: cells.some((cell) => EMAIL_OR_PHONE_PATTERN.test(cell.replace(/[ -]/g, ''))),
+    isContact: hasEmailOrPhone(cells),
   }));
   candidates.sort((first, second) => second.targetCount - first.targetCount || second.cellCount - first.cellCount);
   const [header] = candidates;
-  return header === undefined || header.hasContactData ? -1 : header.rowIndex;
+  return header === undefined || header.isContact ? -1 : header.rowIndex;
+}
+
+function isTotalRow(cells: string[]): boolean {
+  return TOTAL_LABEL_PATTERN.test(cells[0] ?? '') && !hasEmailOrPhone(cells);
+}
+
+function hasEmailOrPhone(cells: string[]): boolean {
+  return cells.some((cell) => EMAIL_OR_PHONE_PATTERN.test(cell.replace(/[ -]/g, '')));
 }
 
 function countColumns(rows: ImportRow[]): number {
