@@ -1,4 +1,11 @@
-import { formatDate, formatDayAndTime, formatDuration, formatListTimestamp, formatTimeAgo } from './date-formats';
+import {
+  formatDate,
+  formatDayAndTime,
+  formatDeadline,
+  formatDuration,
+  formatListTimestamp,
+  formatTimeAgo,
+} from './date-formats';
 
 const NOW = '2027-03-20T19:30:00';
 
@@ -24,9 +31,18 @@ it('names the next day', () => {
 });
 
 it.each([
+  ['2027-03-21T09:00:00', 'en', 'tomorrow, 09:00'],
+  ['2027-03-21T09:00:00', 'ar', 'الغد، 9:00 ص'],
+  ['2027-03-23T09:00:00', 'en', 'Tuesday, 09:00'],
+] as const)('formats the deadline %s in %s as %s', (date, language, expected) => {
+  expect(formatDeadline(date, NOW, language)).toBe(expected);
+});
+
+it.each([
   ['2027-03-20T19:29:30', 'Just now'],
   ['2027-03-20T19:35:00', 'Just now'],
   ['2027-03-17T10:00:00', '3 days ago'],
+  ['2027-02-27T10:00:00', '27 February'],
 ])('formats the age of %s as %s', (date, expected) => {
   expect(formatTimeAgo(date, NOW, 'en')).toBe(expected);
 });

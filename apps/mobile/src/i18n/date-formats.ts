@@ -18,6 +18,11 @@ const SECONDS_PER_MINUTE = 60;
 // Unlike Intl, date-fns gives Gregorian dates with Western digits whatever the region of the device.
 const LOCALES: Record<Language, Locale> = { en: enUS, ar };
 const TIME_PATTERNS: Record<Language, string> = { en: 'HH:mm', ar: 'h:mm a' };
+const DAY_KEYS_BY_OFFSET = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
 
 function formatPattern(date: DateInput, pattern: string, language: Language): string {
   return format(date, pattern, { locale: LOCALES[language] });
@@ -36,11 +41,9 @@ export function formatDate(date: DateInput, language: Language): string {
 /** "Today", "Yesterday", "Tomorrow", the weekday within a week of `now`, or else the date. */
 export function formatDay(date: DateInput, now: DateInput, language: Language): string {
   const dayOffset = differenceInCalendarDays(date, now);
-  if (dayOffset === 0) {
-    return i18n.t('today', { lng: language });
-  }
-  if (Math.abs(dayOffset) === 1) {
-    return i18n.t(dayOffset < 0 ? 'yesterday' : 'tomorrow', { lng: language });
+  const dayKey = DAY_KEYS_BY_OFFSET.get(dayOffset);
+  if (dayKey) {
+    return i18n.t(dayKey, { lng: language });
   }
   if (Math.abs(dayOffset) < DAYS_PER_WEEK) {
     return formatPattern(date, 'EEEE', language);
@@ -51,6 +54,13 @@ export function formatDay(date: DateInput, now: DateInput, language: Language): 
 /** "Tomorrow, 09:00". */
 export function formatDayAndTime(date: DateInput, now: DateInput, language: Language): string {
   return i18n.t('dayAndTime', { day: formatDay(date, now, language), time: formatTime(date, language), lng: language });
+}
+
+/** "tomorrow, 09:00", to follow "until". English drops the capital letter there, and Arabic needs a noun. */
+export function formatDeadline(date: DateInput, now: DateInput, language: Language): string {
+  const dayKey = DAY_KEYS_BY_OFFSET.get(differenceInCalendarDays(date, now));
+  const day = dayKey ? i18n.t(`daysInSentence.${dayKey}`, { lng: language }) : formatDay(date, now, language);
+  return i18n.t('dayAndTime', { day, time: formatTime(date, language), lng: language });
 }
 
 /** The shortest form, for list rows: the time today, the day within a week, or else the date. */
@@ -65,10 +75,13 @@ export function formatListTimestamp(date: DateInput, now: DateInput, language: L
   return formatPattern(date, isSameYear(date, now) ? 'd MMM' : 'd/M/yyyy', language);
 }
 
-/** "3 days ago", for a `date` in the past. */
+/** "3 days ago" within a week before `now`, or else the date. */
 export function formatTimeAgo(date: DateInput, now: DateInput, language: Language): string {
   if (differenceInMinutes(now, date) < 1) {
     return i18n.t('justNow', { lng: language });
+  }
+  if (differenceInCalendarDays(now, date) >= DAYS_PER_WEEK) {
+    return formatDay(date, now, language);
   }
   return formatDistanceStrict(date, now, { addSuffix: true, roundingMethod: 'floor', locale: LOCALES[language] });
 }

@@ -45,6 +45,8 @@ export function RestrictionNotice({ conversation, restriction, onAddNote }: Rest
   const name = useContactFirstName(conversation.contact);
   const draft = useAppSelector((state) => selectDraft(state, conversation.id, 'reply'));
   const noticeName = getNoticeName(conversation, restriction);
+  const canSendTemplate = noticeName === 'template_required' || noticeName === 'first_message';
+  const canUnblock = noticeName === 'contact_blocked';
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.notice}>
@@ -63,14 +65,14 @@ export function RestrictionNotice({ conversation, restriction, onAddNote }: Rest
         </View>
       </View>
       <View style={styles.actions}>
-        {(noticeName === 'template_required' || noticeName === 'first_message') && (
+        {canSendTemplate && (
           <Button icon={LayoutTemplate} label={t('templates:title')} onPress={openTemplates} style={styles.primary} />
         )}
-        {noticeName === 'contact_blocked' && <UnblockButton conversation={conversation} />}
+        {canUnblock && <UnblockButton conversation={conversation} />}
         <Button
           variant="secondary"
           icon={StickyNote}
-          label={t('shortNote')}
+          label={t(canSendTemplate || canUnblock ? 'shortNote' : 'note')}
           aria-label={t('note')}
           onPress={onAddNote}
           style={styles.secondary}

@@ -2,6 +2,8 @@ import { localePreferenceSchema, themePreferenceSchema } from '@inbox/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Languages from 'lucide-react-native/icons/languages';
 import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sun from 'lucide-react-native/icons/sun';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '../../i18n/i18n';
@@ -12,6 +14,8 @@ import { ListRow } from '../../ui/layout/list-row';
 import { OptionRow } from '../../ui/sheets/option-row';
 import { Sheet } from '../../ui/sheets/sheet';
 import { changeAppearance } from './settings-thunks';
+
+const THEME_ICONS = { light: Sun, dark: Moon, system: Smartphone };
 
 export function AppearanceSettings(): ReactNode {
   const { t } = useTranslation('settings');
@@ -31,6 +35,7 @@ export function AppearanceSettings(): ReactNode {
         icon={Moon}
         label={t('appearance.theme')}
         options={themePreferenceSchema.options}
+        optionIcons={THEME_ICONS}
         selectedOption={preferences.theme}
         getOptionLabel={(theme) => t(`appearance.${theme}`)}
         onSelect={(theme) => dispatch(changeAppearance({ theme }))}
@@ -39,10 +44,11 @@ export function AppearanceSettings(): ReactNode {
   );
 }
 
-interface PreferenceRowProps<Option> {
+interface PreferenceRowProps<Option extends string> {
   icon: LucideIcon;
   label: string;
   options: Option[];
+  optionIcons?: Record<Option, LucideIcon>;
   selectedOption: Option;
   getOptionLabel: (option: Option) => string;
   onSelect: (option: Option) => void;
@@ -52,6 +58,7 @@ function PreferenceRow<Option extends string>({
   icon,
   label,
   options,
+  optionIcons,
   selectedOption,
   getOptionLabel,
   onSelect,
@@ -76,6 +83,7 @@ function PreferenceRow<Option extends string>({
         {options.map((option) => (
           <OptionRow
             key={option}
+            icon={optionIcons?.[option]}
             label={getOptionLabel(option)}
             isSelected={option === selectedOption}
             onPress={() => selectOption(option)}

@@ -7,16 +7,21 @@ export function humanizeIdentifier(identifier: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
+export function getBodyVariableLabel(name: string, t: TFunction<'templates'>): string {
+  return isPositionalVariable(name) ? t('variables.position', { position: name }) : humanizeIdentifier(name);
+}
+
 /** Returns one label per variable, in the order of `templateVars`. */
 export function getVariableLabels(template: Template, t: TFunction<'templates'>): string[] {
   return getTemplateVariables(template).map(({ component, name, buttonIndex }) => {
     if (buttonIndex !== null) {
       return t('variables.button', { name: template.buttons[buttonIndex]?.text });
     }
-    if (!isPositionalVariable(name)) {
-      const label = humanizeIdentifier(name);
-      return component === 'header' ? t('variables.namedHeader', { name: label }) : label;
+    if (component !== 'header') {
+      return getBodyVariableLabel(name, t);
     }
-    return component === 'header' ? t('variables.header') : t('variables.position', { position: name });
+    return isPositionalVariable(name)
+      ? t('variables.header')
+      : t('variables.namedHeader', { name: humanizeIdentifier(name) });
   });
 }

@@ -1,5 +1,5 @@
 import { radius, spacing } from '@inbox/design-tokens';
-import { normalizeSearchText, TEMPLATE_VARIABLE_PATTERN, type Template } from '@inbox/domain';
+import { isolateText, normalizeSearchText, TEMPLATE_VARIABLE_PATTERN, type Template } from '@inbox/domain';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import { Pressable } from '../../ui/controls/pressable';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { SearchField } from '../../ui/forms/search-field';
-import { Text } from '../../ui/text/text';
+import { Text, TextSpan } from '../../ui/text/text';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { NoMatchText } from '../conversation-actions/sheet-texts';
 import { TemplateChips } from './template-chips';
-import { humanizeIdentifier } from './template-labels';
+import { getBodyVariableLabel, humanizeIdentifier } from './template-labels';
 
 /** The list is not virtualized, and Meta allows thousands of templates. Search reaches the others. */
 const MAX_ROW_COUNT = 100;
@@ -45,14 +45,32 @@ export function TemplateList({ templates, onSelect }: TemplateListProps): ReactN
             </Text>
             <TemplateChips template={template} />
           </View>
-          <Text variant="subhead" color="textSecondary" align="content" numberOfLines={2}>
-            {template.body.replace(TEMPLATE_VARIABLE_PATTERN, '[…]')}
-          </Text>
+          <BodyExcerpt body={template.body} />
         </Pressable>
       ))}
       {matches.length === 0 && <NoMatchText>{t('noMatch')}</NoMatchText>}
       {matches.length > MAX_ROW_COUNT && <NoMatchText>{t('searchForMore')}</NoMatchText>}
     </View>
+  );
+}
+
+function BodyExcerpt({ body }: { body: string }): ReactNode {
+  const { t } = useTranslation('templates');
+  const literalText = body.replace(TEMPLATE_VARIABLE_PATTERN, '');
+  // The pattern's capture group puts the variable names at the odd indexes.
+  const parts = body.split(TEMPLATE_VARIABLE_PATTERN);
+  return (
+    <Text variant="subhead" color="textSecondary" align="content" content={literalText} numberOfLines={2}>
+      {parts.map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <TextSpan key={index} color="accentText" weight={500}>
+            {isolateText(getBodyVariableLabel(part, t))}
+          </TextSpan>
+        ),
+      )}
+    </Text>
   );
 }
 

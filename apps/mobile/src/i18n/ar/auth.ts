@@ -31,11 +31,11 @@ export const auth = {
     insecure: 'يلزم عنوان آمن يبدأ بـ https.',
   },
   reset: {
-    emailTitle: 'استعادة كلمة المرور',
+    emailTitle: 'إعادة تعيين كلمة المرور',
     emailDescription: 'سنرسل رمز تحقق إلى بريدك الإلكتروني.',
     sendCode: 'إرسال الرمز',
     codeTitle: 'رمز التحقق',
-    codeDescription: 'إن كان للبريد {{email, isolate}} حساب، فسيصله رمز خلال لحظات.',
+    codeDescription: 'إن كان البريد {{email, isolate}} مسجّلًا لدينا، فسيصله رمز خلال لحظات.',
     resendCode: 'إرسال رمز جديد',
     codeResent: 'الرمز الجديد في طريقه إليك',
     changeEmail: 'تغيير البريد',

@@ -30,6 +30,7 @@ export const common = {
   today: 'اليوم',
   yesterday: 'أمس',
   tomorrow: 'غدًا',
+  daysInSentence: { today: 'اليوم', yesterday: 'أمس', tomorrow: 'الغد' },
   justNow: 'الآن',
   dayAndTime: '{{day}}، {{time}}',
 

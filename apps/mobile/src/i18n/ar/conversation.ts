@@ -74,7 +74,7 @@ export const conversation = {
     unreadDivider: 'رسائل غير مقروءة',
     jumpToLatest: 'الانتقال إلى أحدث رسالة',
     pageFailed: 'تعذّر تحميل المزيد من الرسائل',
-    emptyTitle: 'لا رسائل بعد',
+    emptyTitle: 'لا توجد رسائل بعد',
     emptyMessage: 'ستظهر هنا محادثتك مع {{name, isolate}}.',
   },
 
@@ -107,7 +107,7 @@ export const conversation = {
     note: 'لا يراها إلا فريقك',
     buttonReply: 'رد بالضغط على زر',
     formReply: 'إجابات النموذج',
-    link: 'رابط تمت مشاركته',
+    link: 'رابط مشارَك',
     openMap: 'فتح في الخرائط',
     orderTotal: 'الإجمالي',
     unsupported: 'لا يمكن عرض هذا النوع من الرسائل هنا. يمكنك طلب إرسالها نصًا أو صورة.',

@@ -24,7 +24,7 @@ export const inbox = {
 
   empty: {
     title: 'لا توجد محادثات بعد',
-    message: 'عندما يراسلك عميل عبر إحدى قنواتك، ستظهر المحادثة هنا.',
+    message: 'تظهر المحادثات هنا عندما يراسلك العملاء عبر قنواتك.',
     filteredTitle: 'لا توجد محادثات تطابق هذه التصفية',
     filteredMessage: 'يمكنك إزالة أحد الخيارات أو مسحها كلها.',
   },
@@ -35,7 +35,7 @@ export const inbox = {
     sharedContent: 'محتوى مشارَك',
     notSent: 'لم تُرسل',
     tracked: 'قيد المتابعة',
-    blocked: 'محظور',
+    blocked: 'محظورة',
     assignedTo: 'مسندة إلى {{name}}',
     timeToReply: 'الرد خلال {{duration}}',
     waiting: 'تنتظر منذ {{duration}}',
@@ -92,7 +92,7 @@ export const inbox = {
   },
 
   unsent: {
-    banner_zero: 'لم تُرسل {{count}} رسالة',
+    banner_zero: 'لا توجد رسائل غير مرسلة',
     banner_one: 'رسالة واحدة لم تُرسل',
     banner_two: 'رسالتان لم تُرسلا',
     banner_few: '{{count}} رسائل لم تُرسل',

@@ -30,6 +30,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
+  daysInSentence: { today: 'today', yesterday: 'yesterday', tomorrow: 'tomorrow' },
   justNow: 'Just now',
   dayAndTime: '{{day}}, {{time}}',
 

@@ -44,7 +44,7 @@ export const contacts = {
 
   tags: {
     add: 'Add tag',
-    none: 'No tags yet. An administrator creates them in the web console.',
+    none: 'No tags yet. An administrator creates them in the admin console.',
   },
 
   notes: {

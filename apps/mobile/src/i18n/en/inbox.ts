@@ -12,7 +12,7 @@ export const inbox = {
     status: 'Status',
     channel: 'Channel',
     anyone: 'Anyone',
-    noChannels: 'No channel is connected yet. An administrator can add one in the web console.',
+    noChannels: 'No channel is connected yet. An administrator can add one in the admin console.',
     me: 'Me',
     selectionCount: '{{label}} · {{selectedCount}}',
     clear: 'Clear filters',
@@ -64,7 +64,7 @@ export const inbox = {
 
   markAllRead: {
     title: 'Mark everything as read?',
-    message: 'This covers every conversation in this workspace, only for you. Needs reply stays as it is.',
+    message: 'This covers every conversation in this workspace, only for you. The “Needs reply” list doesn’t change.',
     done: 'All conversations marked as read',
   },
 

@@ -1,8 +1,8 @@
 import { spacing } from '@inbox/design-tokens';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from '../theme/theme';
+import { StyleSheet, View } from 'react-native';
+import { EndEdgeFade } from '../display/end-edge-fade';
 import { FilterChipRow } from './filter-chip';
 import { IconButton } from './icon-button';
 
@@ -15,15 +15,14 @@ interface ResettableChipRowProps {
 
 /** The reset button is outside the scroll view, so that a filter whose chip is off screen never hides rows unnoticed. */
 export function ResettableChipRow({ isFiltered, resetLabel, onReset, children }: ResettableChipRowProps): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
         <FilterChipRow>{children}</FilterChipRow>
+        {isFiltered && <EndEdgeFade />}
       </View>
       {isFiltered && (
         <View style={styles.reset}>
-          <View style={styles.separator} />
           <IconButton icon={FunnelX} iconSize={20} color="accentText" label={resetLabel} onPress={onReset} />
         </View>
       )}
@@ -31,9 +30,8 @@ export function ResettableChipRow({ isFiltered, resetLabel, onReset, children }:
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xxs },
   chips: { flex: 1 },
-  reset: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs, paddingEnd: spacing.xs },
-  separator: { width: 1, height: 34, backgroundColor: colors.border },
-}));
+  reset: { paddingEnd: spacing.xs },
+});

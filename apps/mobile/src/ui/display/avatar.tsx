@@ -11,8 +11,8 @@ import { Initials } from './initials';
 
 const MIN_SIZE_FOR_TWO_INITIALS = 32;
 const PERSON_ICON_SIZE_RATIO = 0.55;
-const CHANNEL_ICON_SIZE = 18;
-const CHANNEL_RING_SIZE = 22;
+const CHANNEL_ICON_SIZE_RATIO = 0.38;
+const CHANNEL_RING_WIDTH = 2;
 
 interface AvatarProps {
   /** Selects the colors. */
@@ -38,6 +38,8 @@ export function Avatar({
   const { background, foreground } = getAvatarColors(id, scheme);
   const initialCount = size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2;
   const initials = Array.from(getInitials(name)).slice(0, initialCount).join('');
+  const channelIconSize = Math.round(size * CHANNEL_ICON_SIZE_RATIO);
+  const channelRingSize = channelIconSize + 2 * CHANNEL_RING_WIDTH;
 
   return (
     <Circle size={size} backgroundColor={background}>
@@ -50,8 +52,8 @@ export function Avatar({
         <Image source={{ uri: imageUrl }} style={[StyleSheet.absoluteFill, { borderRadius: size / 2 }]} />
       ) : null}
       {channelType && (
-        <Circle size={CHANNEL_RING_SIZE} backgroundColor={colors[ringColor]} style={styles.channelRing}>
-          <ChannelIcon type={channelType} size={CHANNEL_ICON_SIZE} />
+        <Circle size={channelRingSize} backgroundColor={colors[ringColor]} style={styles.channelRing}>
+          <ChannelIcon type={channelType} size={channelIconSize} />
         </Circle>
       )}
     </Circle>

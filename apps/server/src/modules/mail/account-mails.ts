@@ -45,7 +45,7 @@ export function composeInvitationMail(
   const textByLanguage: Record<Language, CodeMailText> = {
     en: {
       subject: `You’re invited to join ${workspaceName}`,
-      introduction: `${inviterName} invited you to answer customers with the team. Open the app, choose the invitation option on the sign-in screen and enter this code.`,
+      introduction: `${inviterName} invited you to answer customers with the team. Open the app, tap “I have an invitation code” and enter this code.`,
       footnotes: [
         `Server address: ${serverUrl}`,
         `The code expires in ${lifetime}. If you weren’t expecting this invitation, ignore this email.`,
@@ -53,7 +53,7 @@ export function composeInvitationMail(
     },
     ar: {
       subject: `دعوة للانضمام إلى ${isolateText(workspaceName)}`,
-      introduction: `وصلتك دعوة من ${isolateText(inviterName)} للرد على العملاء مع الفريق. للانضمام، يُرجى فتح التطبيق واختيار الدعوة من شاشة تسجيل الدخول ثم إدخال هذا الرمز.`,
+      introduction: `وصلتك دعوة من ${isolateText(inviterName)} للرد على العملاء مع الفريق. للانضمام، يُرجى فتح التطبيق واختيار «لديّ رمز دعوة» ثم إدخال هذا الرمز.`,
       footnotes: [
         // The URL is not isolated, because invisible direction marks would be copied with it.
         `عنوان الخادم: ${serverUrl}`,

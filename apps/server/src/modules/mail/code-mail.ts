@@ -25,6 +25,10 @@ export function renderCodeMail(
   const codeStyle = `margin:24px 0;padding:16px;border-radius:12px;background:${colors.accentSoft};color:${colors.accentText}`;
   const html = `<!doctype html>
 <html lang="${language}">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+  </head>
   <body style="margin:0;padding:24px 16px;background:${colors.backgroundGrouped};color:${colors.text};font:16px/1.6 system-ui,Tahoma,sans-serif">
     <div dir="${language === 'ar' ? 'rtl' : 'ltr'}" style="max-width:440px;margin:auto;padding:28px;border-radius:16px;background:${colors.surface}">
       <h1 style="margin:0 0 12px;font-size:22px;line-height:1.35">${escapeHtml(subject)}</h1>

@@ -35,6 +35,7 @@ export function IconLabel({ icon, label, color = 'textSecondary' }: IconLabelPro
 }
 
 interface BubblePanelProps {
+  background?: ColorRole;
   onPress?: () => void;
   accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
@@ -42,10 +43,15 @@ interface BubblePanelProps {
 }
 
 /** A tinted area inside a bubble. Its background is translucent, so it suits every bubble color. */
-export function BubblePanel({ onPress, style, ...props }: BubblePanelProps): ReactNode {
+export function BubblePanel({
+  background = 'backgroundGrouped',
+  onPress,
+  style,
+  ...props
+}: BubblePanelProps): ReactNode {
   const { scheme, colors } = useTheme();
   const openMenu = use(BubbleLongPressContext);
-  const panelStyle = [styles.panel, { backgroundColor: colors.backgroundGrouped + PANEL_ALPHA_HEX[scheme] }, style];
+  const panelStyle = [styles.panel, { backgroundColor: colors[background] + PANEL_ALPHA_HEX[scheme] }, style];
   if (!onPress) {
     return <View {...props} style={panelStyle} />;
   }

@@ -41,9 +41,10 @@ function Paragraph({ text, mentionedNames = NO_NAMES }: MessageTextProps): React
       case 'plain':
         return span.text;
       case 'mention':
+        // No-break spaces, because a Latin name that wraps inside Arabic text is hard to read.
         return (
           <TextSpan key={index} color="accentText" weight={500}>
-            {isolatedText}
+            {isolatedText.replaceAll(' ', '\u00A0')}
           </TextSpan>
         );
       case 'link':

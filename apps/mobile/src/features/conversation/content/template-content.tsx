@@ -42,7 +42,7 @@ export function ButtonLabels({ labels }: { labels: string[] }): ReactNode {
   return (
     <View style={styles.buttons}>
       {labels.map((label, index) => (
-        <BubblePanel key={index} style={styles.button}>
+        <BubblePanel key={index} background="background" style={styles.button}>
           <Text variant="subhead" weight={600} color="accentText" align="center">
             {label}
           </Text>

@@ -4,7 +4,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDayAndTime } from '../../../i18n/date-formats';
+import { formatDeadline } from '../../../i18n/date-formats';
 import { useLanguage } from '../../../i18n/i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { Banner } from '../../../ui/feedback/banner';
@@ -41,7 +41,7 @@ export function ConversationBanners({ conversation }: { conversation: Conversati
         <Banner
           tone="accent"
           icon={AlarmClock}
-          message={t('banners.snoozed', { time: formatDayAndTime(snoozedUntil, Date.now(), language) })}
+          message={t('banners.snoozed', { time: formatDeadline(snoozedUntil, Date.now(), language) })}
           action={{ label: t('banners.unsnooze'), onPress: () => snooze(conversation, null) }}
         />
       )}

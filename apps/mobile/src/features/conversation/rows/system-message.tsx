@@ -3,7 +3,7 @@ import { formatPhone, type SystemEvent } from '@inbox/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatDayAndTime } from '../../../i18n/date-formats';
+import { formatDeadline } from '../../../i18n/date-formats';
 import { useLanguage } from '../../../i18n/i18n';
 import { Text } from '../../../ui/text/text';
 import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
@@ -61,7 +61,7 @@ function useSystemMessageText({ event, actorUserId }: SystemMessageProps): strin
       if (event.snoozedUntil === null) {
         return appendActor(t('system.unsnoozed'));
       }
-      return appendActor(t('banners.snoozed', { time: formatDayAndTime(event.snoozedUntil, Date.now(), language) }));
+      return appendActor(t('banners.snoozed', { time: formatDeadline(event.snoozedUntil, Date.now(), language) }));
     case 'customer_number_changed':
       return event.phone ? t('system.numberChangedTo', { phone: formatPhone(event.phone) }) : t('system.numberChanged');
   }
