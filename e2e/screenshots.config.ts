@@ -6,5 +6,6 @@ export default defineConfig(testConfiguration, {
   testDir: 'screenshots',
   testMatch: '*.ts',
   globalTeardown: './harness/write-gallery.ts',
+  use: { deviceScaleFactor: 2 },
   projects: screenshotVariants,
 });

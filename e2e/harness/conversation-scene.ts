@@ -1,4 +1,3 @@
-import { expect } from './fixtures';
 import { scene } from './scene';
 
 const sampleTexts = {
@@ -50,16 +49,4 @@ export const conversationScene = scene.extend({
   },
 });
 
-/** Waits until the sheet has stopped moving. */
-export async function waitForSheet(page, name) {
-  const sheet = page.getByRole('dialog', { name, exact: true });
-  await expect(page.getByRole('dialog')).toHaveCount(1);
-  await expect(sheet).toBeInViewport({ ratio: 0.5 });
-  await expect(sheet.getByRole('progressbar')).toHaveCount(0);
-  await (await sheet.elementHandle()).waitForElementState('stable');
-}
-
-export async function closeSheet(page) {
-  await page.touchscreen.tap(160, 10);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
+export { closeSheet, waitForSheet } from './sheets';

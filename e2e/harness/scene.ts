@@ -6,8 +6,6 @@ import { galleryDirectory } from './screenshot-variants';
 const MAX_CAPTURE_COUNT = 6;
 
 export const scene = test.extend({
-  deviceScaleFactor: 2,
-
   /** Saves the page as `screenshots/<scene file>/<stateName>.<variant>.png`. */
   capture: async ({ isNarrow }, use, { file, project }) => {
     const outputDirectory = join(galleryDirectory, basename(file, '.ts'));

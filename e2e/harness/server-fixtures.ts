@@ -43,16 +43,17 @@ export const serverTest = baseTest.extend({
     const variables = { ...stack.simulator.environment, ...environment, SMTP_URL, MAIL_FROM };
     const url = environment.PUBLIC_URL;
 
-    function runCli(cliArguments, extraVariables = {}) {
-      const options = { cwd: REPOSITORY_ROOT, env: { ...variables, ...extraVariables } };
-      return execa('npm', ['run', '--silent', 'cli', '--', ...cliArguments], options);
+    function createWorkspaceWithCli({ email, password }) {
+      const flags = ['--name=Shop', '--country=SA', `--admin-email=${email}`, '--admin-name=Owner'];
+      const options = { cwd: REPOSITORY_ROOT, env: { ...variables, ADMIN_PASSWORD: password } };
+      return execa(options)`npm run --silent cli -- create-workspace ${flags}`;
     }
 
     const serverOptions = { cwd: REPOSITORY_ROOT, env: variables, stdio: 'inherit', reject: false };
     const serverProcess = execa('node', ['apps/server/dist/main.js'], serverOptions);
     try {
       await expect(async () => expect((await fetch(`${url}/health`)).status).toBe(200)).toPass({ timeout: 60_000 });
-      await use({ url, runCli });
+      await use({ url, createWorkspaceWithCli });
     } finally {
       serverProcess.kill();
       await serverProcess;

@@ -1,6 +1,6 @@
 const MOVE_STEP_COUNT = 10;
 
-/** Puts a finger on the center of `locator`, and keeps it there until `release` is called. */
+/** Starts a touch at the center of `locator`. The touch lasts until `release` is called. */
 export async function startTouch(locator) {
   // This also waits until the element has stopped moving.
   await locator.scrollIntoViewIfNeeded();

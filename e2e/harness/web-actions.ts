@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { expect } from './fixtures';
-
 /** Clicks the button whose whole name is `name`, inside a page or a locator. */
 export function clickButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).click();
@@ -31,18 +28,4 @@ export function chooseRowAction(page, rowText, actionName) {
 
 export function selectFile(page, name, content, mimeType = 'text/csv') {
   return page.locator('input[type="file"]').setInputFiles({ name, mimeType, buffer: Buffer.from(content) });
-}
-
-/** Waits for the only conversation that `member` sees. `sendReply` writes in it as `member`. */
-export async function waitForConversation(member) {
-  const listConversations = async () => (await member.get('/conversations')).body.items;
-  await expect.poll(listConversations).toHaveLength(1);
-  const [conversation] = await listConversations();
-  const conversationId = conversation.id;
-  return {
-    ...conversation,
-    listMessages: async () => (await member.get(`/conversations/${conversationId}/messages`)).body.items,
-    sendReply: (body, fields = {}) =>
-      member.post('/messages', { conversationId, clientId: randomUUID(), kind: 'text', body, ...fields }),
-  };
 }

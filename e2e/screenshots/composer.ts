@@ -19,7 +19,7 @@ scene('text', { tag: '@narrow' }, async ({ workspace, openConversation, capture,
   await input.fill(`${texts.shortAnswer}\n${texts.answer}`);
   await capture(page, 'multiline');
 
-  await input.fill(`${texts.answer} `.repeat(24));
+  await input.fill(`${texts.answer} `.repeat(28));
   await capture(page, 'over-length-limit');
 });
 

@@ -1,4 +1,5 @@
 import { expect } from '../harness/fixtures';
+import { suspendRequest } from '../harness/route-handlers';
 import { chooseRowAction, clickButton, selectFile } from '../harness/web-actions';
 import { submitWebSignIn, webScene } from '../harness/web-fixtures';
 
@@ -109,7 +110,7 @@ scene('states', async ({ workspace, openConsole, capture, captureSection, t }) =
   await captureSection(page, 'unknown', 'not-found');
   await page.route('**/tags?*', (route) => route.abort());
   await captureSection(page, 'tags', 'error');
-  await page.route('**/tags?*', () => undefined);
+  await page.route('**/tags?*', suspendRequest);
   await clickButton(page, t('common.retry'));
   await capture(page, 'loading');
 });

@@ -1,13 +1,7 @@
-import { closeSheet } from '../harness/conversation-scene';
+import { respondWithServerError } from '../harness/route-handlers';
 import { scene } from '../harness/scene';
+import { closeSheet, openSheet } from '../harness/sheets';
 import { tapButton } from '../harness/tap-button';
-
-const SERVER_ERROR = { error: { code: 'internal_error', message: 'Internal error' } };
-
-async function openSheet(page, buttonName) {
-  await page.getByRole('button', { name: buttonName }).first().tap();
-  await page.getByRole('dialog').getByRole('heading').tap();
-}
 
 async function openCard(page, contactName) {
   await page.getByRole('searchbox').fill(contactName);
@@ -68,7 +62,7 @@ scene('placeholders', async ({ workspace, openApp, capture, stack, t }) => {
     const captured = new Promise((resolve) => (markCaptured = resolve));
     await page.route(
       (url) => url.origin === stack.url && url.pathname === path,
-      (route) => captured.then(() => route.fulfill({ status: 500, json: SERVER_ERROR })),
+      (route) => captured.then(() => respondWithServerError(route)),
     );
     await page.goto(path);
     await page.getByRole('progressbar').waitFor();

@@ -1,5 +1,6 @@
 import { expect } from '../harness/fixtures';
 import { getRow, getRows } from '../harness/inbox-locators';
+import { respondWithServerError, suspendRequest } from '../harness/route-handlers';
 import { scene } from '../harness/scene';
 import { tapButton } from '../harness/tap-button';
 import { holdUntilVisible, startTouch } from '../harness/touch';
@@ -142,8 +143,7 @@ scene('loading', async ({ workspace, openApp, capture, t }) => {
   await tapButton(page, t('inbox:filters.unread'));
   await capture(page, 'skeleton');
 
-  const json = { error: { code: 'service_unavailable', message: 'Database is unavailable' } };
-  await Promise.all(pendingRoutes.map((route) => route.fulfill({ status: 503, json })));
+  await Promise.all(pendingRoutes.map(respondWithServerError));
   await page.getByRole('button', { name: t('common:retry') }).waitFor();
   await capture(page, 'error');
 });
@@ -154,7 +154,7 @@ scene('next page', async ({ workspace, openApp, capture }) => {
     await workspace.seedConversation();
   }
   const page = await openApp(workspace.agent);
-  await page.route(/cursor=/, () => undefined);
+  await page.route(/cursor=/, suspendRequest);
   await page.getByTestId('conversation-list').getByRole('progressbar').waitFor();
   await getRows(page).first().waitFor();
 

@@ -1,6 +1,7 @@
 import { createSampleFile } from '@inbox/simulator';
 import { pickFiles } from '../harness/file-picker';
 import { expect } from '../harness/fixtures';
+import { suspendRequest } from '../harness/route-handlers';
 import { scene } from '../harness/scene';
 import { startTouch } from '../harness/touch';
 
@@ -119,7 +120,7 @@ mediaScene('pickers', { tag: '@narrow' }, async ({ openConversation, capture, t 
   await page.getByLabel(t('media:preview.caption')).fill('The 50 ml bottle');
   await capture(page, 'selection-preview');
 
-  await page.route('**/media?*', () => undefined);
+  await page.route('**/media?*', suspendRequest);
   await getButton('media:preview.sendMany', { fileCount: 2 }).tap();
   await getButton('media:attach.title').tap();
   await pickFiles(page.getByText(t('conversation:kinds.document')), [await createSampleFile('document')]);

@@ -1,17 +1,6 @@
 import { scene } from '../harness/scene';
+import { closeSheet, openSheet } from '../harness/sheets';
 import { tapButton } from '../harness/tap-button';
-
-const BACKDROP_POINT = { x: 20, y: 20 };
-
-async function openSheet(page, rowName) {
-  await page.getByRole('button', { name: rowName }).tap();
-  await page.getByRole('dialog').getByRole('heading').tap();
-}
-
-async function closeSheet(page) {
-  await page.touchscreen.tap(BACKDROP_POINT.x, BACKDROP_POINT.y);
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
 
 scene('settings', { tag: '@narrow' }, async ({ workspace, openApp, capture, t }) => {
   const page = await openApp(workspace.agent);

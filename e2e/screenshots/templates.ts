@@ -1,4 +1,6 @@
-import { conversationScene as scene, waitForSheet } from '../harness/conversation-scene';
+import { conversationScene as scene } from '../harness/conversation-scene';
+import { respondWithServerError } from '../harness/route-handlers';
+import { openSheet, waitForSheet } from '../harness/sheets';
 import { tapButton } from '../harness/tap-button';
 
 scene('templates', { tag: '@narrow' }, async ({ openConversation, capture, stack, language, texts, t }) => {
@@ -28,4 +30,19 @@ scene('templates', { tag: '@narrow' }, async ({ openConversation, capture, stack
   await page.getByText(t('templates:emptyTitle')).waitFor();
   await waitForSheet(page, t('templates:title'));
   await capture(page, 'none-approved');
+});
+
+scene('loading', async ({ workspace, openApp, capture, t }) => {
+  const { id } = await workspace.seedConversation({ messages: [] });
+  const page = await openApp(workspace.agent);
+  const pendingRoutes = [];
+  await page.route('**/templates?*', (route) => pendingRoutes.push(route));
+  await page.goto(`/conversations/${id}`);
+  await openSheet(page, t('templates:title'));
+  await capture(page, 'skeleton');
+
+  await page.route('**/templates?*', respondWithServerError);
+  await Promise.all(pendingRoutes.map(respondWithServerError));
+  await waitForSheet(page, t('templates:title'));
+  await capture(page, 'error');
 });

@@ -1,7 +1,8 @@
 import { MAX_VISITOR_UPLOAD_BYTES } from '@inbox/domain';
 import { createDefaultFlow, createQuestionStep } from '@inbox/server/test/flow-fixtures';
 import { createSampleFile } from '@inbox/simulator';
-import { clickButton, selectFile, waitForConversation } from '../harness/web-actions';
+import { waitForConversation } from '../harness/api-actions';
+import { clickButton, selectFile } from '../harness/web-actions';
 import { webScene as scene } from '../harness/web-fixtures';
 
 const sampleTexts = {

@@ -18,6 +18,10 @@ scene('several workspaces', { tag: '@narrow' }, async ({ workspace, createWorksp
   await page.getByRole('button', { name: t('workspaces:switchFrom', { workspaceName: 'Oud & Amber' }) }).tap();
   await page.getByText(t('workspaces:title')).waitFor();
   await capture(page, 'current-marked');
+
+  await page.context().setOffline(true);
+  await page.getByText(t('inbox:offline')).filter({ visible: true }).waitFor();
+  await capture(page, 'offline');
 });
 
 scene('no workspace left', async ({ workspace, openApp, capture, t }) => {

@@ -1,4 +1,5 @@
 import { createApiClient } from '@inbox/server/test/api-client';
+import { pollItems } from '../harness/api-actions';
 import { expect } from '../harness/fixtures';
 import { chooseOption, clickButton, getField } from '../harness/web-actions';
 import { webTest as test } from '../harness/web-fixtures';
@@ -47,7 +48,7 @@ test('makes the chosen successor an administrator', async ({ workspace, openDele
 
   await confirmDeletion(page, t, 'DELETE');
 
-  await expect.poll(async () => (await workspace.agent.get('/workspaces')).body.items[0].role).toBe('admin');
+  await pollItems(workspace.agent, '/workspaces').toMatchObject([{ role: 'admin' }]);
 });
 
 test('warns a sole member that the workspace closes', async ({ workspace, openDeletionPage }) => {

@@ -1,6 +1,7 @@
 import { createApiClient } from '@inbox/server/test/api-client';
+import { waitForConversation } from '../harness/api-actions';
 import { expect } from '../harness/fixtures';
-import { chooseMenuItem, chooseOption, clickButton, getField, waitForConversation } from '../harness/web-actions';
+import { chooseMenuItem, chooseOption, clickButton, getField } from '../harness/web-actions';
 import { submitWebSignIn, webTest as test } from '../harness/web-fixtures';
 
 const owner = { email: 'owner@example.com', password: 'owner-password' };
@@ -56,10 +57,7 @@ test('a business goes from an empty database to its first takeover', async ({
   const page = await createPage();
 
   const embedSnippet = await test.step('the owner sets the workspace up', async () => {
-    await productionServer.runCli(
-      ['create-workspace', '--name=Shop', '--country=SA', `--admin-email=${owner.email}`, '--admin-name=Owner'],
-      { ADMIN_PASSWORD: owner.password },
-    );
+    await productionServer.createWorkspaceWithCli(owner);
     await page.goto(`${productionServer.url}/console`);
     await submitWebSignIn(page, owner);
     await addAgent(page);

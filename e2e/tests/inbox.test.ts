@@ -4,7 +4,6 @@ import { tapButton } from '../harness/tap-button';
 import { swipeElement } from '../harness/touch';
 
 const SWIPE_DISTANCE = 150;
-const LIVE_UPDATE_TIMEOUT_MS = 3000;
 const layla = { name: 'Layla Haddad' };
 const daniel = { name: 'Daniel Okafor' };
 
@@ -64,7 +63,7 @@ test('acceptance check 8: a customer message moves its row to the top', async ({
   await customer.sendText('Is my order shipped?');
 
   await expect
-    .poll(() => getRowTexts(page), { timeout: LIVE_UPDATE_TIMEOUT_MS })
+    .poll(() => getRowTexts(page))
     .toEqual([expect.stringMatching(/Layla Haddad.*Is my order shipped\?/), expect.stringContaining(daniel.name)]);
 });
 

@@ -3,10 +3,7 @@ import { expect, test } from '../harness/fixtures';
 
 test('the production build signs in the administrator that the CLI created', async ({ productionServer }) => {
   const credentials = { email: 'owner@example.com', password: 'first-password' };
-  await productionServer.runCli(
-    ['create-workspace', '--name=Shop', '--country=SA', `--admin-email=${credentials.email}`, '--admin-name=Owner'],
-    { ADMIN_PASSWORD: credentials.password },
-  );
+  await productionServer.createWorkspaceWithCli(credentials);
 
   const response = await createApiClient(productionServer.url).post('/auth/sign-in', credentials);
 

@@ -1,3 +1,5 @@
+import { waitForPushRegistration } from '../harness/accounts';
+import { waitForConversation } from '../harness/api-actions';
 import { expect, test } from '../harness/fixtures';
 
 async function typeNote(page, text) {
@@ -5,9 +7,9 @@ async function typeNote(page, text) {
   await page.getByRole('textbox', { name: 'Note for your team' }).fill(text);
 }
 
-test('shows a private note to a colleague but not to the customer', async ({ workspace, openApp }) => {
+test('shows a private note to a colleague', async ({ workspace, openApp }) => {
   const colleague = await workspace.addMember({ displayName: 'Omar Fahad' });
-  const { id, customer } = await workspace.seedConversation();
+  const { id } = await workspace.seedConversation();
   const page = await openApp(workspace.agent, { path: `/conversations/${id}` });
   const colleaguePage = await openApp(colleague, { path: `/conversations/${id}` });
   await typeNote(page, 'Please check with the courier @om');
@@ -16,13 +18,27 @@ test('shows a private note to a colleague but not to the customer', async ({ wor
   await page.getByRole('button', { name: 'Add note' }).tap();
 
   await expect(colleaguePage.getByText('Please check with the courier @Omar Fahad')).toBeVisible();
-  expect(customer.receivedTexts).toEqual([]);
+});
+
+test('does not deliver a private note to the customer', async ({ workspace, openApp }) => {
+  const { id, customer } = await workspace.seedConversation();
+  const { listMessages, sendReply } = await waitForConversation(workspace.agent);
+  const page = await openApp(workspace.agent, { path: `/conversations/${id}` });
+
+  await typeNote(page, 'Please check with the courier');
+  await page.getByRole('button', { name: 'Add note' }).tap();
+  await expect.poll(listMessages).toContainEqual(expect.objectContaining({ kind: 'note' }));
+
+  // Messages are delivered in order, so the note would arrive before this reply.
+  await sendReply('It ships today');
+  await expect.poll(() => customer.receivedTexts).toEqual(['It ships today']);
 });
 
 test('notifies a colleague who is mentioned in a note', async ({ workspace, openApp, stack }) => {
   const colleague = await workspace.addMember({ displayName: 'Omar Fahad' });
   const { id } = await workspace.seedConversation();
   await openApp(colleague);
+  await waitForPushRegistration(stack, colleague);
   const page = await openApp(workspace.agent, { path: `/conversations/${id}` });
   await typeNote(page, '@Omar Fahad please check with the courier');
 

@@ -1,8 +1,9 @@
 import { createSampleFile } from '@inbox/simulator';
+import { pollItems, waitForConversation } from '../harness/api-actions';
 import { expect } from '../harness/fixtures';
 import { tapButton } from '../harness/tap-button';
 import { holdUntilVisible } from '../harness/touch';
-import { clickButton, getField, selectFile, waitForConversation } from '../harness/web-actions';
+import { clickButton, getField, selectFile } from '../harness/web-actions';
 import { webTest as test } from '../harness/web-fixtures';
 
 const QUESTION = 'Where is my order?';
@@ -149,7 +150,7 @@ test('starts a new session when the stored one has expired', async ({ visitor, w
 
   await visitor.sendText('Hello again');
 
-  await expect.poll(async () => (await workspace.agent.get('/conversations')).body.items).toHaveLength(2);
+  await pollItems(workspace.agent, '/conversations').toHaveLength(2);
 });
 
 test('returns the focus to the launcher on Escape', async ({ visitor }) => {

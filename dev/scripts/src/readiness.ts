@@ -5,7 +5,7 @@ import { ports, PREVIEW_URL } from '@inbox/dev-server/development-settings';
 const POLL_INTERVAL_MS = 500;
 const simulatorUrl = `http://127.0.0.1:${ports.SIMULATOR_PORT}`;
 
-/** Resolves when the server answers and Metro has bundled the preview, so that the first visit does not wait. */
+/** Resolves when the server responds and Metro has bundled the preview, so that the first visit does not wait. */
 export async function waitUntilReady(): Promise<void> {
   const previewPage = await waitForResponse(PREVIEW_URL);
   const bundlePath = /<script src="([^"]+)"/.exec(previewPage)?.[1] ?? '';

@@ -49,7 +49,7 @@ function createCommands(lanAddress: string | undefined): ConcurrentlyCommandInpu
       command: 'tsx watch --clear-screen=false dev/server/src/main.ts',
       env: { LAN_ADDRESS: lanAddress },
     },
-    { name: 'web', command: 'npm run dev --workspace @inbox/web --if-present --silent' },
+    { name: 'web', command: 'npm run dev --workspace @inbox/web --silent' },
     {
       name: 'preview',
       command: `expo start dev/preview --host localhost --port ${ports.PREVIEW_PORT}`,

@@ -20,13 +20,13 @@ export const queryClient: QueryClient = new QueryClient({
   mutationCache: new MutationCache({ onSettled: () => queryClient.invalidateQueries() }),
 });
 
-export function useControlQuery<Response>(path: string): UseQueryResult<Response> {
-  return useQuery({ queryKey: [path], queryFn: () => ofetch<Response>(path, { baseURL: CONTROL_PATH }) });
+export function useControlQuery<Result>(path: string): UseQueryResult<Result> {
+  return useQuery({ queryKey: [path], queryFn: () => ofetch<Result>(path, { baseURL: CONTROL_PATH }) });
 }
 
-export function useControlMutation<Body extends object, Response = unknown>(
+export function useControlMutation<Body extends object, Result = unknown>(
   method: 'POST' | 'PATCH',
   path: string,
-): UseMutationResult<Response, FetchError<{ message: string }>, Body> {
-  return useMutation({ mutationFn: (body: Body) => ofetch<Response>(path, { baseURL: CONTROL_PATH, method, body }) });
+): UseMutationResult<Result, FetchError<{ message: string }>, Body> {
+  return useMutation({ mutationFn: (body: Body) => ofetch<Result>(path, { baseURL: CONTROL_PATH, method, body }) });
 }

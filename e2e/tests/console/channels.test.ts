@@ -1,3 +1,4 @@
+import { pollItems } from '../../harness/api-actions';
 import { expect } from '../../harness/fixtures';
 import { chooseRowAction, clickButton, getField, getRow } from '../../harness/web-actions';
 import { webTest as test } from '../../harness/web-fixtures';
@@ -59,9 +60,8 @@ test('allows a website that is typed without its scheme', async ({ workspace, op
   await page.keyboard.press('Enter');
   await clickButton(page, 'Save');
 
-  await expect
-    .poll(async () => (await workspace.admin.get('/admin/channels')).body.items[0].settings.allowedOrigins)
-    .toEqual(['https://shop.example.com']);
+  const expectedSettings = { allowedOrigins: ['https://shop.example.com'] };
+  await pollItems(workspace.admin, '/admin/channels').toMatchObject([{ settings: expectedSettings }]);
 });
 
 test('shows a template that was added at Meta after a sync', async ({ workspace, openConsole }) => {

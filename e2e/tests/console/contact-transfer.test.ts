@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { pollItems } from '../../harness/api-actions';
 import { expect } from '../../harness/fixtures';
 import { chooseOption, clickButton, getField, getRow, selectFile } from '../../harness/web-actions';
 import { webTest } from '../../harness/web-fixtures';
@@ -17,14 +18,10 @@ async function downloadFile(page, buttonName) {
   return readFile(await download.path(), 'utf8');
 }
 
-function pollContacts({ admin }) {
-  return expect.poll(async () => (await admin.get('/contacts')).body.items);
-}
-
 test('imports a file as a spreadsheet saves it', async ({ page, workspace }) => {
   await importCsv(page, 'قائمة العملاء;\n\nالاسم;الجوال\nليلى حداد;966501234567\n');
 
-  await pollContacts(workspace).toMatchObject([{ name: 'ليلى حداد', phone: '+966501234567' }]);
+  await pollItems(workspace.admin, '/contacts').toMatchObject([{ name: 'ليلى حداد', phone: '+966501234567' }]);
 });
 
 test('imports a column with the chosen mapping', async ({ page, workspace }) => {
@@ -36,7 +33,7 @@ test('imports a column with the chosen mapping', async ({ page, workspace }) => 
   await chooseOption(getField(page, 'How are the dates written?'), 'Month first');
   await clickButton(page, 'Start import');
 
-  await pollContacts(workspace).toMatchObject([{ customValues: { [field.id]: '1994-03-04' } }]);
+  await pollItems(workspace.admin, '/contacts').toMatchObject([{ customValues: { [field.id]: '1994-03-04' } }]);
 });
 
 test('explains an invalid row', async ({ page }) => {

@@ -17,6 +17,8 @@ test('starts a new workspace at the checklist', async ({ workspace, openConsole 
 
 test('refreshes an expired access token', async ({ workspace, stack: { database }, openConsole }) => {
   const page = await openConsole(workspace.admin);
+  // A navigation during a token refresh would discard the new tokens, so no request may be in flight.
+  await page.goto('about:blank');
   const sessionIds = database.selectFrom('authSessions').select('id').where('userId', '=', workspace.admin.userId);
   await database.deleteFrom('accessTokens').where('authSessionId', 'in', sessionIds).execute();
 

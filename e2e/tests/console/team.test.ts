@@ -1,3 +1,4 @@
+import { pollItems } from '../../harness/api-actions';
 import { expect } from '../../harness/fixtures';
 import { chooseRowAction, clickButton, getField, getRow } from '../../harness/web-actions';
 import { webTest as test } from '../../harness/web-fixtures';
@@ -39,7 +40,7 @@ test('removes a member', async ({ workspace, openConsole }) => {
   await chooseRowAction(page, 'Sara Aziz', 'Remove from team');
   await clickButton(page, 'Remove from team');
 
-  await expect.poll(async () => (await workspace.agent.get('/workspaces')).body.items).toEqual([]);
+  await pollItems(workspace.agent, '/workspaces').toEqual([]);
 });
 
 test('explains why the last administrator cannot be removed', async ({ workspace, openConsole }) => {

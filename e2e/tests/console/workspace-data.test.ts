@@ -1,11 +1,8 @@
 import { createTestFlow } from '@inbox/server/test/flow-fixtures';
+import { pollItems } from '../../harness/api-actions';
 import { expect } from '../../harness/fixtures';
 import { chooseOption, chooseRowAction, clickButton, getField, getRow } from '../../harness/web-actions';
 import { webTest as test } from '../../harness/web-fixtures';
-
-function pollItems(member, path) {
-  return expect.poll(async () => (await member.get(path)).body.items);
-}
 
 test('creates a saved reply with a variable', async ({ workspace, openConsole }) => {
   const page = await openConsole(workspace.admin, '/saved-replies');
@@ -16,7 +13,7 @@ test('creates a saved reply with a variable', async ({ workspace, openConsole })
   await clickButton(page, 'Customer’s name');
   await clickButton(page, 'Save');
 
-  await expect(getRow(page, '/hello')).toContainText('Hello {{contact.firstName}}');
+  await expect(getRow(page, '/hello')).toContainText('Hello Customer’s name');
 });
 
 test('edits a saved reply', async ({ workspace, openConsole }) => {

@@ -1,10 +1,9 @@
-import { CircleCheck } from 'lucide-react';
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AuthClient } from '../api/auth-client';
 import { QueryProvider } from '../api/query-provider';
-import { EmptyState } from '../ui/empty-state';
 import { SignInForm } from '../ui/forms/sign-in-form';
+import { Notice } from '../ui/notice';
 import { StandalonePage } from '../ui/standalone-page';
 import { DeletionConfirmation } from './deletion-confirmation';
 
@@ -16,8 +15,8 @@ export function AccountDeletionPage({ authClient }: { authClient: AuthClient }):
 
   if (isDeleted) {
     return (
-      <StandalonePage title={t('deletion.title')}>
-        <EmptyState icon={CircleCheck} tone="success" title={t('deletion.done')} message={t('deletion.doneMessage')} />
+      <StandalonePage title={t('deletion.done')}>
+        <Notice tone="success">{t('deletion.doneMessage')}</Notice>
       </StandalonePage>
     );
   }

@@ -3,7 +3,7 @@ import { FetchError } from 'ofetch';
 
 const PAYLOAD_TOO_LARGE_STATUS = 413;
 
-/** Returns undefined when the API did not answer: a network error, a timeout or a gateway's error page. */
+/** Returns undefined when the API did not respond: a network error, a timeout or a gateway's error page. */
 export function getApiError(error: unknown): ErrorResponse['error'] | undefined {
   if (!(error instanceof FetchError)) {
     return undefined;

@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
-/** Give it the user's ID as `key`, so that one user never sees data that was cached for another. */
+/** Pass the user's ID as `key`, so that one user never sees data that was cached for another. */
 export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   const [queryClient] = useState(createQueryClient);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;

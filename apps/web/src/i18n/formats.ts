@@ -23,6 +23,13 @@ export function formatRelativeTime(timestamp: string, language: Language): strin
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Names the language of a Meta locale such as `en_US`, and keeps its region code. */
+export function formatLanguageName(metaLocale: string, language: Language): string {
+  const [languageCode = '', regionCode] = metaLocale.split('_');
+  const languageName = new Intl.DisplayNames(language, { type: 'language' }).of(languageCode) ?? languageCode;
+  return regionCode === undefined ? languageName : `${languageName} (${regionCode})`;
+}
+
 export function formatInteger(value: number): string {
   return value.toLocaleString('en');
 }
@@ -30,5 +37,8 @@ export function formatInteger(value: number): string {
 export function formatFileSize(sizeBytes: number, language: Language): string {
   const [unit, unitBytes] =
     sizeBytes < BYTES_PER_MEGABYTE ? ['kilobyte', BYTES_PER_KILOBYTE] : ['megabyte', BYTES_PER_MEGABYTE];
-  return (sizeBytes / unitBytes).toLocaleString(getLocale(language), { style: 'unit', unit, maximumFractionDigits: 1 });
+  // The short Arabic forms abbreviate megabyte but not kilobyte.
+  const unitDisplay = language === 'ar' ? 'long' : 'short';
+  const options = { style: 'unit', unit, unitDisplay, maximumFractionDigits: 1 } as const;
+  return (sizeBytes / unitBytes).toLocaleString(getLocale(language), options);
 }

@@ -21,7 +21,9 @@ export function EmptyState({ icon, tone = 'info', title, message, action }: Empt
         <Title order={2} fz={18} mt="sm">
           {title}
         </Title>
-        <Text c="dimmed">{message}</Text>
+        <Text c="dimmed" textWrap="balance">
+          {message}
+        </Text>
         {action && <Box mt="sm">{action}</Box>}
       </Stack>
     </Card>

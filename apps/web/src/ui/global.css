@@ -94,6 +94,20 @@ textarea {
   background: var(--accentSoft);
 }
 
+.mantine-RadioIndicator-indicator:not([data-checked]) {
+  border-color: var(--textTertiary);
+  background: none;
+}
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background: var(--mantine-color-default-border);
+}
+
+/* An address reads left to right, but aligns with its label. */
+[dir='rtl'] input[dir='ltr'] {
+  text-align: right;
+}
+
 [dir='rtl'] .mirrored-icon {
   scale: -1 1;
 }

@@ -25,7 +25,11 @@ export function StandalonePage({ title, description, children }: StandalonePageP
         <Stack align="center" ta="center" gap={6} mb="xs">
           <img src={logoUrl} width={56} height={56} alt="" />
           <Title mt="sm">{title}</Title>
-          {description && <Text c="dimmed">{description}</Text>}
+          {description && (
+            <Text c="dimmed" textWrap="balance">
+              {description}
+            </Text>
+          )}
         </Stack>
         {children}
       </Stack>

@@ -19,12 +19,13 @@ export const theme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   components: {
-    ...Object.fromEntries(
-      ['Button', 'TextInput', 'PasswordInput', 'NumberInput', 'Textarea', 'TagsInput'].map((componentName) => [
-        componentName,
-        { defaultProps: { size: 'md' } },
-      ]),
-    ),
+    Button: { defaultProps: { size: 'md' } },
+    TextInput: { defaultProps: { size: 'md' } },
+    PasswordInput: { defaultProps: { size: 'md' } },
+    NumberInput: { defaultProps: { size: 'md' } },
+    Textarea: { defaultProps: { size: 'md' } },
+    TagsInput: { defaultProps: { size: 'md', splitChars: [',', '،'] } },
+    Switch: { defaultProps: { withThumbIndicator: false } },
     Select: { defaultProps: { size: 'md', allowDeselect: false, checkIconPosition: 'right' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
     ActionIcon: { defaultProps: { variant: 'subtle', color: 'gray', size: 36 } },

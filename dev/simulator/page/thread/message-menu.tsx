@@ -11,10 +11,10 @@ interface MessageMenuProps {
   message: MessageResponse;
   contentKinds: CustomerContentKind[];
   onSend: (request: SendRequest) => void;
-  onTarget: (target: ComposerTarget) => void;
+  onSelectTarget: (target: ComposerTarget) => void;
 }
 
-export function MessageMenu({ message, contentKinds, onSend, onTarget }: MessageMenuProps): ReactElement {
+export function MessageMenu({ message, contentKinds, onSend, onSelectTarget }: MessageMenuProps): ReactElement {
   const targetMessageId = message.id;
   const isOwnMessage = message.sender === 'customer';
   const sendReaction = (emoji: string | null): void =>
@@ -28,7 +28,7 @@ export function MessageMenu({ message, contentKinds, onSend, onTarget }: Message
         </ActionIcon>
       </Menu.Target>
       <Menu.Dropdown>
-        <Menu.Item leftSection={<Reply size={16} />} onClick={() => onTarget({ action: 'reply', message })}>
+        <Menu.Item leftSection={<Reply size={16} />} onClick={() => onSelectTarget({ action: 'reply', message })}>
           Reply
         </Menu.Item>
         <Menu.Item leftSection={<Heart size={16} />} onClick={() => sendReaction('❤️')}>
@@ -38,7 +38,7 @@ export function MessageMenu({ message, contentKinds, onSend, onTarget }: Message
           Remove reaction
         </Menu.Item>
         {isOwnMessage && message.kind === 'text' && (
-          <Menu.Item leftSection={<Pencil size={16} />} onClick={() => onTarget({ action: 'edit', message })}>
+          <Menu.Item leftSection={<Pencil size={16} />} onClick={() => onSelectTarget({ action: 'edit', message })}>
             Edit
           </Menu.Item>
         )}

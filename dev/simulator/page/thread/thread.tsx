@@ -48,7 +48,7 @@ export function Thread({ account, customer }: ThreadProps): ReactElement {
               message={message}
               contentKinds={account.contentKinds}
               onSend={sending.mutate}
-              onTarget={setTarget}
+              onSelectTarget={setTarget}
             />
           </div>
         ))}

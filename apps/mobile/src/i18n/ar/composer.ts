@@ -10,7 +10,7 @@ export const composer = {
   noteHint: 'لا تظهر للعميل. الرمز @ للإشارة إلى زميل.',
   closeNote: 'إغلاق الملاحظة الداخلية',
 
-  handledBy: 'هذه المحادثة لدى {{name, isolate}}',
+  handledBy: 'هذه المحادثة مسندة إلى {{name, isolate}}',
   handledByBot: 'البوت يعمل، وسيتوقف عند إرسال ردك.',
   tooLong: 'النص أطول من المسموح. يمكن اختصاره أو تقسيمه.',
   saveFailed: 'تعذّر حفظ الرسالة على هاتفك. يُرجى توفير مساحة تخزين والمحاولة مجددًا.',
@@ -27,7 +27,7 @@ export const composer = {
   restrictions: {
     contact_blocked: {
       title: 'جهة الاتصال هذه محظورة',
-      message: 'يلزم إلغاء الحظر لمراسلة {{name, isolate}}. تبقى الرسائل الواردة محفوظة هنا.',
+      message: 'يلزم إلغاء الحظر لمراسلة {{name, isolate}}. تبقى الرسائل الواردة محفوظة.',
     },
     channel_inactive: {
       title: 'هذه القناة متوقفة',
@@ -35,7 +35,7 @@ export const composer = {
     },
     window_closed: {
       title: 'انتهت مهلة الرد',
-      message: 'يمكنك الرد عبر هذه القناة عند وصول رسالة جديدة من {{name, isolate}}.',
+      message: 'يمكنك الرد عند وصول رسالة جديدة من {{name, isolate}}.',
     },
     template_required: {
       title: 'انتهت مهلة الرد (24 ساعة)',

@@ -11,7 +11,7 @@ export const conversationActions = {
     addHandoverNote: 'إضافة ملاحظة',
     handoverNote: 'ملاحظة للمسؤول الجديد',
     handoverNoteHint: 'لا يراها إلا فريقك، وتُرسل عند اختيار المسؤول.',
-    restricted: 'هذه المحادثة لدى {{name, isolate}}. إعادة إسنادها متاحة للمسؤول عنها أو للمدير فقط.',
+    restricted: 'هذه المحادثة مسندة إلى {{name, isolate}}. إعادة إسنادها متاحة للمسؤول عنها أو للمدير فقط.',
     assigned: 'أُسندت المحادثة إلى {{name, isolate}}',
     unassigned: 'أُلغي إسناد المحادثة',
   },
@@ -60,7 +60,7 @@ export const conversationActions = {
 
   participants: {
     title: 'إضافة جهة اتصال إلى المحادثة',
-    description: 'لربط شخص ذي صلة بالمحادثة، مثل مستلم هدية. لن تصله أي رسائل.',
+    description: 'لربط شخص ذي صلة، مثل مستلم هدية. لن تصله أي رسائل.',
     search: 'البحث في جهات الاتصال',
     noMatch: 'لا توجد جهة اتصال أخرى مطابقة.',
     remove: 'إزالة {{name}} من المحادثة',

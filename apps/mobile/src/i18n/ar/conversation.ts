@@ -152,7 +152,7 @@ export const conversation = {
   },
 
   presence: {
-    viewing: 'المحادثة مفتوحة الآن لدى {{name, isolate}}',
+    viewing: 'المحادثة معروضة الآن لدى {{name, isolate}}',
     typing: 'رد قيد الكتابة من {{name, isolate}}…',
     typing_note: 'ملاحظة قيد الكتابة من {{name, isolate}}…',
     customerTyping: 'رسالة قيد الكتابة من {{name, isolate}}…',

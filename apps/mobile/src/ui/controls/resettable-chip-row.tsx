@@ -1,4 +1,4 @@
-import { spacing } from '@inbox/design-tokens';
+import { size, spacing } from '@inbox/design-tokens';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,11 @@ export function ResettableChipRow({ isFiltered, resetLabel, onReset, children }:
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
-        <FilterChipRow>{children}</FilterChipRow>
+        <FilterChipRow>
+          {children}
+          {/* Reserves the width of the reset button, which would otherwise cover the last chip once it is selected. */}
+          {!isFiltered && <View style={styles.resetPlaceholder} />}
+        </FilterChipRow>
         {isFiltered && <EndEdgeFade />}
       </View>
       {isFiltered && (
@@ -33,5 +37,6 @@ export function ResettableChipRow({ isFiltered, resetLabel, onReset, children }:
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', marginBottom: spacing.xxs },
   chips: { flex: 1 },
+  resetPlaceholder: { width: size.touchTarget },
   reset: { paddingEnd: spacing.xs },
 });

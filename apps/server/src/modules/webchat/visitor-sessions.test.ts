@@ -93,6 +93,7 @@ describe('a visitor token', () => {
 
 describe('rate limits', () => {
   it('refuse the 31st session of an address in an hour', async () => {
+    // The fixture creates the first session.
     const { channel } = await createWebchatFixture(server);
 
     expect(await countRateLimited(30, () => shopPage.post(`/webchat/channels/${channel.id}/sessions`))).toBe(1);

@@ -54,7 +54,6 @@ export function CustomFieldDialog({ field, onClose }: { field?: CustomField; onC
         <TagsInput
           label={t('customFields.options')}
           description={t('customFields.optionsHint')}
-          splitChars={[',', '،']}
           {...form.getInputProps('options')}
         />
       )}

@@ -10,10 +10,11 @@ import { useList } from '../data/queries';
 import { NotFoundPage } from '../layout/error-pages';
 import { Page } from '../layout/page';
 import { ChannelErrorNotice } from './channel-error-notice';
-import { ChannelStatus, LastEventTime } from './channel-status';
+import { ChannelStatus } from './channel-status';
 import { ChannelTitle } from './channel-title';
 import { DefaultFlowSelect } from './default-flow-select';
 import { ChannelSettingsForm } from './forms/channel-settings-form';
+import { LastEventTime } from './last-event-time';
 import { SetupGuide } from './setup-guide';
 import { useChannelActions } from './use-channel-actions';
 

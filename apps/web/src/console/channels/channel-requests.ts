@@ -1,7 +1,7 @@
 import type { ConnectionTestResult, UpdateChannelRequest } from '@inbox/domain';
-import { isKeyOf } from '../../i18n/describe-error';
 import { channels } from '../../i18n/en/channels';
 import { i18n } from '../../i18n/i18n';
+import { isKeyOf } from '../../i18n/is-key-of';
 import { LONG_REQUEST_TIMEOUT_MS, type WorkspaceApi } from '../data/workspace-api';
 
 export function updateChannel(api: WorkspaceApi, channelId: string, body: UpdateChannelRequest): Promise<unknown> {

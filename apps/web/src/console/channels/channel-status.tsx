@@ -1,8 +1,6 @@
 import type { AdminChannel } from '@inbox/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatRelativeTime } from '../../i18n/formats';
-import { useLanguage } from '../../i18n/i18n';
 import { Chip } from '../../ui/chip';
 
 const tonesByStatus = {
@@ -27,10 +25,4 @@ export function ChannelStatus({ channel }: { channel: AdminChannel }): ReactElem
   const { t } = useTranslation();
   const status = getChannelStatus(channel);
   return <Chip tone={tonesByStatus[status]} label={t(`channels.statuses.${status}`)} />;
-}
-
-export function LastEventTime({ timestamp }: { timestamp: string | null }): string {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  return timestamp === null ? t('channels.never') : formatRelativeTime(timestamp, language);
 }

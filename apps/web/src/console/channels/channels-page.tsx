@@ -11,9 +11,10 @@ import { RowMenu } from '../../ui/table/row-menu';
 import { useList } from '../data/queries';
 import { AddButton, Page } from '../layout/page';
 import { ChannelErrorNotice } from './channel-error-notice';
-import { ChannelStatus, LastEventTime } from './channel-status';
+import { ChannelStatus } from './channel-status';
 import { ChannelTitle } from './channel-title';
 import { ConnectChannelDialog } from './forms/connect-channel-dialog';
+import { LastEventTime } from './last-event-time';
 import { useChannelActions } from './use-channel-actions';
 
 export function ChannelsPage(): ReactElement {

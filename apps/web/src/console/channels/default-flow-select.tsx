@@ -2,7 +2,8 @@ import type { AdminChannel } from '@inbox/domain';
 import { Select, type SelectProps } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showSuccessToast, useWorkspaceMutation } from '../data/mutations';
+import { showErrorToast, showSuccessToast } from '../../ui/toasts';
+import { useWorkspaceMutation } from '../data/mutations';
 import { useList } from '../data/queries';
 import { updateChannel } from './channel-requests';
 

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../ui/dialogs/confirm-dialog';
 import { useDialog } from '../../ui/dialogs/use-dialog';
 import type { RowAction } from '../../ui/table/row-menu';
-import { showErrorToast, useWorkspaceMutation } from '../data/mutations';
+import { showErrorToast } from '../../ui/toasts';
+import { useWorkspaceMutation } from '../data/mutations';
 import { updateChannel } from './channel-requests';
 import { CredentialsDialog } from './forms/credentials-dialog';
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { hasIdentifyingColumn, updateColumn } from './column-targets';
 
-it('takes a target away from the column that had it', () => {
+it('clears the same target in another column', () => {
   const columns = [{ target: 'phone' }, { target: null }];
 
   expect(updateColumn(columns, 1, { target: 'phone' })).toEqual([{ target: null }, { target: 'phone' }]);
@@ -17,6 +17,6 @@ it.each([
   ['phone', true],
   ['tags', false],
   [null, false],
-])('tells whether the target %s identifies a contact', (target, expected) => {
+])('reports whether the target %s identifies a contact', (target, expected) => {
   expect(hasIdentifyingColumn([{ target }])).toBe(expected);
 });

@@ -30,7 +30,7 @@ export function ContactImport({ csv, onClose }: { csv: SelectedCsv; onClose: () 
           {canImport ? <ImportPreview csv={mappedCsv} /> : <Notice tone="warning">{t('transfer.noIdentifier')}</Notice>}
         </>
       ) : (
-        <SectionCard title={t(mutation.isError ? 'transfer.paused' : 'transfer.importing')}>
+        <SectionCard title={t(mutation.isError ? 'transfer.interrupted' : 'transfer.importing')}>
           <Progress size="lg" value={(100 * processedRowCount) / rowCount} aria-label={t('transfer.importing')} />
           <Text size="sm" c="dimmed">
             {t('transfer.progress', { processedRowCount, rowCount })}

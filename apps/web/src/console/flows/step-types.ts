@@ -12,6 +12,7 @@ import {
 import { v4 as generateUuid } from 'uuid';
 
 type StepType = FlowStep['type'];
+export type QuestionStep = Extract<FlowStep, { type: 'question' }>;
 
 const DEFAULT_WAIT_SECONDS = 5;
 

@@ -8,6 +8,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { QueryContent } from '../../ui/query-content';
 import { DataTable } from '../../ui/table/data-table';
 import { EditDeleteMenu } from '../../ui/table/row-menu';
+import { VariableText } from '../../ui/variable-text';
 import { DeleteDialog } from '../data/delete-dialog';
 import { useList } from '../data/queries';
 import { AddButton, Page } from '../layout/page';
@@ -57,11 +58,7 @@ export function SavedRepliesPage(): ReactElement {
               },
               {
                 header: t('savedReplies.body'),
-                renderCell: ({ body }) => (
-                  <Text size="sm" lineClamp={3}>
-                    {isolateText(body)}
-                  </Text>
-                ),
+                renderCell: ({ body }) => <ReplyBody body={body} />,
               },
             ]}
             renderActions={(savedReply) => (
@@ -76,5 +73,18 @@ export function SavedRepliesPage(): ReactElement {
       </QueryContent>
       {dialog}
     </Page>
+  );
+}
+
+function ReplyBody({ body }: { body: string }): ReactElement {
+  const { t } = useTranslation();
+  const labelsByName = new Map([
+    ['contact.firstName', t('savedReplies.variables.contact')],
+    ['agent.firstName', t('savedReplies.variables.agent')],
+  ]);
+  return (
+    <Text component="div" size="sm" w="fit-content" lineClamp={3}>
+      <VariableText text={body} labelsByName={labelsByName} />
+    </Text>
   );
 }

@@ -2,7 +2,7 @@ import { Group, Progress, Stack } from '@mantine/core';
 import { Check, ChevronRight } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, Navigate } from 'react-router';
+import { Link } from 'react-router';
 import { SectionCard } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { QueryContent } from '../../ui/query-content';
@@ -22,13 +22,6 @@ export function SetupPage(): ReactElement {
       <ServerCard />
     </Page>
   );
-}
-
-/** Opens the checklist until the workspace has received its first message. */
-export function StartRedirect(): ReactElement {
-  const tasks = useSetupTasks();
-  const isInUse = tasks.data?.some(({ name, isDone }) => name === 'message' && isDone);
-  return <QueryContent query={tasks}>{() => <Navigate to={isInUse ? '/channels' : '/setup'} replace />}</QueryContent>;
 }
 
 function Checklist({ tasks }: { tasks: SetupTask[] }): ReactElement {

@@ -7,7 +7,8 @@ import { useLanguage } from '../../i18n/i18n';
 import { FormDialog } from '../../ui/dialogs/form-dialog';
 import { validateWithSchema } from '../../ui/forms/form-validation';
 import { SecretInput } from '../../ui/forms/secret-input';
-import { showSuccessToast, useWorkspaceMutation } from '../data/mutations';
+import { showSuccessToast } from '../../ui/toasts';
+import { useWorkspaceMutation } from '../data/mutations';
 import { useServerFeatures } from '../data/queries';
 import { RoleChoice } from './role-choice';
 

@@ -3,13 +3,15 @@ import { Box, Center, Divider, Group, Stack } from '@mantine/core';
 import { FileText, Image, Video } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isKeyOf } from '../../i18n/describe-error';
 import { templates } from '../../i18n/en/content';
+import { formatLanguageName } from '../../i18n/formats';
+import { useLanguage } from '../../i18n/i18n';
+import { isKeyOf } from '../../i18n/is-key-of';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
-import { MessageText } from '../../ui/message-text';
 import { PreviewBubble } from '../../ui/preview-bubble';
 import { RowTitle } from '../../ui/table/row-title';
+import { VariableText } from '../../ui/variable-text';
 
 const tonesByStatus = {
   approved: 'success',
@@ -25,6 +27,7 @@ const iconsByHeaderFormat = { image: Image, video: Video, document: FileText };
 export function TemplateCard({ template }: { template: Template }): ReactElement {
   const { t } = useTranslation();
   const { name, language, header, body, footer, buttons } = template;
+  const languageName = formatLanguageName(language, useLanguage());
   const status = isKeyOf(tonesByStatus, template.status) ? template.status : 'unavailable';
   const category = isKeyOf(templates.categories, template.category) ? template.category : 'other';
 
@@ -32,16 +35,16 @@ export function TemplateCard({ template }: { template: Template }): ReactElement
     <Card p="md">
       <Stack component="article" aria-label={name} h="100%" gap="sm">
         <Group wrap="nowrap" align="start" gap="xs">
-          <RowTitle title={name} subtitle={`${t(`templates.categories.${category}`)} · ${language}`} />
+          <RowTitle title={name} subtitle={`${t(`templates.categories.${category}`)} · ${languageName}`} />
           <Chip tone={tonesByStatus[status]} label={t(`templates.statuses.${status}`)} />
         </Group>
         <Stack flex={1} bg="var(--backgroundGrouped)" bdrs="md" p="sm">
           <PreviewBubble>
             {header && <HeaderPreview header={header} />}
-            <MessageText text={body} />
+            <VariableText text={body} />
             {footer && (
               <Box c="dimmed" fz="xs">
-                <MessageText text={footer} />
+                <VariableText text={footer} />
               </Box>
             )}
             {buttons.map(({ text }) => (
@@ -62,7 +65,7 @@ function HeaderPreview({ header }: { header: TemplateHeader }): ReactElement {
   if (header.format === 'text') {
     return (
       <Box fw={600}>
-        <MessageText text={header.text} />
+        <VariableText text={header.text} />
       </Box>
     );
   }

@@ -49,7 +49,7 @@ export const flowEditor: typeof english.flowEditor = {
   seconds: 'المدة بالثواني',
   duration: '{{durationSec, integer}} ث',
   handoffHint: 'ينتهي المسار هنا، فيتوقف البوت ويصل إشعار إلى فريقك.',
-  then: 'الخطوة التالية',
+  nextStep: 'الخطوة التالية',
   noJump: 'متابعة بالترتيب',
   duplicateChoice: 'يوجد خيار آخر بالنص نفسه.',
   invalidJump: 'يُرجى اختيار خطوة تأتي بعد هذه الخطوة.',

@@ -2,7 +2,7 @@ import type * as english from '../en/team';
 
 export const team: typeof english.team = {
   title: 'الفريق',
-  description: 'من يتولّون الرد على عملائك.',
+  description: 'الأعضاء الذين يردّون على عملائك.',
   add: 'إضافة عضو',
   role: 'الدور',
   roles: { admin: 'مدير', agent: 'موظف' },

@@ -22,7 +22,7 @@ export const channels = {
       '{{name, isolate}} can’t send replies because the provider restricted the account. Resolve it there, then test the connection.',
   },
   updateToken: 'Update token',
-  openSettings: 'Set-up and settings',
+  openSettings: 'Setup and settings',
   replaceCredentials: 'Replace credentials',
   activate: 'Activate',
   deactivate: 'Deactivate',
@@ -92,7 +92,7 @@ export const channelForm = {
   humanAgent: 'Reply for up to 7 days',
   humanAgentHint: 'Only if Meta approved your app for Human Agent.',
   websites: 'Websites',
-  websitesHint: 'Press Enter after each. example.com and www.example.com count as two.',
+  websitesHint: 'Press Enter after each one. Add the www address too, if you use it.',
   invalidWebsite: 'Enter addresses like shop.example.com.',
   callbackUrl: 'Reply URL',
   callbackUrlHint: 'Your team’s replies are posted here.',
@@ -100,7 +100,7 @@ export const channelForm = {
 };
 
 export const channelSetup = {
-  title: 'Set-up',
+  title: 'Setup',
   webhookUrl: 'Webhook URL',
   verifyToken: 'Verify token',
   webhookFields: 'Webhook fields',

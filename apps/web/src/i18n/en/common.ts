@@ -23,11 +23,11 @@ export const common = {
   actions: 'Actions',
   rowActions: 'Actions for {{name}}',
   loading: 'Loading',
-  loadFailed: 'This didn’t load',
+  loadFailed: 'Couldn’t load this',
 };
 
 export const validation = {
-  required: 'This is required.',
+  required: 'Fill in this field.',
   invalid: 'Check this value.',
   email: 'Enter an email address like name@example.com.',
   tooShort: 'Use at least {{limit}} characters.',

@@ -11,7 +11,7 @@ export const errors = {
   admin_required: 'You’re no longer an administrator of this workspace.',
   already_member: 'Someone with this email is already on the team.',
   account_exists: 'This email already has an account. Send an invitation instead.',
-  last_administrator: 'A workspace needs an administrator. Make someone else one first.',
+  last_administrator: 'A workspace needs an administrator. Appoint another one first.',
   successor_required: 'Choose who takes over as administrator.',
   channel_exists: 'This account is already connected to the workspace.',
   url_not_allowed: 'The reply URL must be a public address.',

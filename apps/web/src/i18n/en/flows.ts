@@ -47,7 +47,7 @@ export const flowEditor = {
   seconds: 'Seconds',
   duration: '{{durationSec, integer}} s',
   handoffHint: 'The flow ends here. The bot turns off and your team is notified.',
-  then: 'Next step',
+  nextStep: 'Next step',
   noJump: 'Continue below',
   duplicateChoice: 'Another choice has the same text.',
   invalidJump: 'Choose a step that comes after this one.',

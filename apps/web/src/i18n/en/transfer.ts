@@ -26,7 +26,7 @@ export const transfer = {
   start: 'Start import',
   stop: 'Stop',
   importing: 'Importing contacts',
-  paused: 'The import was interrupted',
+  interrupted: 'The import was interrupted',
   progress: 'Rows done: {{processedRowCount, integer}} of {{rowCount, integer}}',
   leaveMessage: 'The import stops. Contacts that were already imported stay.',
   finished: 'Import finished',

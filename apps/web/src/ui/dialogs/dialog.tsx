@@ -2,7 +2,7 @@ import { Button, Group, Modal, type ModalProps } from '@mantine/core';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** It is open while it is mounted, so its content starts fresh each time. */
+/** Open while mounted, so the state of its content resets each time that it opens. */
 export function Dialog(props: Omit<ModalProps, 'opened'>): ReactElement {
   const { t } = useTranslation();
   return (

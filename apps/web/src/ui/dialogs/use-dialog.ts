@@ -27,7 +27,7 @@ export function useDialog(): DialogSlot {
   };
 }
 
-/** A menu item is removed with its menu, so the menu's button takes its place. */
+/** A menu item unmounts with its menu, so the focus returns to the menu's button. */
 function findOpener(): Element | null {
   const menuButtonId = document.activeElement?.closest('[role="menu"]')?.getAttribute('aria-labelledby');
   return menuButtonId ? document.getElementById(menuButtonId) : document.activeElement;

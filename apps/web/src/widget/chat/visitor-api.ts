@@ -6,10 +6,9 @@ import {
   type VisitorSession,
   type VisitorUpload,
 } from '@inbox/domain';
-import { ofetch } from 'ofetch';
 import { createAuthorizationHeader } from '../../api/authorization';
+import { sendRequest } from '../../api/send-request';
 
-const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
 
 export interface VisitorApi {
@@ -20,17 +19,17 @@ export interface VisitorApi {
 }
 
 export function createVisitorApi(serverUrl: string, channelId: string): VisitorApi {
-  const sendRequest = ofetch.create({ baseURL: `${serverUrl}/webchat`, timeout: REQUEST_TIMEOUT_MS, retry: false });
+  const sendWebchatRequest = sendRequest.create({ baseURL: `${serverUrl}/webchat` });
   return {
-    createSession: () => sendRequest(`/channels/${channelId}/sessions`, { method: 'POST' }),
+    createSession: () => sendWebchatRequest(`/channels/${channelId}/sessions`, { method: 'POST' }),
     fetchHistory: (visitorToken, cursor) =>
-      sendRequest('/messages', { headers: createAuthorizationHeader(visitorToken), query: { cursor } }),
+      sendWebchatRequest('/messages', { headers: createAuthorizationHeader(visitorToken), query: { cursor } }),
     sendMessage: (visitorToken, body) =>
-      sendRequest('/messages', { method: 'POST', headers: createAuthorizationHeader(visitorToken), body }),
+      sendWebchatRequest('/messages', { method: 'POST', headers: createAuthorizationHeader(visitorToken), body }),
     uploadFile: (visitorToken, file) => {
       const body = new FormData();
       body.append('file', file);
-      return sendRequest('/media', {
+      return sendWebchatRequest('/media', {
         method: 'POST',
         headers: createAuthorizationHeader(visitorToken),
         query: { kind: getVisitorUploadKind(file.type, file.size) },

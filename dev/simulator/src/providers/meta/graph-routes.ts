@@ -4,9 +4,9 @@ import { sendFile } from '../../media/stored-files';
 import type { SimulatorState } from '../../simulator-state';
 import { uploadAttachment } from '../messenger/attachments';
 import { handleMessengerSend } from '../messenger/send';
+import { listTemplates } from '../whatsapp/list-templates';
 import { describeMedia, uploadMedia } from '../whatsapp/media';
 import { handleWhatsappSend } from '../whatsapp/send';
-import { listTemplates } from '../whatsapp/templates';
 import { createGraphError } from './graph-errors';
 import { getProfile, isOwnObjectId } from './profiles';
 

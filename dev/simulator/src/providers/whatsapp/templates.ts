@@ -5,8 +5,6 @@ import type { ThreadMessageContent } from '../../thread-message';
 import { createGraphError } from '../meta/graph-errors';
 import { mediaReferenceSchema, resolveMedia } from './media';
 
-/** Lower than Meta's maximum, so that every client has to follow the cursor. */
-const MAX_PAGE_SIZE = 5;
 const MAX_BODY_LENGTH = 1024;
 const MAX_HEADER_LENGTH = 60;
 const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/g;
@@ -53,26 +51,6 @@ export const templateRequestSchema = z.object({
     )
     .default([]),
 });
-
-export function listTemplates(account: SimulatedAccount, objectId: string, requestUrl: URL): object {
-  if (objectId !== account.businessAccountId) {
-    throw createGraphError('unknownObject', `objectId=${objectId} is not the token's business account`);
-  }
-
-  const startIndex = Number(requestUrl.searchParams.get('after'));
-  const endIndex = startIndex + Math.min(Number(requestUrl.searchParams.get('limit') ?? Infinity), MAX_PAGE_SIZE);
-  const nextUrl = new URL(requestUrl);
-  nextUrl.searchParams.set('after', String(endIndex));
-  return {
-    data: account.templates
-      .map((template, index) => ({ id: String(index + 1), ...template }))
-      .slice(startIndex, endIndex),
-    paging: {
-      cursors: { before: String(startIndex), after: String(endIndex) },
-      next: endIndex < account.templates.length ? nextUrl.href : undefined,
-    },
-  };
-}
 
 export async function renderTemplate(
   account: SimulatedAccount,

@@ -42,8 +42,8 @@ function TimeChips({ conversation }: { conversation: Conversation }): ReactNode 
   const remainingMinutes = differenceInMinutes(replyWindowExpiresAt ?? now, now, { roundingMethod: 'ceil' });
   const isActive = (status === 'open' || status === 'pending') && !contact.blocked;
   const hasCountdown = isActive && remainingMinutes > 0 && remainingMinutes <= COUNTDOWN_THRESHOLD_MINUTES;
-  const hasOtherMarker = unreadCount > 0 || hasCountdown || hasFailedMessage;
-  const hasWaitingTime = needsReplySince !== null && (isNeedsReplyList || !hasOtherMarker);
+  const hasOtherMarker = unreadCount > 0 || hasFailedMessage;
+  const hasWaitingTime = needsReplySince !== null && !hasCountdown && (isNeedsReplyList || !hasOtherMarker);
 
   return (
     <>

@@ -1,13 +1,14 @@
-import { MAX_FLOW_CHOICE_COUNT, type FlowStep } from '@inbox/domain';
+import { MAX_FLOW_CHOICE_COUNT } from '@inbox/domain';
 import { ActionIcon, Button, Group, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { Plus, X } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { QuestionStep } from '../step-types';
 import { useFlowFormContext } from './flow-form';
 import { NextStepSelect } from './next-step-select';
 
 interface ChoiceFieldsProps {
-  choices: Extract<FlowStep, { type: 'question' }>['choices'];
+  choices: QuestionStep['choices'];
   stepIndex: number;
 }
 

@@ -6,7 +6,8 @@ import { Navigate } from 'react-router';
 import { Card } from '../../../ui/card';
 import { focusFirstInvalidField } from '../../../ui/forms/form-validation';
 import { ErrorNotice } from '../../../ui/notice';
-import { showSuccessToast, useWorkspaceMutation } from '../../data/mutations';
+import { showSuccessToast } from '../../../ui/toasts';
+import { useWorkspaceMutation } from '../../data/mutations';
 import { LeaveGuard } from '../../layout/leave-guard';
 import { Page } from '../../layout/page';
 import type { FlowReferences } from '../flow-references';
@@ -52,7 +53,6 @@ export function FlowEditor({ flow, references }: FlowEditorProps): ReactElement 
                   mt="md"
                   label={t('flows.keywords')}
                   description={t('flowEditor.keywordsHint')}
-                  splitChars={[',', '،']}
                   {...form.getInputProps('keywords')}
                 />
               </Card>

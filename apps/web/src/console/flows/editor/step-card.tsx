@@ -51,7 +51,7 @@ export function StepCard({ step, stepIndex, references }: StepProps): ReactEleme
         <StepFields step={step} stepIndex={stepIndex} references={references} />
         {(canJump || step.nextStepId) && (
           <NextStepSelect
-            aria-label={t('flowEditor.then')}
+            aria-label={t('flowEditor.nextStep')}
             stepIndex={stepIndex}
             fieldPath={`steps.${stepIndex}.nextStepId`}
             nextStepId={step.nextStepId}

@@ -3,7 +3,7 @@ import { useForm } from '@mantine/form';
 import { ArrowUp } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { QuestionStep } from './simulate-flow';
+import type { QuestionStep } from '../step-types';
 
 interface AnswerInputProps {
   question: QuestionStep;

@@ -1,6 +1,5 @@
 import { getNextStepIndex, type FlowStep } from '@inbox/domain';
-
-export type QuestionStep = Extract<FlowStep, { type: 'question' }>;
+import type { QuestionStep } from '../step-types';
 
 interface Simulation {
   executedSteps: { step: FlowStep; answer?: string }[];

@@ -46,6 +46,10 @@
   background: var(--bubbleOutbound);
 }
 
+.bubble[data-failed='true'] {
+  background: var(--dangerSoft);
+}
+
 .bubble-details {
   display: flex;
   align-items: center;

@@ -12,7 +12,7 @@ export function OutboxBubble({ entry }: { entry: OutboxEntry }): ReactElement {
 
   return (
     <>
-      <div className="bubble" data-own>
+      <div className="bubble" data-own data-failed={failure !== null}>
         {content.kind === 'text' ? (
           <MessageText text={content.body} />
         ) : (

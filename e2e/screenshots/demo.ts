@@ -1,0 +1,16 @@
+import { getRow } from '../harness/inbox-locators';
+import { scene } from '../harness/scene';
+
+const contactNamesByLanguage = { en: 'Layla Haddad', ar: 'خالد العتيبي' };
+
+scene('the screens in the README', async ({ workspace, openApp, capture, language }) => {
+  await workspace.seedDemoData();
+  const page = await openApp(workspace.agent);
+  const row = getRow(page, contactNamesByLanguage[language]);
+  await row.waitFor();
+  await capture(page, 'inbox');
+
+  await row.tap();
+  await page.getByTestId('message-bubble').first().waitFor();
+  await capture(page, 'conversation');
+});
