@@ -50,7 +50,7 @@ export interface MediaFiles {
   cacheAttachment(attachment: StoredAttachment, cacheKey: string): Promise<void>;
   downloadToCache(entry: CacheEntry, request: TransferRequest): Promise<{ status: number }>;
   getCachedUri(cacheKey: string): string | null;
-  /** Deletes downloaded files. Stored attachments are kept. */
+  /** Deletes downloaded files and temporary attachments. Stored attachments are kept. */
   clearCache(): Promise<void>;
   /** Opens the system sheet that saves or shares a file. */
   shareFile(file: LocalFile): Promise<void>;

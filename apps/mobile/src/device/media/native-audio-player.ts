@@ -1,5 +1,6 @@
 import { createAudioPlayer } from 'expo-audio';
 import { acquireAudioSession, releaseAudioSession } from './audio-session';
+import { setKeepAwake } from './keep-awake';
 import type { AudioPlayer, PlaybackListener } from './media-device';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -20,8 +21,14 @@ export async function createNativeAudioPlayer(uri: string, listener: PlaybackLis
   });
 
   return {
-    play: () => player.play(),
-    pause: () => player.pause(),
+    play() {
+      player.play();
+      setKeepAwake('playback', true);
+    },
+    pause() {
+      player.pause();
+      setKeepAwake('playback', false);
+    },
     seekTo: (positionSec) => void player.seekTo(positionSec),
     setRate: (rate) => player.setPlaybackRate(rate),
     release() {
@@ -29,6 +36,7 @@ export async function createNativeAudioPlayer(uri: string, listener: PlaybackLis
       player.pause();
       player.remove();
       player.release();
+      setKeepAwake('playback', false);
       void releaseAudioSession();
     },
   };

@@ -1,4 +1,5 @@
 import { AudioModule, createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { createNativeAudioPlayer } from './native-audio-player';
 import { nativeRecorder } from './native-recorder';
@@ -11,6 +12,11 @@ jest.mock('expo-audio', () => ({
   setIsAudioActiveAsync: jest.fn().mockResolvedValue(undefined),
 }));
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn().mockResolvedValue(undefined),
+  deactivateKeepAwake: jest.fn().mockResolvedValue(undefined),
+}));
+
 const recorder = {
   uri: 'file:///cache/recording.m4a',
   prepareToRecordAsync: jest.fn(),
@@ -21,6 +27,7 @@ const recorder = {
 };
 const player = {
   addListener: jest.fn(() => ({ remove: jest.fn() })),
+  play: jest.fn(),
   pause: jest.fn(),
   remove: jest.fn(),
   release: jest.fn(),
@@ -91,6 +98,32 @@ describe('the audio session', () => {
 
     expect(setIsAudioActiveAsync).not.toHaveBeenCalledWith(false);
     await recording.stop();
+  });
+});
+
+describe('the automatic screen lock', () => {
+  it('is disabled during a recording', async () => {
+    await recordVoice();
+
+    expect(activateKeepAwakeAsync).toHaveBeenCalledWith('recording');
+  });
+
+  it('is enabled after a recording', async () => {
+    await recordVoice();
+
+    expect(deactivateKeepAwake).toHaveBeenCalledWith('recording');
+  });
+
+  it.each([
+    ['disabled', 'play', activateKeepAwakeAsync],
+    ['enabled', 'pause', deactivateKeepAwake],
+  ])('is %s by %s', async (_description, methodName, expectedFunction) => {
+    const audioPlayer = await createNativeAudioPlayer(recorder.uri, listener);
+
+    audioPlayer[methodName]();
+
+    expect(expectedFunction).toHaveBeenCalledWith('playback');
+    audioPlayer.release();
   });
 });
 

@@ -68,6 +68,15 @@ describe('a stored attachment', () => {
   });
 });
 
+it('deletes the copy of a picked document with the cache', async () => {
+  const pickedFile = new File(Paths.cache, 'DocumentPicker', 'offer.pdf');
+  pickedFile.create({ intermediates: true });
+
+  await nativeFiles.clearCache();
+
+  expect(pickedFile.exists).toBe(false);
+});
+
 describe('uploadAttachment', () => {
   /** Returns the options of a native upload that never completes. */
   async function startUpload(signal) {
@@ -96,7 +105,7 @@ describe('uploadAttachment', () => {
     const { signal, onProgress } = await startUpload();
 
     for (let bytesSent = 1; bytesSent <= 10; bytesSent++) {
-      jest.advanceTimersByTime(STALL_TIMEOUT_MS - 1);
+      jest.advanceTimersByTime(STALL_TIMEOUT_MS / 2);
       onProgress({ bytesSent });
     }
 

@@ -7,6 +7,8 @@ import { runWithStallTimeout } from './stall-timeout';
 
 const ATTACHMENT_DIRECTORY_NAME = 'attachments';
 const CACHE_DIRECTORY_NAME = 'media';
+/** Where the recorder, the camera and the pickers write temporary attachments, which they never delete. */
+const TEMPORARY_DIRECTORY_NAMES = ['Audio', 'Camera', 'DocumentPicker', 'ExpoAudio', 'ImageManipulator', 'ImagePicker'];
 /** A file name holds at most 255 bytes, and a character takes up to four. */
 const MAX_FILE_NAME_LENGTH = 63;
 /** Path separators, and the characters that expo-file-system leaves unescaped although Android's URI parser refuses them. */
@@ -82,7 +84,9 @@ export const nativeFiles: MediaFiles = {
   },
 
   clearCache() {
-    deleteIfExists(new Directory(Paths.cache, CACHE_DIRECTORY_NAME));
+    for (const directoryName of [CACHE_DIRECTORY_NAME, ...TEMPORARY_DIRECTORY_NAMES]) {
+      deleteIfExists(new Directory(Paths.cache, directoryName));
+    }
     return Promise.resolve();
   },
 

@@ -9,7 +9,7 @@ import { nativeCamera } from './native-camera';
 import { nativePicker } from './native-picker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn(), VideoExportPreset: { MediumQuality: 2 } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -75,6 +75,12 @@ describe('nativePicker', () => {
     const [video] = await nativePicker.pickPhotosOrVideos(['video'], 1);
 
     expect(video).toMatchObject({ kind: 'video', durationSec: 12 });
+  });
+
+  it('requests a compressed video', async () => {
+    await nativePicker.pickPhotosOrVideos(['video'], 1);
+
+    expect(launchImageLibraryAsync).toHaveBeenCalledWith(expect.objectContaining({ videoExportPreset: 2 }));
   });
 
   it('returns nothing when the user cancels', async () => {

@@ -1,10 +1,9 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
-import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
+import { launchImageLibraryAsync, VideoExportPreset, type ImagePickerAsset } from 'expo-image-picker';
 import type { Picker, TemporaryAttachment } from './media-device';
 import { preparePhoto } from './prepare-photo';
-
-const MS_PER_SECOND = 1000;
 
 /** Both pickers run outside the app's process, so they need no permission. */
 export const nativePicker: Picker = {
@@ -14,6 +13,8 @@ export const nativePicker: Picker = {
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
       orderedSelection: true,
+      // By default iOS returns the original video, which exceeds a 16 MB limit within seconds.
+      videoExportPreset: VideoExportPreset.MediumQuality,
     });
 
     // Sequential, so that only one decoded photo is in memory.
@@ -56,7 +57,7 @@ function toVideoAttachment({
     sizeBytes: new File(uri).size,
     width,
     height,
-    durationSec: duration ? Math.round(duration / MS_PER_SECOND) : null,
+    durationSec: duration ? Math.round(duration / millisecondsInSecond) : null,
     waveform: null,
   };
 }

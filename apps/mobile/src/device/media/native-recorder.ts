@@ -9,6 +9,7 @@ import {
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { acquireAudioSession, releaseAudioSession } from './audio-session';
+import { setKeepAwake } from './keep-awake';
 import type { RecordedFile, Recorder, RecordingStatus } from './media-device';
 
 const SILENCE_DECIBELS = -50;
@@ -45,6 +46,7 @@ async function startRecorder(): Promise<AudioRecorder> {
   try {
     await recorder.prepareToRecordAsync();
     recorder.record();
+    setKeepAwake('recording', true);
     return recorder;
   } catch (error) {
     recorder.release();
@@ -67,6 +69,7 @@ async function stopRecorder(recorder: AudioRecorder): Promise<RecordedFile> {
     }
     return { uri, fileName: 'voice.m4a', mime: 'audio/mp4', sizeBytes: new File(uri).size };
   } finally {
+    setKeepAwake('recording', false);
     recorder.release();
     await releaseAudioSession();
   }

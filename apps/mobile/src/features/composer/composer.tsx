@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../ui/theme/theme';
@@ -14,12 +14,20 @@ export function Composer(props: ComposerProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { sendRestriction } = useThreadContext();
   const reportActivity = usePublishPresence(conversation.id);
+  const [hasRecording, setHasRecording] = useState(false);
   const isNote = mode.type === 'note';
+  // A recording that a new restriction interrupts goes to the outbox, which keeps it for Resend.
+  const hasEditor = sendRestriction === null || isNote || hasRecording;
 
   return (
     <View style={[styles.composer, isNote && styles.note, { paddingBottom: insets.bottom }]}>
-      {sendRestriction === null || isNote ? (
-        <MessageEditor {...props} onActivity={reportActivity} />
+      {hasEditor ? (
+        <MessageEditor
+          {...props}
+          hasRecording={hasRecording}
+          onRecordingChange={setHasRecording}
+          onActivity={reportActivity}
+        />
       ) : (
         <RestrictionNotice
           conversation={conversation}

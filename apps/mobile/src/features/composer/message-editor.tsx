@@ -4,7 +4,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Zap from 'lucide-react-native/icons/zap';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
@@ -21,11 +21,18 @@ import { useComposerText } from './use-composer-text';
 import { useSubmitText } from './use-submit-text';
 
 interface MessageEditorProps extends ComposerProps {
+  hasRecording: boolean;
+  onRecordingChange: (hasRecording: boolean) => void;
   onActivity: (activity: PresenceActivity) => void;
 }
 
 /** One input serves every mode, so that a change of mode keeps the keyboard open. */
-export function MessageEditor({ onActivity, ...props }: MessageEditorProps): ReactNode {
+export function MessageEditor({
+  hasRecording,
+  onRecordingChange,
+  onActivity,
+  ...props
+}: MessageEditorProps): ReactNode {
   const { conversation, mode, onModeChange } = props;
   const { t } = useTranslation('composer');
   const { openTemplates } = useThreadContext();
@@ -33,11 +40,12 @@ export function MessageEditor({ onActivity, ...props }: MessageEditorProps): Rea
   const [text, setText] = useComposerText(conversation.id, mode);
   const submitText = useSubmitText(props, () => changeText(''));
 
-  useEffect(() => {
-    if (mode !== REPLY_MODE) {
+  const handleModeChange = useEffectEvent(() => {
+    if (mode !== REPLY_MODE && !hasRecording) {
       inputRef.current?.focus();
     }
-  }, [mode]);
+  });
+  useEffect(() => handleModeChange(), [mode]);
 
   function changeText(nextText: string): void {
     const typingActivity = mode.type === 'note' ? 'typing_note' : 'typing';
@@ -69,8 +77,8 @@ export function MessageEditor({ onActivity, ...props }: MessageEditorProps): Rea
           {isEmptyReply && <FieldButton icon={Zap} label={t('savedReplies.title')} onPress={() => insertText('/')} />}
           {isEmptyReply && <CameraButton {...mediaProps} />}
         </ComposerField>
-        {isEmptyReply ? (
-          <VoiceRecorder {...mediaProps} />
+        {isEmptyReply || hasRecording ? (
+          <VoiceRecorder {...mediaProps} onRecordingChange={onRecordingChange} />
         ) : (
           <IconButton
             variant="accent"

@@ -1,10 +1,11 @@
 import { BYTES_PER_MEGABYTE } from '@inbox/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
+import { getTimeInMinutes } from '../../../test/factories';
 import { setUpFakeApi } from '../../../test/fake-api';
 import { createAttachment } from '../../../test/fake-media-device';
 import { holdRecordButton, openMediaConversation } from '../../../test/media-conversation';
-import { pressButton } from '../../../test/user-actions';
+import { fillField, pressButton } from '../../../test/user-actions';
 
 const fakeApi = setUpFakeApi();
 
@@ -231,12 +232,31 @@ describe('the voice recorder', () => {
     await waitFor(() => expect(getSentMessages()).toMatchObject([{ kind: 'voice' }]));
   });
 
+  it('keeps a locked recording when the composer receives text', async () => {
+    const { touch } = await startRecording();
+    await touch.dragTo({ y: -120 });
+    await touch.release();
+
+    await fillField('Message', 'One moment');
+
+    expect(screen.getByRole('button', { name: 'Send voice message' })).toBeOnTheScreen();
+  });
+
   it('releases the microphone when the conversation closes', async () => {
     const { recorder } = await startRecording();
 
     await pressButton('Back');
 
     await waitFor(() => expect(recorder.isMicrophoneInUse).toBe(false));
+  });
+
+  it('keeps a recording as a failed message when the reply window closes during it', async () => {
+    const { touch } = await startRecording();
+    act(() => fakeApi.updateConversation(fakeApi.conversations[0].id, { replyWindowExpiresAt: getTimeInMinutes(-1) }));
+
+    await touch.release();
+
+    expect(await screen.findByLabelText('Failed')).toBeOnTheScreen();
   });
 
   it('explains the gesture after a tap', async () => {

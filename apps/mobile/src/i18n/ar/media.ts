@@ -86,6 +86,8 @@ export const media = {
     play: 'تشغيل',
     pause: 'إيقاف مؤقت',
     position: 'موضع التشغيل',
+    forward: 'تقديم',
+    rewind: 'ترجيع',
     speed: 'سرعة التشغيل {{rate}}×',
     failed: 'تعذّر تشغيل هذا المقطع.',
   },

@@ -83,6 +83,8 @@ export const media = {
     play: 'Play',
     pause: 'Pause',
     position: 'Playback position',
+    forward: 'Skip forward',
+    rewind: 'Skip back',
     speed: 'Playback speed {{rate}}×',
     failed: 'Couldn’t play this audio.',
   },

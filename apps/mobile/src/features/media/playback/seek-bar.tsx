@@ -38,10 +38,14 @@ export function SeekBar({ track, waveform }: { track: VoiceTrack; waveform: numb
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` does not set the trait that enables the swipe up and down gestures.
+        accessibilityRole="adjustable"
         aria-label={t('playback.position')}
         aria-valuetext={formatDuration(positionSec)}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        accessibilityActions={[
+          { name: 'increment', label: t('playback.forward') },
+          { name: 'decrement', label: t('playback.rewind') },
+        ]}
         onAccessibilityAction={seekByStep}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.seekBar}

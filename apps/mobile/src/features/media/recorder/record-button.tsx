@@ -11,7 +11,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { Circle } from '../../../ui/display/circle';
 import { Icon } from '../../../ui/display/icon';
-import { useDirection } from '../../../ui/theme/direction';
+import { useDirectionSign } from '../../../ui/theme/direction';
 import { createThemedStyles } from '../../../ui/theme/theme';
 
 const CANCEL_DISTANCE = 90;
@@ -50,7 +50,7 @@ export function RecordButton({
 }: RecordButtonProps): ReactNode {
   const { t } = useTranslation('media');
   const styles = useStyles();
-  const cancelDirectionSign = useDirection() === 'rtl' ? 1 : -1;
+  const cancelDirectionSign = -useDirectionSign();
   const dragZone = useSharedValue<DragZone>('send');
   const dragOffset = useSharedValue({ inward: 0, upward: 0 });
   const pressProgress = useSharedValue(0);
@@ -102,7 +102,7 @@ export function RecordButton({
         role="button"
         aria-label={t('recorder.record')}
         aria-hidden={isCovered}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label: t('recorder.record') }]}
         onAccessibilityAction={onAccessibilityActivate}
         onAccessibilityTap={onAccessibilityActivate}
       >

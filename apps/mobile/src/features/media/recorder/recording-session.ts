@@ -1,8 +1,8 @@
 import { createWaveform, MAX_VOICE_DURATION_SEC } from '@inbox/domain';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { AppState } from 'react-native';
 import type { Recorder, TemporaryAttachment } from '../../../device/media/media-device';
 
-const MS_PER_SECOND = 1000;
 const SAMPLE_INTERVAL_MS = 100;
 /** A shorter recording is an accidental tap. */
 const MIN_DURATION_SEC = 0.7;
@@ -32,7 +32,7 @@ export async function startRecordingSession(recorder: Recorder, listener: Sessio
   const timer = setInterval(() => {
     const { isRecording, durationMs, amplitude } = recording.getStatus();
     // iOS reports a duration of zero once the system has stopped the recorder.
-    const durationSec = Math.max(progress.durationSec, durationMs / MS_PER_SECOND);
+    const durationSec = Math.max(progress.durationSec, durationMs / millisecondsInSecond);
     progress = { durationSec, amplitudes: [...progress.amplitudes, amplitude] };
     listener.onProgress(progress);
 

@@ -26,7 +26,7 @@ export interface VoiceRecorderControls {
   lockRecording: () => void;
   reviewRecording: (stopReason: StopReason | null) => Promise<void>;
   sendRecording: () => Promise<void>;
-  discardRecording: () => void;
+  discardRecording: () => Promise<void>;
 }
 
 export function useVoiceRecorder(target: MessageTarget): VoiceRecorderControls {
@@ -118,10 +118,10 @@ export function useVoiceRecorder(target: MessageTarget): VoiceRecorderControls {
     }
   }
 
-  function discardRecording(): void {
+  async function discardRecording(): Promise<void> {
     voicePlayback.stop();
     setState({ phase: 'idle' });
-    void closeSession({ isDiscarded: true });
+    await closeSession({ isDiscarded: true });
   }
 
   // Releases the microphone when another screen covers the conversation, and on unmount.

@@ -9,8 +9,13 @@ import { RecordButton, type DragZone } from './record-button';
 import { HeldBar, LockedBar, ReviewBar } from './recorder-bars';
 import { useVoiceRecorder } from './use-voice-recorder';
 
+interface VoiceRecorderProps extends MessageTarget {
+  /** The caller must keep this component mounted while `hasRecording` is true. */
+  onRecordingChange: (hasRecording: boolean) => void;
+}
+
 /** The last child of the composer's row. Its bars cover that row. */
-export function VoiceRecorder(target: MessageTarget): ReactNode {
+export function VoiceRecorder({ onRecordingChange, ...target }: VoiceRecorderProps): ReactNode {
   const { t } = useTranslation('media');
   const { haptics } = useDevice();
   const { state, progress, startRecording, lockRecording, reviewRecording, sendRecording, discardRecording } =
@@ -18,8 +23,11 @@ export function VoiceRecorder(target: MessageTarget): ReactNode {
   const [dragZone, setDragZone] = useState<DragZone>('send');
   const isHeld = state.phase === 'held';
   const isHandsFree = state.phase === 'locked' || state.phase === 'review';
+  const hasRecording = isHeld || isHandsFree;
 
-  // Typing would replace this component with the send button, and lose the recording.
+  useEffect(() => onRecordingChange(hasRecording), [hasRecording, onRecordingChange]);
+
+  // The bar covers the input, so typed text would not be visible.
   useEffect(() => {
     if (isHandsFree) {
       Keyboard.dismiss();
@@ -62,8 +70,8 @@ export function VoiceRecorder(target: MessageTarget): ReactNode {
   }
 
   function handleDiscard(): void {
-    haptics.play('warning');
-    discardRecording();
+    // iOS plays no haptics while the microphone is in use.
+    void discardRecording().then(() => haptics.play('warning'));
   }
 
   const barActions = { onDiscard: handleDiscard, onSend: () => void sendRecording() };
@@ -86,7 +94,11 @@ export function VoiceRecorder(target: MessageTarget): ReactNode {
       {state.phase === 'review' && (
         <ReviewBar attachment={state.attachment} stopReason={state.stopReason} {...barActions} />
       )}
-      <PermissionSheet permission="microphone" isOpen={state.phase === 'denied'} onClose={discardRecording} />
+      <PermissionSheet
+        permission="microphone"
+        isOpen={state.phase === 'denied'}
+        onClose={() => void discardRecording()}
+      />
       <DiscardGuard
         hasUnsavedContent={isHandsFree}
         title={t('recorder.discardTitle')}
