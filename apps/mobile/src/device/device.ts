@@ -1,6 +1,7 @@
 import type { ColorScheme } from '@inbox/design-tokens';
 import type { Language, TextDirection, ThemePreference } from '@inbox/domain';
-import { createContext, use, type ComponentType, type ReactNode } from 'react';
+import { createContext, type ComponentType, type ReactNode } from 'react';
+import { useRequiredContext } from '../use-required-context';
 import type { MediaDevice } from './media/media-device';
 import type { PushService } from './push-service';
 
@@ -95,9 +96,5 @@ export interface Device {
 export const DeviceContext = createContext<Device | null>(null);
 
 export function useDevice(): Device {
-  const device = use(DeviceContext);
-  if (!device) {
-    throw new Error('useDevice requires a DeviceContext provider');
-  }
-  return device;
+  return useRequiredContext(DeviceContext, 'DeviceContext');
 }

@@ -1,5 +1,5 @@
 import type { Channel, Member, Page, WorkspaceResource } from '@inbox/domain';
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import { toRequestError, type RequestError } from '../api/api-error';
 import { useAppSelector } from './hooks';
 import { executeQuery, type QueryRequest } from './response-cache/execute-query';
@@ -29,13 +29,20 @@ export const CURSOR_PAGINATION = {
 const MEMBERS_REQUEST: QueryRequest = { path: '/members', allPages: true };
 const CHANNELS_REQUEST: QueryRequest = { path: '/channels', allPages: true };
 
-const baseQuery: BaseQueryFn<QueryRequest, unknown, RequestError> = async (request, { dispatch }) => {
+/** Runs `thunk` inside an endpoint, and converts its outcome to the result that RTK Query expects. */
+export async function runQueryThunk<Data>(
+  { dispatch }: BaseQueryApi,
+  thunk: AppThunk<Promise<Data>>,
+): Promise<{ data: Data } | { error: RequestError }> {
   try {
-    return { data: await (dispatch as AppDispatch)(executeQuery(request)) };
+    return { data: await (dispatch as AppDispatch)(thunk) };
   } catch (error) {
     return { error: toRequestError(error) };
   }
-};
+}
+
+const baseQuery: BaseQueryFn<QueryRequest, unknown, RequestError> = (request, api) =>
+  runQueryThunk(api, executeQuery(request));
 
 /** Data of the current workspace other than conversations and messages. Features add to it with `injectEndpoints`. */
 export const serverApi = createApi({
@@ -54,6 +61,10 @@ const selectMembersQuery = serverApi.endpoints.getMembers.select();
 
 export function useMember(userId: string | null): Member | undefined {
   return useAppSelector((state) => selectMembersQuery(state).data?.find((member) => member.userId === userId));
+}
+
+export function useChannel(channelId: string): Channel | undefined {
+  return useGetChannelsQuery().data?.find((channel) => channel.id === channelId);
 }
 
 /**

@@ -15,10 +15,10 @@ import { useAppSelector } from '../../store/hooks';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Icon } from '../../ui/display/icon';
 import { Text } from '../../ui/text/text';
-import { useMemberFirstName } from '../conversation-actions/use-member-first-name';
 import { IconLabel } from '../conversation/bubble/bubble-parts';
 import { MessageExcerpt } from '../conversation/bubble/message-quote';
 import { useSenderName } from '../conversation/bubble/use-sender-name';
+import { useMemberFirstName } from '../members/use-member-first-name';
 import { REPLY_MODE, type ComposerProps } from './composer-mode';
 
 /** The line above the input that says what submitting will do. */

@@ -17,10 +17,10 @@ import { Button } from '../../ui/controls/button';
 import { IconCircle } from '../../ui/display/icon-circle';
 import { Text } from '../../ui/text/text';
 import type { Tone } from '../../ui/theme/tones';
-import { useServerAction } from '../conversation-actions/use-server-action';
-import { useContactFirstName } from '../conversation/contact-name';
+import { useContactFirstName } from '../contacts/contact-name';
 import type { SendRestriction } from '../conversation/send-restriction';
 import { useThreadContext } from '../conversation/thread/thread-context';
+import { useServerAction } from '../requests/use-server-action';
 
 type NoticeName = SendRestriction | 'template_required' | 'first_message';
 

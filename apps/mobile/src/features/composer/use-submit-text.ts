@@ -1,6 +1,6 @@
 import { useAppDispatch } from '../../store/hooks';
 import { editMessage } from '../../store/messages/message-thunks';
-import { useServerAction } from '../conversation-actions/use-server-action';
+import { useServerAction } from '../requests/use-server-action';
 import { REPLY_MODE, type ComposerProps } from './composer-mode';
 import { findMentionedUserIds } from './suggestions/mentions';
 import { useMentionableMembers } from './suggestions/use-mentionable-members';

@@ -9,9 +9,9 @@ import type { RootState } from '../../store/store-types';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { NavigationHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
+import { RequestErrorState } from '../requests/request-error-state';
 import { CardSkeleton } from './card/card-skeleton';
 import { leaveDeletedContact } from './contact-navigation';
-import { QueryErrorState } from './query-error-state';
 
 interface ContactLoaderProps {
   contactId: string;
@@ -41,7 +41,7 @@ export function ContactLoader({ contactId, component: Content }: ContactLoaderPr
         />
       );
     }
-    return error && !isFetching ? <QueryErrorState error={error} onRetry={refetch} /> : <CardSkeleton />;
+    return error && !isFetching ? <RequestErrorState error={error} onRetry={refetch} /> : <CardSkeleton />;
   }
 
   return (

@@ -6,7 +6,7 @@ import { selectIsOffline } from '../../store/connection/connection-slice';
 import { useAppSelector } from '../../store/hooks';
 import { Skeleton, SkeletonGroup } from '../../ui/feedback/skeleton';
 import { Text } from '../../ui/text/text';
-import { ListQueryFallback } from '../conversation-actions/list-query-fallback';
+import { ListQueryFallback } from '../requests/list-query-fallback';
 
 /** Fills a section of the card that has no rows. */
 export function SectionMessage({ children }: { children: string }): ReactNode {

@@ -12,11 +12,11 @@ import { TextButton } from '../../ui/controls/text-button';
 import { Banner } from '../../ui/feedback/banner';
 import { TextField } from '../../ui/forms/text-field';
 import { Sheet } from '../../ui/sheets/sheet';
-import type { ActiveMember } from './active-members';
+import type { ActiveMember } from '../members/active-members';
+import { useMemberFirstName } from '../members/use-member-first-name';
 import { AssigneeList } from './assignee-list';
 import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
 import { useConversationActions } from './use-conversation-actions';
-import { useMemberFirstName } from './use-member-first-name';
 
 export function AssignSheet({ isOpen, conversation, onClose }: ConversationSheetProps): ReactNode {
   const { t } = useTranslation('conversationActions');
@@ -50,13 +50,13 @@ interface AssignmentFormProps extends ConversationSheetContentProps {
 
 function AssignmentForm({ conversation, hasNoteField, onClose }: AssignmentFormProps): ReactNode {
   const { t } = useTranslation('conversationActions');
-  const { assign } = useConversationActions();
+  const { setAssignee } = useConversationActions();
   const [handoverNote, setHandoverNote] = useState('');
 
   function handleSelect(assignee: ActiveMember | null): void {
     onClose();
     if (assignee?.userId !== conversation.assigneeId || handoverNote.trim() !== '') {
-      assign(conversation, assignee, handoverNote.trim() || undefined);
+      setAssignee(conversation, assignee, handoverNote.trim() || undefined);
     }
   }
 

@@ -9,10 +9,10 @@ import { Avatar } from '../../ui/display/avatar';
 import { formatCount } from '../../ui/display/count-badge';
 import { SearchField } from '../../ui/forms/search-field';
 import { OptionRow } from '../../ui/sheets/option-row';
+import { NoMatchText } from '../../ui/sheets/sheet-texts';
+import { filterMembersByName, isActiveMember, type ActiveMember } from '../members/active-members';
+import { ListQueryFallback } from '../requests/list-query-fallback';
 import { useOfflineReason } from '../requests/use-offline-reason';
-import { filterMembersByName, isActiveMember, type ActiveMember } from './active-members';
-import { ListQueryFallback } from './list-query-fallback';
-import { NoMatchText } from './sheet-texts';
 
 const AVATAR_SIZE = 40;
 

@@ -7,11 +7,11 @@ import { IconCircle } from '../../ui/display/icon-circle';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { ActionRow } from '../../ui/sheets/action-row';
 import { Sheet } from '../../ui/sheets/sheet';
+import { SheetDescription } from '../../ui/sheets/sheet-texts';
+import { ListQueryFallback } from '../requests/list-query-fallback';
+import { useServerAction } from '../requests/use-server-action';
 import { startFlowRun, useGetFlowsQuery } from './conversation-requests';
 import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
-import { ListQueryFallback } from './list-query-fallback';
-import { SheetDescription } from './sheet-texts';
-import { useServerAction } from './use-server-action';
 
 export function FlowSheet({ isOpen, conversation, onClose }: ConversationSheetProps): ReactNode {
   const { t } = useTranslation('conversationActions');

@@ -12,15 +12,13 @@ import { SearchField } from '../../ui/forms/search-field';
 import { ActionRow } from '../../ui/sheets/action-row';
 import { Sheet } from '../../ui/sheets/sheet';
 import { SHEET_PADDING } from '../../ui/sheets/sheet-parts';
-import { useDebouncedValue } from '../../ui/use-debounced-value';
+import { NoMatchText, SheetDescription } from '../../ui/sheets/sheet-texts';
 import { CONTACT_AVATAR_SIZE, ContactRow } from '../contacts/list/contact-row';
+import { ListQueryFallback } from '../requests/list-query-fallback';
+import { useServerAction } from '../requests/use-server-action';
+import { useDebouncedSearch } from '../search/use-debounced-search';
 import { addParticipant, removeParticipant } from './conversation-requests';
 import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
-import { ListQueryFallback } from './list-query-fallback';
-import { NoMatchText, SheetDescription } from './sheet-texts';
-import { useServerAction } from './use-server-action';
-
-const SEARCH_DELAY_MS = 250;
 
 export function ParticipantSheet({ isOpen, conversation, onClose }: ConversationSheetProps): ReactNode {
   const { t } = useTranslation('conversationActions');
@@ -66,7 +64,7 @@ function CandidateList({ conversation, onClose }: ConversationSheetContentProps)
   const dispatch = useAppDispatch();
   const runServerAction = useServerAction();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS) || undefined;
+  const search = useDebouncedSearch(searchText.trim()) || undefined;
   const candidatesQuery = useListContactsInfiniteQuery({ search });
   const candidates = candidatesQuery.currentData?.pages[0]?.items.filter(({ id }) => !isInThread(conversation, id));
 

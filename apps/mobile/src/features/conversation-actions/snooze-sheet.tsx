@@ -15,8 +15,8 @@ import { useToast } from '../../ui/feedback/toast';
 import { ActionRow } from '../../ui/sheets/action-row';
 import { DatePickerSheet } from '../../ui/sheets/date-picker-sheet';
 import { Sheet } from '../../ui/sheets/sheet';
+import { SheetDescription } from '../../ui/sheets/sheet-texts';
 import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
-import { SheetDescription } from './sheet-texts';
 import { getSnoozePresets, type SnoozePreset } from './snooze-presets';
 import { useConversationActions } from './use-conversation-actions';
 
@@ -36,13 +36,13 @@ function SnoozeTimePicker({ conversation, onClose }: ConversationSheetContentPro
   const language = useLanguage();
   const now = useServerTime(millisecondsInMinute);
   const showToast = useToast();
-  const { snooze } = useConversationActions();
+  const { setSnoozedUntil } = useConversationActions();
   const [isCustomTime, setIsCustomTime] = useState(false);
 
   function handleSelect(snoozedUntil: Date): void {
     onClose();
     if (snoozedUntil > now) {
-      snooze(conversation, snoozedUntil);
+      setSnoozedUntil(conversation, snoozedUntil);
     } else {
       showToast({ message: t('snooze.pastTime') });
     }

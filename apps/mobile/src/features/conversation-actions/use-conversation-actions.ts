@@ -12,15 +12,15 @@ import { updateConversation } from '../../store/conversations/conversation-thunk
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectViewer } from '../../store/workspaces/workspaces-slice';
 import { useToast, type Toast } from '../../ui/feedback/toast';
-import type { ActiveMember } from './active-members';
+import type { ActiveMember } from '../members/active-members';
+import { useServerAction } from '../requests/use-server-action';
 import { STATUS_APPEARANCE } from './status-appearance';
-import { useServerAction } from './use-server-action';
 
 interface ConversationActions {
   setStatus: (conversation: Conversation, status: ConversationStatus) => void;
   setTracked: (conversation: Conversation, tracked: boolean) => void;
-  assign: (conversation: Conversation, assignee: ActiveMember | null, handoverNote?: string) => void;
-  snooze: (conversation: Conversation, snoozedUntil: Date | null) => void;
+  setAssignee: (conversation: Conversation, assignee: ActiveMember | null, handoverNote?: string) => void;
+  setSnoozedUntil: (conversation: Conversation, snoozedUntil: Date | null) => void;
 }
 
 interface ConversationChange extends Omit<Toast, 'action'> {
@@ -67,7 +67,7 @@ export function useConversationActions(): ConversationActions {
       });
     },
 
-    assign(conversation, assignee, handoverNote) {
+    setAssignee(conversation, assignee, handoverNote) {
       const assigneeId = assignee?.userId ?? null;
       const canUndo = viewer && canChangeAssignee(viewer, { assigneeId });
       applyChange(conversation.id, {
@@ -78,7 +78,7 @@ export function useConversationActions(): ConversationActions {
       });
     },
 
-    snooze(conversation, snoozedUntil) {
+    setSnoozedUntil(conversation, snoozedUntil) {
       applyChange(conversation.id, {
         request: { snoozedUntil: snoozedUntil?.toISOString() ?? null },
         undoRequest: { snoozedUntil: conversation.snoozedUntil },

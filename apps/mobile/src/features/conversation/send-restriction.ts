@@ -1,17 +1,13 @@
-import { isReplyWindowOpen, type Channel, type Conversation } from '@inbox/domain';
+import { isReplyWindowOpen, type Conversation } from '@inbox/domain';
 import { useSyncExternalStore } from 'react';
 import { selectClockOffsetMs } from '../../store/connection/connection-slice';
 import { useAppSelector } from '../../store/hooks';
-import { useGetChannelsQuery } from '../../store/server-api';
+import { useChannel } from '../../store/server-api';
 
 const WINDOW_CHECK_INTERVAL_MS = 1000;
 
 /** Why free text cannot be sent. Private notes are always allowed. */
 export type SendRestriction = 'contact_blocked' | 'channel_inactive' | 'window_closed';
-
-export function useChannel(channelId: string): Channel | undefined {
-  return useGetChannelsQuery().data?.find((channel) => channel.id === channelId);
-}
 
 export function useSendRestriction(conversation: Conversation): SendRestriction | null {
   const channel = useChannel(conversation.channelId);

@@ -1,7 +1,7 @@
 import type { Conversation } from '@inbox/domain';
 import { useMemo, useState } from 'react';
 import { REPLY_MODE, type ComposerMode } from '../composer/composer-mode';
-import { useContactName } from './contact-name';
+import { useContactName } from '../contacts/contact-name';
 import type { SheetName } from './header/header-props';
 import { useSendRestriction } from './send-restriction';
 import type { MessageMenuTarget, ThreadContextValue } from './thread/thread-context';

@@ -10,7 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import { SearchField } from '../../ui/forms/search-field';
 import { LargeHeader } from '../../ui/layout/headers';
 import { Screen } from '../../ui/layout/screen';
-import { OfflineBanner } from '../connection/offline-banner';
+import { OfflineBanner } from '../requests/offline-banner';
 import { WorkspaceButton } from '../workspaces/workspace-button';
 import { FilterBar } from './filters/filter-bar';
 import { ConversationList } from './list/conversation-list';

@@ -12,7 +12,7 @@ import { Icon } from '../../ui/display/icon';
 import { Banner } from '../../ui/feedback/banner';
 import { ActionRow } from '../../ui/sheets/action-row';
 import { Sheet } from '../../ui/sheets/sheet';
-import { useContactName } from '../conversation/contact-name';
+import { useContactName } from '../contacts/contact-name';
 import { openConversation } from './open-conversation';
 
 const selectFailedEntries = createSelector([selectOutboxEntries], (entries) =>

@@ -1,6 +1,7 @@
 import type { Conversation, Media, QuotedMessage } from '@inbox/domain';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import type { TemporaryAttachment } from '../../device/media/media-device';
+import { useRequiredContext } from '../../use-required-context';
 import type { VoicePlayback } from './playback/voice-playback';
 
 /** Where the composer's media controls send their message. */
@@ -26,9 +27,5 @@ export const MediaContext = createContext<MediaContextValue | null>(null);
 export const MediaScreenRequestContext = createContext<MediaScreenRequest | null>(null);
 
 export function useMediaContext(): MediaContextValue {
-  const value = use(MediaContext);
-  if (!value) {
-    throw new Error('useMediaContext requires a MediaProvider');
-  }
-  return value;
+  return useRequiredContext(MediaContext, 'MediaProvider');
 }

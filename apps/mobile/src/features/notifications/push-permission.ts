@@ -1,8 +1,9 @@
-import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { createContext, useEffect, useMemo, useState } from 'react';
 import { useDevice } from '../../device/device';
 import type { PushPermission } from '../../device/push-service';
 import { selectIsForeground } from '../../store/connection/connection-slice';
 import { useAppSelector } from '../../store/hooks';
+import { useRequiredContext } from '../../use-required-context';
 
 interface PushPermissionState {
   /** Null until `getPermission` has resolved. */
@@ -13,11 +14,7 @@ interface PushPermissionState {
 export const PushPermissionContext = createContext<PushPermissionState | null>(null);
 
 export function usePushPermission(): PushPermissionState {
-  const state = use(PushPermissionContext);
-  if (!state) {
-    throw new Error('usePushPermission requires a NotificationsProvider');
-  }
-  return state;
+  return useRequiredContext(PushPermissionContext, 'NotificationsProvider');
 }
 
 /** Reads the permission again in the foreground, because the user can change it in the system settings. */

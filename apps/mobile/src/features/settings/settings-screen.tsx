@@ -10,7 +10,7 @@ import { ListGroup } from '../../ui/layout/list-group';
 import { Screen } from '../../ui/layout/screen';
 import { Text } from '../../ui/text/text';
 import { formatServerAddress } from '../auth/server-address';
-import { OfflineBanner } from '../connection/offline-banner';
+import { OfflineBanner } from '../requests/offline-banner';
 import { ChangePasswordRow } from './account/change-password-row';
 import { DeleteAccountRow } from './account/delete-account-row';
 import { ProfileRow } from './account/profile-row';

@@ -7,9 +7,9 @@ import { View } from 'react-native';
 import { Pressable } from '../../ui/controls/pressable';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { SearchField } from '../../ui/forms/search-field';
+import { NoMatchText } from '../../ui/sheets/sheet-texts';
 import { Text, TextSpan } from '../../ui/text/text';
 import { createThemedStyles } from '../../ui/theme/theme';
-import { NoMatchText } from '../conversation-actions/sheet-texts';
 import { TemplateChips } from './template-chips';
 import { getBodyVariableLabel, humanizeIdentifier } from './template-labels';
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../ui/sheets/sheet';
 import type { ConversationSheetProps } from '../conversation-actions/conversation-sheet-props';
-import { ListQueryFallback } from '../conversation-actions/list-query-fallback';
+import { ListQueryFallback } from '../requests/list-query-fallback';
 import { TemplateChips } from './template-chips';
 import { TemplateForm } from './template-form';
 import { humanizeIdentifier } from './template-labels';

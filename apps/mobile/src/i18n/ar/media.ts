@@ -20,7 +20,7 @@ export const media = {
 
   attach: {
     title: 'إرفاق',
-    photosOrVideos: 'صور وفيديو',
+    photosOrVideos: 'صور وفيديوهات',
     videoLimit: 'الفيديو حتى {{limit}}',
     sizeLimit: 'حتى {{limit}}',
     template: 'قالب',
@@ -55,8 +55,8 @@ export const media = {
     recipient: 'إلى {{name, isolate}}',
     caption: 'إضافة تعليق',
     separateCaption: 'يُرسل هذا النص في رسالة منفصلة.',
-    retake: 'إعادة',
-    sendMany: 'إرسال {{fileCount}}',
+    retake: 'إعادة الالتقاط',
+    sendMany: 'إرسال الملفات ({{fileCount}})',
     position: 'الملف {{position}} من {{fileCount}}',
     removeFile: 'إزالة هذا الملف',
     discardTitle: 'تجاهل هذه الرسالة؟',
@@ -97,7 +97,7 @@ export const media = {
     cancelUpload: 'إلغاء الرفع',
     downloading: 'جارٍ التنزيل…',
     downloadFailed: 'تعذّر تنزيل الملف. يُرجى التحقق من الاتصال والمحاولة مجددًا.',
-    tapToRetry: 'اضغط للتحميل',
+    tapToRetry: 'اضغط للتنزيل',
     unavailable: 'لم يعد الملف متاحًا',
   },
 

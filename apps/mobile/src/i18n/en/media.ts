@@ -42,7 +42,7 @@ export const media = {
     title: 'Camera',
     takePhoto: 'Take photo',
     switchCamera: 'Switch camera',
-    flash: { off: 'Flash off', auto: 'Flash automatic', on: 'Flash on' },
+    flash: { off: 'Flash off', auto: 'Auto flash', on: 'Flash on' },
     captureFailed: 'Couldn’t take the photo. Try again.',
     unavailableTitle: 'The camera isn’t available',
     unavailableMessage: 'Close other apps that use it, then try again.',

@@ -30,12 +30,20 @@ import { selectInboxFilters } from './inbox-filters-slice';
 
 const MAX_REFRESHED_ROW_COUNT = 300;
 
-export function fetchConversationPage(query: Partial<ConversationListQuery>): AppThunk<Promise<Page<Conversation>>> {
+function fetchConversationPage(query: Partial<ConversationListQuery>): AppThunk<Promise<Page<Conversation>>> {
   return async (dispatch, getState) => {
     const generation = selectGeneration(getState());
     const page = await dispatch(requestInWorkspace<Page<Conversation>>({ path: '/conversations', query }));
     dispatch(conversationsReceived({ conversations: page.items, generation }));
     return page;
+  };
+}
+
+/** For a query, which holds only IDs. The conversations go to their slice, where events keep them current. */
+export function fetchConversationIds(query: Partial<ConversationListQuery>): AppThunk<Promise<Page<string>>> {
+  return async (dispatch) => {
+    const page = await dispatch(fetchConversationPage(query));
+    return { ...page, items: page.items.map(({ id }) => id) };
   };
 }
 

@@ -1,5 +1,4 @@
 import { size, spacing } from '@inbox/design-tokens';
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,15 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import type { ControlProps } from '../controls/pressable';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../text/text';
-
-/** A screen that a link opened has no history, so it returns to the first screen. */
-export function navigateBack(): void {
-  if (router.canGoBack()) {
-    router.back();
-  } else {
-    router.replace('/');
-  }
-}
+import { navigateBack } from './navigate-back';
 
 export function BackButton(props: ControlProps): ReactNode {
   const { t } = useTranslation();

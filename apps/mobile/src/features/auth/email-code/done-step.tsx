@@ -6,7 +6,7 @@ import { signIn } from '../../../store/auth/auth-thunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/controls/button';
 import { IconCircle } from '../../../ui/display/icon-circle';
-import { navigateBack } from '../../../ui/layout/headers';
+import { navigateBack } from '../../../ui/layout/navigate-back';
 import { useErrorToast } from '../../requests/use-error-toast';
 import { AuthScreen } from '../auth-screen';
 import { useIsSignedIn } from '../use-is-signed-in';

@@ -2,7 +2,7 @@ import type { Conversation } from '@inbox/domain';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../../ui/display/avatar';
 import { ActionRow } from '../../../ui/sheets/action-row';
-import { filterMembersByName } from '../../conversation-actions/active-members';
+import { filterMembersByName } from '../../members/active-members';
 import { SuggestionPanel } from './suggestion-panel';
 import { useMentionableMembers } from './use-mentionable-members';
 

@@ -1,5 +1,5 @@
 import { canViewConversation, type AgentVisibility, type Conversation } from '@inbox/domain';
-import type { ActiveMember } from '../../conversation-actions/active-members';
+import type { ActiveMember } from '../../members/active-members';
 
 const MENTION_QUERY_PATTERN = /(^|\s)@([^\s@]*)$/;
 const MENTION_START_PATTERN = /(?:^|[^\p{Letter}\p{Number}])@/u;

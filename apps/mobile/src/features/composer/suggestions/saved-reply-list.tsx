@@ -8,9 +8,9 @@ import { useAppSelector } from '../../../store/hooks';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Divider } from '../../../ui/display/divider';
 import { SHEET_PADDING } from '../../../ui/sheets/sheet-parts';
+import { NoMatchText } from '../../../ui/sheets/sheet-texts';
 import { Text, TextSpan } from '../../../ui/text/text';
-import { ListQueryFallback } from '../../conversation-actions/list-query-fallback';
-import { NoMatchText } from '../../conversation-actions/sheet-texts';
+import { ListQueryFallback } from '../../requests/list-query-fallback';
 import { useGetSavedRepliesQuery } from './saved-replies-api';
 import { filterSavedReplies } from './saved-reply-search';
 

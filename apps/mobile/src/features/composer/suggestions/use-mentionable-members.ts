@@ -2,7 +2,7 @@ import type { Conversation } from '@inbox/domain';
 import { useAppSelector } from '../../../store/hooks';
 import { useGetMembersQuery } from '../../../store/server-api';
 import { selectViewer } from '../../../store/workspaces/workspaces-slice';
-import { isActiveMember, type ActiveMember } from '../../conversation-actions/active-members';
+import { isActiveMember, type ActiveMember } from '../../members/active-members';
 import { filterMentionableMembers } from './mentions';
 
 export function useMentionableMembers(conversation: Conversation): ActiveMember[] {

@@ -2,7 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../ui/sheets/confirm-sheet';
-import { useContactName } from '../../conversation/contact-name';
+import { useContactName } from '../contact-name';
 import type { ContactSheetProps } from './contact-sheet-props';
 import { useSetBlocked } from './use-set-blocked';
 

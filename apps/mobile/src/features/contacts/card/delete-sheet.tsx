@@ -10,9 +10,9 @@ import { Confirmation } from '../../../ui/sheets/confirm-sheet';
 import { Sheet } from '../../../ui/sheets/sheet';
 import { Text } from '../../../ui/text/text';
 import { createThemedStyles } from '../../../ui/theme/theme';
-import { ListQueryFallback } from '../../conversation-actions/list-query-fallback';
-import { useServerAction } from '../../conversation-actions/use-server-action';
-import { useContactName } from '../../conversation/contact-name';
+import { ListQueryFallback } from '../../requests/list-query-fallback';
+import { useServerAction } from '../../requests/use-server-action';
+import { useContactName } from '../contact-name';
 import { leaveDeletedContact } from '../contact-navigation';
 import type { ContactSheetProps } from './contact-sheet-props';
 

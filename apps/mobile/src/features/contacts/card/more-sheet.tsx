@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../../ui/sheets/action-row';
 import { Sheet } from '../../../ui/sheets/sheet';
 import { useCopyText } from '../../../ui/use-copy-text';
-import { useContactName } from '../../conversation/contact-name';
+import { useContactName } from '../contact-name';
 import type { ContactSheetProps } from './contact-sheet-props';
 import type { CardAction } from './use-card-actions';
 

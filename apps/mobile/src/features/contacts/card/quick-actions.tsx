@@ -9,11 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Icon } from '../../../ui/display/icon';
+import { createEmailUrl, createPhoneUrl } from '../../../ui/links/external-links';
+import { useOpenUrl } from '../../../ui/links/use-open-url';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
 import { createThemedStyles } from '../../../ui/theme/theme';
-import { useOpenUrl } from '../../../ui/use-open-url';
 import { ChannelSheet } from '../conversations/channel-sheet';
-import { useMessageTargets } from '../conversations/use-message-targets';
+import { useChannelOptions } from '../conversations/use-channel-options';
 import type { CardAction } from './use-card-actions';
 
 export function QuickActions({ contact, onMore }: { contact: Contact; onMore: () => void }): ReactNode {
@@ -29,13 +30,13 @@ export function QuickActions({ contact, onMore }: { contact: Contact; onMore: ()
         icon={Phone}
         label={t('card.call')}
         disabledReason={phone === null ? t('errors:request.contact_has_no_phone') : null}
-        onPress={() => openUrl(`tel:${phone ?? ''}`)}
+        onPress={() => openUrl(createPhoneUrl(phone ?? ''))}
       />
       <ActionTile
         icon={Mail}
         label={t('card.email')}
         disabledReason={email === null ? t('card.noEmail') : null}
-        onPress={() => openUrl(`mailto:${email ?? ''}`)}
+        onPress={() => openUrl(createEmailUrl(email ?? ''))}
       />
       <ActionTile icon={Ellipsis} label={t('common:more')} onPress={onMore} />
     </View>
@@ -45,9 +46,9 @@ export function QuickActions({ contact, onMore }: { contact: Contact; onMore: ()
 /** Asks for the channel only when there are several. */
 function MessageAction({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation('contacts');
-  const { targets, disabledReason } = useMessageTargets(contact);
+  const { options, disabledReason } = useChannelOptions(contact);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const onlyTarget = targets.length === 1 ? targets[0] : undefined;
+  const onlyOption = options.length === 1 ? options[0] : undefined;
 
   return (
     <>
@@ -55,9 +56,9 @@ function MessageAction({ contact }: { contact: Contact }): ReactNode {
         icon={MessageCircle}
         label={t('card.message')}
         disabledReason={disabledReason}
-        onPress={onlyTarget ? onlyTarget.open : () => setIsSheetOpen(true)}
+        onPress={onlyOption ? onlyOption.openConversation : () => setIsSheetOpen(true)}
       />
-      <ChannelSheet isOpen={isSheetOpen} targets={targets} onClose={() => setIsSheetOpen(false)} />
+      <ChannelSheet isOpen={isSheetOpen} options={options} onClose={() => setIsSheetOpen(false)} />
     </>
   );
 }

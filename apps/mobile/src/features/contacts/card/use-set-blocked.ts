@@ -3,7 +3,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
 import { useUpdateContactMutation } from '../../../store/contacts/contacts-api';
 import { useToast } from '../../../ui/feedback/toast';
-import { useServerAction } from '../../conversation-actions/use-server-action';
+import { useServerAction } from '../../requests/use-server-action';
 
 /** Returns a function that blocks or unblocks the contact, and then offers Undo. */
 export function useSetBlocked(contactId: string): (blocked: boolean) => void {

@@ -5,16 +5,16 @@ import { ChannelIcon } from '../../../ui/display/channel-icon';
 import { Chip } from '../../../ui/display/chip';
 import { ActionRow } from '../../../ui/sheets/action-row';
 import { Sheet, type SheetVisibilityProps } from '../../../ui/sheets/sheet';
-import type { MessageTarget } from './use-message-targets';
+import type { ChannelOption } from './use-channel-options';
 
 export function ChannelSheet({
   isOpen,
-  targets,
+  options,
   onClose,
-}: SheetVisibilityProps & { targets: MessageTarget[] }): ReactNode {
+}: SheetVisibilityProps & { options: ChannelOption[] }): ReactNode {
   const { t } = useTranslation(['contacts', 'common']);
 
-  function renderTarget({ channel, isNew, open }: MessageTarget): ReactNode {
+  function renderOption({ channel, isNew, openConversation }: ChannelOption): ReactNode {
     return (
       <ActionRow
         key={channel.id}
@@ -28,7 +28,7 @@ export function ChannelSheet({
         trailing={isNew && <Chip tone="accent" label={t('conversations.new')} />}
         onPress={() => {
           onClose();
-          open();
+          openConversation();
         }}
       />
     );
@@ -36,7 +36,7 @@ export function ChannelSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('conversations.chooseChannel')}>
-      {targets.map(renderTarget)}
+      {options.map(renderOption)}
     </Sheet>
   );
 }

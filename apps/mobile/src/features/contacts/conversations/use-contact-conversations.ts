@@ -1,22 +1,16 @@
-import { MAX_PAGE_SIZE, type Conversation } from '@inbox/domain';
+import { MAX_PAGE_SIZE, type Conversation, type Page } from '@inbox/domain';
 import { shallowEqual } from 'react-redux';
-import { toRequestError } from '../../../api/api-error';
 import { selectWorkspaceConversations } from '../../../store/conversations/conversation-selectors';
 import { compareConversations } from '../../../store/conversations/inbox-filters';
-import { fetchConversationPage } from '../../../store/conversations/inbox-thunks';
+import { fetchConversationIds } from '../../../store/conversations/inbox-thunks';
 import { useAppSelector } from '../../../store/hooks';
-import { serverApi } from '../../../store/server-api';
-import type { AppDispatch, RootState } from '../../../store/store-types';
+import { runQueryThunk, serverApi } from '../../../store/server-api';
+import type { RootState } from '../../../store/store-types';
 
 const { useLoadContactConversationsQuery } = serverApi.injectEndpoints({
   endpoints: (builder) => ({
-    /** Holds no data. The conversations go to their slice, where events keep them current. */
-    loadContactConversations: builder.query<null, string>({
-      queryFn: (contactId, { dispatch }) =>
-        (dispatch as AppDispatch)(fetchConversationPage({ contactId, limit: MAX_PAGE_SIZE })).then(
-          () => ({ data: null }),
-          (error: unknown) => ({ error: toRequestError(error) }),
-        ),
+    loadContactConversations: builder.query<Page<string>, string>({
+      queryFn: (contactId, api) => runQueryThunk(api, fetchConversationIds({ contactId, limit: MAX_PAGE_SIZE })),
       providesTags: ['conversations'],
       keepUnusedDataFor: 0,
     }),

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGetTagsQuery } from '../../../store/contacts/contacts-api';
 import { FilterChip } from '../../../ui/controls/filter-chip';
-import { toggleValue } from '../../inbox/filters/use-inbox-filters';
+import { toggleValue } from '../../../ui/controls/toggle-value';
 import { SectionFallback } from '../section-fallback';
 import type { ContactFormControl } from './contact-form';
 import { FormSection } from './form-section';

@@ -7,9 +7,9 @@ import { useGetTagsQuery, type ContactFilters } from '../../../store/contacts/co
 import { Divider } from '../../../ui/display/divider';
 import { PullToRefresh } from '../../../ui/feedback/pull-to-refresh';
 import { Text } from '../../../ui/text/text';
-import { NextPageFooter } from '../../inbox/list/next-page-footer';
+import { NextPageFooter } from '../../requests/next-page-footer';
+import { RequestErrorState } from '../../requests/request-error-state';
 import { openContact } from '../contact-navigation';
-import { QueryErrorState } from '../query-error-state';
 import { CONTACT_AVATAR_SIZE, ContactRow } from './contact-row';
 import { createListItems, type ContactListItem } from './contact-sections';
 import { EmptyList, ListSkeleton } from './list-placeholders';
@@ -52,7 +52,7 @@ export const ContactList = memo(function ContactList({ filters, onClearFilters }
 
   function renderPlaceholder(): ReactElement {
     if (hasError) {
-      return <QueryErrorState error={error} onRetry={refetch} />;
+      return <RequestErrorState error={error} onRetry={refetch} />;
     }
     return isLoading ? <ListSkeleton /> : <EmptyList filters={filters} onClearFilters={onClearFilters} />;
   }

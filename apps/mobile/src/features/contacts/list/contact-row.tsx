@@ -8,8 +8,8 @@ import { Pressable } from '../../../ui/controls/pressable';
 import { Avatar } from '../../../ui/display/avatar';
 import { Chip } from '../../../ui/display/chip';
 import { Text } from '../../../ui/text/text';
-import { useContactName } from '../../conversation/contact-name';
-import { HighlightedText } from '../../inbox/search/highlighted-text';
+import { HighlightedText } from '../../search/highlighted-text';
+import { useContactName } from '../contact-name';
 import { TagChip } from '../tags/tag-chip';
 
 export const CONTACT_AVATAR_SIZE = 42;

@@ -7,17 +7,15 @@ import { StyleSheet } from 'react-native';
 import { useGetCustomFieldsQuery, useGetTagsQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
 import { FilterChip } from '../../../ui/controls/filter-chip';
 import { ResettableChipRow } from '../../../ui/controls/resettable-chip-row';
+import { toggleValue } from '../../../ui/controls/toggle-value';
 import { SearchField } from '../../../ui/forms/search-field';
 import { LargeHeader } from '../../../ui/layout/headers';
 import { Screen } from '../../../ui/layout/screen';
-import { useDebouncedValue } from '../../../ui/use-debounced-value';
-import { OfflineBanner } from '../../connection/offline-banner';
-import { toggleValue } from '../../inbox/filters/use-inbox-filters';
+import { OfflineBanner } from '../../requests/offline-banner';
 import { useOfflineReason } from '../../requests/use-offline-reason';
+import { useDebouncedSearch } from '../../search/use-debounced-search';
 import { openNewContact } from '../contact-navigation';
 import { ContactList } from './contact-list';
-
-const SEARCH_DELAY_MS = 200;
 
 export function ContactsScreen(): ReactNode {
   const { t } = useTranslation(['contacts', 'common']);
@@ -28,7 +26,7 @@ export function ContactsScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [tagIds, setTagIds] = useState<string[]>([]);
   const [isBlockedOnly, setIsBlockedOnly] = useState(false);
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedSearch(searchText.trim());
   // A tag that an administrator deletes stops filtering, because its chip can no longer be cleared.
   const selectedTags = useMemo(() => tags?.filter(({ id }) => tagIds.includes(id)) ?? [], [tags, tagIds]);
 

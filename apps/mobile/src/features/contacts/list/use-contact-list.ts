@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { useListContactsInfiniteQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
 import { useAppSelector } from '../../../store/hooks';
-import { matchesContact } from '../../inbox/search/text-match';
+import { matchesContact } from '../../search/text-match';
 
 interface ContactListState {
   /** While a request for new filters is pending, these are the previous filters' contacts. */

@@ -15,9 +15,9 @@ import { IconButton } from '../../../ui/controls/icon-button';
 import { Avatar } from '../../../ui/display/avatar';
 import { ConfirmSheet } from '../../../ui/sheets/confirm-sheet';
 import { Text } from '../../../ui/text/text';
-import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
-import { useServerAction } from '../../conversation-actions/use-server-action';
+import { useMemberFirstName } from '../../members/use-member-first-name';
 import { useOfflineReason } from '../../requests/use-offline-reason';
+import { useServerAction } from '../../requests/use-server-action';
 import { useDeleteContactNoteMutation } from './notes-api';
 
 export function NoteRow({ note }: { note: ContactNote }): ReactNode {

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useGetTagsQuery } from '../../../store/contacts/contacts-api';
 import { Circle } from '../../../ui/display/circle';
 import { OptionRow } from '../../../ui/sheets/option-row';
-import { ListQueryFallback } from '../../conversation-actions/list-query-fallback';
-import { NoMatchText } from '../../conversation-actions/sheet-texts';
+import { NoMatchText } from '../../../ui/sheets/sheet-texts';
+import { ListQueryFallback } from '../../requests/list-query-fallback';
 import { useTagColors } from './tag-colors';
 
 interface TagOptionsProps {

@@ -1,6 +1,6 @@
 import type { QuotedMessage } from '@inbox/domain';
 import { useTranslation } from 'react-i18next';
-import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
+import { useMemberFirstName } from '../../members/use-member-first-name';
 import { useThreadContext } from '../thread/thread-context';
 
 export function useSenderName({

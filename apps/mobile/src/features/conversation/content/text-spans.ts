@@ -1,7 +1,7 @@
 import { detectTextDirection, type Country, type TextDirection } from '@inbox/domain';
 import { findPhoneNumbersInText } from 'libphonenumber-js';
 import { find as findLinks } from 'linkifyjs';
-import { createPhoneUrl, isOpenableUrl } from './external-links';
+import { createPhoneUrl, isOpenableUrl } from '../../../ui/links/external-links';
 
 export type TextSpan = { text: string } & ({ type: 'plain' | 'mention' } | { type: 'link'; url: string });
 

@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { formatDeadline } from '../../../i18n/date-formats';
 import { useLanguage } from '../../../i18n/i18n';
 import { useAppDispatch } from '../../../store/hooks';
+import { useChannel } from '../../../store/server-api';
 import { Banner } from '../../../ui/feedback/banner';
-import { OfflineBanner } from '../../connection/offline-banner';
 import { stopFlowRun } from '../../conversation-actions/conversation-requests';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
-import { useServerAction } from '../../conversation-actions/use-server-action';
-import { useChannel } from '../send-restriction';
+import { OfflineBanner } from '../../requests/offline-banner';
+import { useServerAction } from '../../requests/use-server-action';
 
 export function ConversationBanners({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation(['conversation', 'errors']);
@@ -21,7 +21,7 @@ export function ConversationBanners({ conversation }: { conversation: Conversati
   const language = useLanguage();
   const channel = useChannel(channelId);
   const runServerAction = useServerAction();
-  const { snooze } = useConversationActions();
+  const { setSnoozedUntil } = useConversationActions();
 
   return (
     <>
@@ -42,7 +42,7 @@ export function ConversationBanners({ conversation }: { conversation: Conversati
           tone="accent"
           icon={AlarmClock}
           message={t('banners.snoozed', { time: formatDeadline(snoozedUntil, Date.now(), language) })}
-          action={{ label: t('banners.unsnooze'), onPress: () => snooze(conversation, null) }}
+          action={{ label: t('banners.unsnooze'), onPress: () => setSnoozedUntil(conversation, null) }}
         />
       )}
     </>

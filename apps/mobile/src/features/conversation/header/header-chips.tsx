@@ -7,13 +7,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { updateConversation } from '../../../store/conversations/conversation-thunks';
 import { useAppDispatch } from '../../../store/hooks';
+import { useChannel } from '../../../store/server-api';
 import { FilterChip, FilterChipRow } from '../../../ui/controls/filter-chip';
 import { Avatar } from '../../../ui/display/avatar';
 import { useToast } from '../../../ui/feedback/toast';
 import { STATUS_APPEARANCE } from '../../conversation-actions/status-appearance';
-import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
-import { useServerAction } from '../../conversation-actions/use-server-action';
-import { useChannel } from '../send-restriction';
+import { useMemberFirstName } from '../../members/use-member-first-name';
+import { useServerAction } from '../../requests/use-server-action';
 import type { HeaderProps } from './header-props';
 
 /** The chips are not dimmed offline, because they also show the conversation's state. */

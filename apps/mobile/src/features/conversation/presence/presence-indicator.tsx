@@ -7,8 +7,8 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectPresences } from '../../../store/presence/presence-slice';
 import { Avatar } from '../../../ui/display/avatar';
 import { Text } from '../../../ui/text/text';
-import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
-import { useContactFirstName } from '../contact-name';
+import { useContactFirstName } from '../../contacts/contact-name';
+import { useMemberFirstName } from '../../members/use-member-first-name';
 
 const MAX_ROW_COUNT = 2;
 

@@ -13,7 +13,7 @@ import { Pressable } from '../../../ui/controls/pressable';
 import { Icon } from '../../../ui/display/icon';
 import { Text } from '../../../ui/text/text';
 import { createThemedStyles } from '../../../ui/theme/theme';
-import { useServerAction } from '../../conversation-actions/use-server-action';
+import { useServerAction } from '../../requests/use-server-action';
 import { getFailureAction } from '../thread/message-permissions';
 import { useThreadContext } from '../thread/thread-context';
 import { isQueuedMessage, type ThreadMessage } from '../thread/thread-message';

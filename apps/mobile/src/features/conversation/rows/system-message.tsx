@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { formatDeadline } from '../../../i18n/date-formats';
 import { useLanguage } from '../../../i18n/i18n';
 import { Text } from '../../../ui/text/text';
-import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
+import { useMemberFirstName } from '../../members/use-member-first-name';
 
 interface SystemMessageProps {
   event: SystemEvent;

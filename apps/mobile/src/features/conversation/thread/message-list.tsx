@@ -57,9 +57,9 @@ export function MessageList({ conversation, rows, scrollRequest }: MessageListPr
           listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
         }
         onScroll={handleScroll}
-        onStartReached={newerPage.load}
+        onStartReached={newerPage.loadPage}
         onStartReachedThreshold={0.5}
-        onEndReached={olderPage.load}
+        onEndReached={olderPage.loadPage}
         onEndReachedThreshold={1}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
@@ -78,7 +78,7 @@ function HistoryPageStatus({ page }: { page: HistoryPage }): ReactNode {
     <View style={styles.pageStatus}>
       {page.status === 'loading' && <Spinner style={styles.spinner} />}
       {page.status === 'failed' && (
-        <ErrorBanner message={t('thread.pageFailed')} action={{ label: t('common:retry'), onPress: page.load }} />
+        <ErrorBanner message={t('thread.pageFailed')} action={{ label: t('common:retry'), onPress: page.loadPage }} />
       )}
     </View>
   );

@@ -1,6 +1,7 @@
 import type { ChannelType, Message } from '@inbox/domain';
-import { createContext, use, type RefObject } from 'react';
+import { createContext, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { useRequiredContext } from '../../../use-required-context';
 import type { SendRestriction } from '../send-restriction';
 
 export interface MessageMenuTarget {
@@ -23,11 +24,7 @@ export interface ThreadContextValue {
 export const ThreadContext = createContext<ThreadContextValue | null>(null);
 
 export function useThreadContext(): ThreadContextValue {
-  const value = use(ThreadContext);
-  if (!value) {
-    throw new Error('useThreadContext requires a ThreadContext provider');
-  }
-  return value;
+  return useRequiredContext(ThreadContext, 'ThreadContext');
 }
 
 /** Opens the menu of the enclosing bubble. A pressable inside a bubble receives the long press instead of it. */

@@ -1,11 +1,8 @@
 import { radius, spacing } from '@inbox/design-tokens';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { selectIsOffline } from '../../../store/connection/connection-slice';
-import { useAppSelector } from '../../../store/hooks';
-import { ErrorState } from '../../../ui/feedback/error-state';
 import { Skeleton, SkeletonGroup } from '../../../ui/feedback/skeleton';
+import { RequestErrorState } from '../../requests/request-error-state';
 import type { ThreadRequest } from './use-open-thread';
 
 const SKELETON_BUBBLES = [
@@ -18,11 +15,8 @@ const SKELETON_BUBBLES = [
 
 /** Replaces a thread that has not loaded: a skeleton, or the error with Retry. */
 export function ThreadFallback({ request }: { request: ThreadRequest }): ReactNode {
-  const { t } = useTranslation('errors');
-  const isOffline = useAppSelector(selectIsOffline);
-
   if (request.error) {
-    return <ErrorState message={t(`request.${request.error.code}`)} isOffline={isOffline} onRetry={request.retry} />;
+    return <RequestErrorState error={request.error} onRetry={request.retry} />;
   }
   return (
     <SkeletonGroup style={styles.skeleton}>

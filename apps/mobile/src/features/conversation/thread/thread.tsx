@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectThread } from '../../../store/messages/messages-slice';
 import { Banner } from '../../../ui/feedback/banner';
 import { EmptyState } from '../../../ui/feedback/empty-state';
-import { useContactFirstName } from '../contact-name';
+import { useContactFirstName } from '../../contacts/contact-name';
 import { MessageList, type MessageListProps } from './message-list';
 import { ThreadFallback } from './thread-fallback';
 import { useMarkRead } from './use-mark-read';

@@ -4,7 +4,7 @@ import type { AppThunk } from '../../../store/store-types';
 
 export interface HistoryPage {
   status: 'idle' | 'loading' | 'failed';
-  load: () => void;
+  loadPage: () => void;
 }
 
 /** Tracks the request for the next page at one end of the thread. */
@@ -12,7 +12,7 @@ export function useHistoryPage(hasNextPage: boolean, loadNextPage: AppThunk<Prom
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<HistoryPage['status']>('idle');
 
-  function load(): void {
+  function loadPage(): void {
     if (!hasNextPage || status === 'loading') {
       return;
     }
@@ -23,5 +23,5 @@ export function useHistoryPage(hasNextPage: boolean, loadNextPage: AppThunk<Prom
     );
   }
 
-  return { status: hasNextPage ? status : 'idle', load };
+  return { status: hasNextPage ? status : 'idle', loadPage };
 }

@@ -7,9 +7,9 @@ import { useGetMembersQuery } from '../../../store/server-api';
 import { Avatar, UnassignedAvatar } from '../../../ui/display/avatar';
 import { IconCircle } from '../../../ui/display/icon-circle';
 import { OptionRow } from '../../../ui/sheets/option-row';
-import { isActiveMember } from '../../conversation-actions/active-members';
-import { ListQueryFallback } from '../../conversation-actions/list-query-fallback';
-import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
+import { isActiveMember } from '../../members/active-members';
+import { useMemberFirstName } from '../../members/use-member-first-name';
+import { ListQueryFallback } from '../../requests/list-query-fallback';
 import { MenuFilter, OPTION_ICON_SIZE } from './menu-filter';
 import { useInboxFilters } from './use-inbox-filters';
 

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGetChannelsQuery } from '../../../store/server-api';
+import { toggleValue } from '../../../ui/controls/toggle-value';
 import { ChannelIcon } from '../../../ui/display/channel-icon';
 import { OptionRow } from '../../../ui/sheets/option-row';
-import { ListQueryFallback } from '../../conversation-actions/list-query-fallback';
-import { NoMatchText } from '../../conversation-actions/sheet-texts';
+import { NoMatchText } from '../../../ui/sheets/sheet-texts';
+import { ListQueryFallback } from '../../requests/list-query-fallback';
 import { MenuFilter, OPTION_ICON_SIZE } from './menu-filter';
-import { toggleValue, useInboxFilters } from './use-inbox-filters';
+import { useInboxFilters } from './use-inbox-filters';
 
 /** Distinguishes channels of one type, as in "Sales · +966 55 010 0100". */
 function describeChannel({ name, address, type }: Channel, typeLabel: string): string {

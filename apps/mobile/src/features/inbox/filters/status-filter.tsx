@@ -1,11 +1,12 @@
 import { conversationStatusSchema } from '@inbox/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { toggleValue } from '../../../ui/controls/toggle-value';
 import { IconCircle } from '../../../ui/display/icon-circle';
 import { OptionRow } from '../../../ui/sheets/option-row';
 import { STATUS_APPEARANCE } from '../../conversation-actions/status-appearance';
 import { MenuFilter, OPTION_ICON_SIZE } from './menu-filter';
-import { toggleValue, useInboxFilters } from './use-inbox-filters';
+import { useInboxFilters } from './use-inbox-filters';
 
 export function StatusFilter(): ReactNode {
   const { t } = useTranslation(['inbox', 'common', 'conversationActions']);

@@ -28,7 +28,3 @@ export function useInboxFilters(): InboxFilterControls {
     clearFilters: () => setFilters({}),
   };
 }
-
-export function toggleValue<Value>(values: Value[], value: Value): Value[] {
-  return values.includes(value) ? values.filter((candidate) => candidate !== value) : [...values, value];
-}

@@ -12,10 +12,10 @@ import { runInBackground } from '../../../store/sync/run-in-background';
 import { refreshWorkspaces } from '../../../store/workspaces/workspace-thunks';
 import { Banner } from '../../../ui/feedback/banner';
 import { PullToRefresh } from '../../../ui/feedback/pull-to-refresh';
+import { NextPageFooter } from '../../requests/next-page-footer';
 import { ConversationRow } from '../row/conversation-row';
 import { ListHeader } from './list-header';
 import { ListPlaceholder } from './list-placeholder';
-import { NextPageFooter } from './next-page-footer';
 import { useNextPage } from './use-next-page';
 
 const renderRow: ListRenderItem<string> = ({ item }) => <ConversationRow conversationId={item} />;

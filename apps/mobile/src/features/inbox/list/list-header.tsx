@@ -10,8 +10,8 @@ import { TextButton } from '../../../ui/controls/text-button';
 import { useToast } from '../../../ui/feedback/toast';
 import { ConfirmSheet } from '../../../ui/sheets/confirm-sheet';
 import { Text } from '../../../ui/text/text';
-import { useServerAction } from '../../conversation-actions/use-server-action';
 import { useOfflineReason } from '../../requests/use-offline-reason';
+import { useServerAction } from '../../requests/use-server-action';
 
 /** Asks first, because it cannot be undone and also covers conversations that other filters hide. */
 function MarkAllReadButton(): ReactNode {

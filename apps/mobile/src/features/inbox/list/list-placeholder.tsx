@@ -6,25 +6,20 @@ import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { selectInboxError, selectInboxList } from '../../../store/conversations/conversation-selectors';
 import { useAppSelector } from '../../../store/hooks';
 import { EmptyState } from '../../../ui/feedback/empty-state';
-import { ErrorState } from '../../../ui/feedback/error-state';
+import { RequestErrorState } from '../../requests/request-error-state';
 import { useInboxFilters } from '../filters/use-inbox-filters';
 import { RowsSkeleton } from './rows-skeleton';
 
 /** Fills a list that has no rows. */
 export function ListPlaceholder({ onRetry }: { onRetry: () => void }): ReactNode {
-  const { t } = useTranslation(['inbox', 'errors']);
+  const { t } = useTranslation('inbox');
   const { isFiltered, clearFilters } = useInboxFilters();
   const list = useAppSelector(selectInboxList);
   const error = useAppSelector(selectInboxError);
   const isOffline = useAppSelector(selectIsOffline);
 
   if (!list) {
-    const message = t(`errors:request.${error?.code ?? 'network_error'}`);
-    return error || isOffline ? (
-      <ErrorState message={message} isOffline={isOffline} onRetry={onRetry} />
-    ) : (
-      <RowsSkeleton />
-    );
+    return error || isOffline ? <RequestErrorState error={error} onRetry={onRetry} /> : <RowsSkeleton />;
   }
   if (list.nextPage) {
     return null;

@@ -6,7 +6,7 @@ import { useMember } from '../../../store/server-api';
 import { Avatar, UnassignedAvatar } from '../../../ui/display/avatar';
 import { LabeledGraphic } from '../../../ui/display/labeled-graphic';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
-import { useMemberFirstName } from '../../conversation-actions/use-member-first-name';
+import { useMemberFirstName } from '../../members/use-member-first-name';
 
 export function RowAssignee({ assigneeId }: { assigneeId: string | null }): ReactNode {
   const { t } = useTranslation(['inbox', 'common']);

@@ -1,4 +1,5 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
+import { useRequiredContext } from '../../../use-required-context';
 
 interface RowContextValue {
   /** The server's time. All rows share it, so that they need only one timer. */
@@ -9,9 +10,5 @@ interface RowContextValue {
 export const RowContext = createContext<RowContextValue | null>(null);
 
 export function useRowContext(): RowContextValue {
-  const context = use(RowContext);
-  if (!context) {
-    throw new Error('useRowContext requires a RowContext provider');
-  }
-  return context;
+  return useRequiredContext(RowContext, 'RowContext');
 }

@@ -9,12 +9,12 @@ import { selectConversation } from '../../../store/conversations/conversation-se
 import { useAppSelector } from '../../../store/hooks';
 import { ActionRow, type ActionRowProps } from '../../../ui/sheets/action-row';
 import { Sheet } from '../../../ui/sheets/sheet';
+import { useContactName } from '../../contacts/contact-name';
 import { AssignSheet } from '../../conversation-actions/assign-sheet';
 import type { ConversationSheetContentProps } from '../../conversation-actions/conversation-sheet-props';
 import { SnoozeSheet } from '../../conversation-actions/snooze-sheet';
 import { STATUS_APPEARANCE } from '../../conversation-actions/status-appearance';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
-import { useContactName } from '../../conversation/contact-name';
 import { useOfflineReason } from '../../requests/use-offline-reason';
 import { useTriageActions } from './use-triage-actions';
 
@@ -23,7 +23,7 @@ function MenuSheets({ conversation, onClose }: ConversationSheetContentProps): R
   const [openSheet, setOpenSheet] = useState<'menu' | 'assign' | 'snooze'>('menu');
   const contactName = useContactName(conversation.contact);
   const offlineReason = useOfflineReason();
-  const { setTracked, setStatus, snooze } = useConversationActions();
+  const { setTracked, setStatus, setSnoozedUntil } = useConversationActions();
   const { toggleRead, toggleArchived } = useTriageActions(conversation);
   const { tracked, snoozedUntil, status } = conversation;
 
@@ -48,7 +48,11 @@ function MenuSheets({ conversation, onClose }: ConversationSheetContentProps): R
     { icon: UserRound, label: t('menu.assign'), onPress: () => setOpenSheet('assign') },
     snoozedUntil === null
       ? { icon: AlarmClock, label: t('menu.snooze'), onPress: () => setOpenSheet('snooze') }
-      : { icon: AlarmClockOff, label: t('banners.unsnooze'), onPress: createHandler(() => snooze(conversation, null)) },
+      : {
+          icon: AlarmClockOff,
+          label: t('banners.unsnooze'),
+          onPress: createHandler(() => setSnoozedUntil(conversation, null)),
+        },
     { icon: toggleRead.icon, label: toggleRead.fullLabel, onPress: createHandler(toggleRead.onTrigger) },
     ...(status === 'open' || status === 'pending' ? [resolveItem] : []),
     { icon: toggleArchived.icon, label: toggleArchived.fullLabel, onPress: createHandler(toggleArchived.onTrigger) },

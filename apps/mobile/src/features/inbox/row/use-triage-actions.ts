@@ -9,7 +9,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import type { SwipeAction } from '../../../ui/controls/swipeable-row';
 import { useToast } from '../../../ui/feedback/toast';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
-import { useServerAction } from '../../conversation-actions/use-server-action';
+import { useServerAction } from '../../requests/use-server-action';
 
 interface TriageAction extends SwipeAction {
   /** For the menu and screen readers. `label` is the short form that fits a swipe panel. */

@@ -6,13 +6,13 @@ import { Pressable } from '../../../ui/controls/pressable';
 import { Avatar } from '../../../ui/display/avatar';
 import { Chip } from '../../../ui/display/chip';
 import { Text } from '../../../ui/text/text';
+import { useContactName } from '../../contacts/contact-name';
 import { DeliveryStatusIcon } from '../../conversation/bubble/delivery-status-icon';
-import { useContactName } from '../../conversation/contact-name';
+import { HighlightedText } from '../../search/highlighted-text';
+import { createExcerpt } from '../../search/text-match';
 import { openConversation } from '../open-conversation';
 import { RowLayout, RowLine } from '../row/row-layout';
 import { RowTimestamp } from '../row/row-timestamp';
-import { HighlightedText } from './highlighted-text';
-import { createExcerpt } from './text-match';
 
 interface MessageResultRowProps extends MessageSearchResult {
   search: string;

@@ -9,9 +9,9 @@ import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { useAppSelector } from '../../../store/hooks';
 import { TextButton } from '../../../ui/controls/text-button';
 import { EmptyState } from '../../../ui/feedback/empty-state';
-import { ErrorState } from '../../../ui/feedback/error-state';
 import { Text } from '../../../ui/text/text';
-import { NextPageFooter } from '../list/next-page-footer';
+import { NextPageFooter } from '../../requests/next-page-footer';
+import { RequestErrorState } from '../../requests/request-error-state';
 import { RowsSkeleton } from '../list/rows-skeleton';
 import { ConversationRow } from '../row/conversation-row';
 import { MessageResultRow } from './message-result-row';
@@ -42,7 +42,7 @@ function createItems({ conversationIds, hasMoreConversations, messageResults }: 
 }
 
 export function SearchResults({ search }: { search: string }): ReactNode {
-  const { t } = useTranslation(['inbox', 'errors']);
+  const { t } = useTranslation('inbox');
   const isOffline = useAppSelector(selectIsOffline);
   const results = useSearch(search);
   const { isLoading, error, retry } = results;
@@ -74,7 +74,7 @@ export function SearchResults({ search }: { search: string }): ReactNode {
     return (
       <View style={styles.placeholder}>
         {error ? (
-          <ErrorState message={t(`errors:request.${error.code}`)} isOffline={isOffline} onRetry={retry} />
+          <RequestErrorState error={error} onRetry={retry} />
         ) : (
           <EmptyState icon={SearchX} title={title} message={t('search.emptyMessage')} />
         )}

@@ -9,15 +9,13 @@ import {
 import { compareConversations } from '../../../store/conversations/inbox-filters';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/store-types';
-import { useDebouncedValue } from '../../../ui/use-debounced-value';
+import { matchesContact } from '../../search/text-match';
+import { useDebouncedSearch } from '../../search/use-debounced-search';
 import {
   FIRST_CONVERSATION_PAGE_SIZE,
   useSearchConversationsInfiniteQuery,
   useSearchMessagesInfiniteQuery,
 } from './search-api';
-import { matchesContact } from './text-match';
-
-const SEARCH_DELAY_MS = 250;
 
 export interface Search {
   conversationIds: string[];
@@ -39,7 +37,7 @@ function selectCachedMatchIds(state: RootState, search: string): string[] {
 
 /** Cached conversations match on every keystroke, and while offline. The server's results then replace them. */
 export function useSearch(search: string): Search {
-  const isTyping = useDebouncedValue(search, SEARCH_DELAY_MS) !== search;
+  const isTyping = useDebouncedSearch(search) !== search;
   const conversationsQuery = useSearchConversationsInfiniteQuery(isTyping ? skipToken : search);
   const messagesQuery = useSearchMessagesInfiniteQuery(isTyping ? skipToken : search);
   const failedQueries = [conversationsQuery, messagesQuery].filter(({ isError }) => isError);

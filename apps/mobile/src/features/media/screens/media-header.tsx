@@ -3,8 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../ui/controls/icon-button';
-import { navigateBack, NavigationHeader } from '../../../ui/layout/headers';
-import { useContactName } from '../../conversation/contact-name';
+import { NavigationHeader } from '../../../ui/layout/headers';
+import { navigateBack } from '../../../ui/layout/navigate-back';
+import { useContactName } from '../../contacts/contact-name';
 
 export function HeaderButton(props: ComponentProps<typeof IconButton>): ReactNode {
   return <IconButton {...props} variant="muted" iconSize={20} />;

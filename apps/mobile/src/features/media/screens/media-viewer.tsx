@@ -11,7 +11,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { EmptyState } from '../../../ui/feedback/empty-state';
 import { ErrorState } from '../../../ui/feedback/error-state';
 import { Spinner } from '../../../ui/feedback/spinner';
-import { navigateBack } from '../../../ui/layout/headers';
+import { navigateBack } from '../../../ui/layout/navigate-back';
 import { Text } from '../../../ui/text/text';
 import { useMediaFile, type MediaFile } from '../downloads/use-media-file';
 import { useExportMedia } from '../downloads/use-export-media';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TemporaryAttachment } from '../../../device/media/media-device';
 import { useAppDispatch } from '../../../store/hooks';
 import { useToast } from '../../../ui/feedback/toast';
-import { navigateBack } from '../../../ui/layout/headers';
+import { navigateBack } from '../../../ui/layout/navigate-back';
 import { sendAttachment } from '../composer/send-attachment';
 import type { MessageTarget } from '../media-context';
 

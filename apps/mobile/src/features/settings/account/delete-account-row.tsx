@@ -4,12 +4,11 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { toRequestError } from '../../../api/api-error';
 import { serverApi } from '../../../store/server-api';
-import { ErrorState } from '../../../ui/feedback/error-state';
 import { Skeleton, SkeletonGroup } from '../../../ui/feedback/skeleton';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Sheet } from '../../../ui/sheets/sheet';
+import { RequestErrorState } from '../../requests/request-error-state';
 import { useOfflineReason } from '../../requests/use-offline-reason';
 import { DeletionConfirmation } from './deletion-confirmation';
 import { findSuccessor, SuccessorPicker, type SuccessorIds } from './successor-picker';
@@ -46,16 +45,11 @@ export function DeleteAccountRow(): ReactNode {
 
 /** Asks for a successor in each workspace that needs one, and then for the confirmation. */
 function DeletionSteps({ onClose }: { onClose: () => void }): ReactNode {
-  const { t } = useTranslation('errors');
   const { data: plan, error, isFetching, refetch } = useGetAccountDeletionPlanQuery();
   const [successorIds, setSuccessorIds] = useState<SuccessorIds>({});
 
   if (!plan) {
-    return error && !isFetching ? (
-      <ErrorState message={t(`request.${toRequestError(error).code}`)} onRetry={() => void refetch()} />
-    ) : (
-      <DeletionSkeleton />
-    );
+    return error && !isFetching ? <RequestErrorState error={error} onRetry={refetch} /> : <DeletionSkeleton />;
   }
 
   const nextWorkspace = plan.workspaces.find(

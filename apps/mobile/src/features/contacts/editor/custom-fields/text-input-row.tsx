@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { maxWidth: '50%', paddingVertical: spacing.sm },
-  input: { flex: 1, minWidth: 0, minHeight: 48 },
+  input: { flex: 1, minHeight: 48 },
   error: { marginTop: -spacing.xs, paddingBottom: spacing.md },
 });

@@ -8,8 +8,8 @@ import { useLanguage } from '../../../../i18n/i18n';
 import { Icon } from '../../../../ui/display/icon';
 import { SearchField } from '../../../../ui/forms/search-field';
 import { ActionRow } from '../../../../ui/sheets/action-row';
+import { NoMatchText } from '../../../../ui/sheets/sheet-texts';
 import { Text } from '../../../../ui/text/text';
-import { NoMatchText } from '../../../conversation-actions/sheet-texts';
 import { formatCallingCode, getCountryFlag, getCountryName, listCountries, matchesCountry } from './countries';
 
 const INITIAL_ROW_COUNT = 16;

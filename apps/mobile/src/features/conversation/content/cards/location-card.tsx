@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { createMapUrl } from '../../../../ui/links/external-links';
+import { useOpenUrl } from '../../../../ui/links/use-open-url';
 import { Text } from '../../../../ui/text/text';
 import { useTheme } from '../../../../ui/theme/theme';
-import { useOpenUrl } from '../../../../ui/use-open-url';
 import { BubbleCard, BubbleSection } from '../../bubble/bubble-parts';
-import { createMapUrl } from '../external-links';
 
 const ILLUSTRATION_HEIGHT = 96;
 

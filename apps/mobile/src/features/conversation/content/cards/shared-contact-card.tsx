@@ -9,10 +9,10 @@ import { StyleSheet, View } from 'react-native';
 import { Pressable } from '../../../../ui/controls/pressable';
 import { Avatar } from '../../../../ui/display/avatar';
 import { Icon } from '../../../../ui/display/icon';
+import { createEmailUrl, createPhoneUrl } from '../../../../ui/links/external-links';
+import { useOpenUrl } from '../../../../ui/links/use-open-url';
 import { Text } from '../../../../ui/text/text';
-import { useOpenUrl } from '../../../../ui/use-open-url';
 import { BubbleCard } from '../../bubble/bubble-parts';
-import { createEmailUrl, createPhoneUrl } from '../external-links';
 
 interface SharedContactCardProps {
   name: string | null;

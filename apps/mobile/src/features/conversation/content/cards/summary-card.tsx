@@ -3,10 +3,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../../ui/display/icon';
+import { isOpenableUrl } from '../../../../ui/links/external-links';
+import { useOpenUrl } from '../../../../ui/links/use-open-url';
 import { Text } from '../../../../ui/text/text';
-import { useOpenUrl } from '../../../../ui/use-open-url';
 import { BubblePanel, IconLabel, type IconLabelProps } from '../../bubble/bubble-parts';
-import { isOpenableUrl } from '../external-links';
 
 interface SummaryCardProps extends IconLabelProps {
   title?: string | null;

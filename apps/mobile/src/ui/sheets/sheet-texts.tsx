@@ -1,7 +1,7 @@
 import { spacing } from '@inbox/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../ui/text/text';
+import { Text } from '../text/text';
 
 export function SheetDescription({ children }: { children: string }): ReactNode {
   return (

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { requestConversation } from '../../../store/conversations/conversation-thunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { useGetChannelsQuery } from '../../../store/server-api';
-import { useServerAction } from '../../conversation-actions/use-server-action';
+import { useServerAction } from '../../requests/use-server-action';
 import { useContactConversations } from './use-contact-conversations';
 import { useShowConversation } from './use-show-conversation';
 
 /** A channel on which the contact can be messaged. */
-export interface MessageTarget {
+export interface ChannelOption {
   channel: Channel;
   /** The contact has no conversation on `channel` yet. */
   isNew: boolean;
-  open: () => void;
+  openConversation: () => void;
 }
 
-export function useMessageTargets(contact: Contact): { targets: MessageTarget[]; disabledReason: string | null } {
+export function useChannelOptions(contact: Contact): { options: ChannelOption[]; disabledReason: string | null } {
   const { t } = useTranslation(['contacts', 'errors']);
   const dispatch = useAppDispatch();
   const runServerAction = useServerAction();
@@ -56,8 +56,8 @@ export function useMessageTargets(contact: Contact): { targets: MessageTarget[];
     return contact.phone === null ? t('errors:request.contact_has_no_phone') : t('conversations.noWhatsApp');
   }
 
-  const targets = channels
+  const options = channels
     .filter((channel) => hasConversation(channel) || canStartConversation(channel))
-    .map((channel) => ({ channel, isNew: !hasConversation(channel), open: () => openChannel(channel.id) }));
-  return { targets, disabledReason: targets.length === 0 ? getDisabledReason() : null };
+    .map((channel) => ({ channel, isNew: !hasConversation(channel), openConversation: () => openChannel(channel.id) }));
+  return { options, disabledReason: options.length === 0 ? getDisabledReason() : null };
 }

@@ -1,8 +1,8 @@
 import { isolateNumberGroups } from '@inbox/domain';
 import type { ReactNode } from 'react';
-import { detectScript } from '../../../ui/text/fonts';
-import { Text, TextSpan, type TextProps } from '../../../ui/text/text';
-import { useTheme } from '../../../ui/theme/theme';
+import { detectScript } from '../../ui/text/fonts';
+import { Text, TextSpan, type TextProps } from '../../ui/text/text';
+import { useTheme } from '../../ui/theme/theme';
 import { findMatch } from './text-match';
 
 interface HighlightedTextProps extends Omit<TextProps, 'children'> {

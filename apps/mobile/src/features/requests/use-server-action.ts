@@ -1,7 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useToast } from '../../ui/feedback/toast';
-import { useErrorToast } from '../requests/use-error-toast';
-import { useOfflineReason } from '../requests/use-offline-reason';
+import { useErrorToast } from './use-error-toast';
+import { useOfflineReason } from './use-offline-reason';
 
 /** Returns a function that runs `action`, and shows a toast when the app is offline or `action` rejects. */
 export function useServerAction(): (action: () => Promise<unknown>) => void {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { toRequestError } from '../../api/api-error';
 import { ErrorBanner } from '../../ui/feedback/banner';
 import { Skeleton, SkeletonGroup } from '../../ui/feedback/skeleton';
-import { useOfflineReason } from '../requests/use-offline-reason';
+import { useOfflineReason } from './use-offline-reason';
 
 const SKELETON_LINE_WIDTHS = ['78%', '62%', '70%'] as const;
 

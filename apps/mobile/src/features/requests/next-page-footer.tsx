@@ -2,9 +2,9 @@ import { spacing } from '@inbox/design-tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../../../ui/controls/text-button';
-import { Spinner } from '../../../ui/feedback/spinner';
-import { Text } from '../../../ui/text/text';
+import { TextButton } from '../../ui/controls/text-button';
+import { Spinner } from '../../ui/feedback/spinner';
+import { Text } from '../../ui/text/text';
 
 export function NextPageFooter({ hasFailed, onRetry }: { hasFailed: boolean; onRetry: () => void }): ReactNode {
   const { t } = useTranslation(['inbox', 'common']);

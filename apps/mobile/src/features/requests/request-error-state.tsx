@@ -5,7 +5,7 @@ import { selectIsOffline } from '../../store/connection/connection-slice';
 import { useAppSelector } from '../../store/hooks';
 import { ErrorState } from '../../ui/feedback/error-state';
 
-export function QueryErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+export function RequestErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
   const { t } = useTranslation('errors');
   const isOffline = useAppSelector(selectIsOffline);
   const message = t(`request.${toRequestError(error).code}`);

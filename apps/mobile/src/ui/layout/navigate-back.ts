@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+/** A screen that a link opened has no history, so it returns to the first screen. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
