@@ -1,7 +1,8 @@
 import '@expo/metro-runtime';
 import { registerApp } from '@inbox/mobile/src/root';
 import { createBrowserDevice } from './device/browser-device';
-import { polyfillReactNative, preventClickAfterLongPress } from './phone-behavior';
+import { enableDragScrolling, enableHorizontalWheelScrolling } from './mouse-scrolling';
+import { emulateBackWithEscape, polyfillReactNative, preventClickAfterLongPress } from './phone-behavior';
 import { isDesktopWindow, showPhoneFrame } from './phone-frame';
 import './preview.css';
 
@@ -9,7 +10,10 @@ if (isDesktopWindow()) {
   showPhoneFrame();
 } else {
   polyfillReactNative();
+  emulateBackWithEscape();
   preventClickAfterLongPress();
+  enableDragScrolling();
+  enableHorizontalWheelScrolling();
   registerApp({
     device: createBrowserDevice(),
     // End-to-end tests choose the server's port after the preview is exported.

@@ -11,6 +11,16 @@ export function showPhoneFrame(): void {
   frame.title = 'Phone preview';
   frame.src = window.location.href;
   frame.allow = 'camera; microphone; clipboard-write';
+  frame.addEventListener('load', () => mirrorLocation(frame.contentWindow));
   document.body.className = 'desktop';
   document.body.replaceChildren(frame);
+}
+
+/** Copies the frame's URL to the address bar, so that a reload opens the same screen. */
+function mirrorLocation(frameWindow: Window | null): void {
+  if (frameWindow && 'navigation' in frameWindow) {
+    frameWindow.navigation.addEventListener('currententrychange', () =>
+      window.history.replaceState(null, '', frameWindow.location.href),
+    );
+  }
 }

@@ -129,9 +129,9 @@ scene('loading', async ({ workspace, openApp, capture, texts, t }) => {
   const messages = Array.from({ length: 60 }, (_value, index) =>
     index % 2 === 0 ? { from: 'customer', body: texts.followUp } : { from: workspace.agent, body: texts.shortAnswer },
   );
-  const { id, customer } = await workspace.seedConversation({ contact: { name: texts.contactName }, messages });
   const page = await openApp(workspace.agent);
   await page.route(MESSAGES_URL, () => undefined);
+  const { id, customer } = await workspace.seedConversation({ contact: { name: texts.contactName }, messages });
   await page.goto(`/conversations/${id}`);
   await page.getByTestId('conversation-view').waitFor();
   await capture(page, 'skeleton');

@@ -10,7 +10,7 @@ async function confirmDeletion(page) {
   await expect(page).toHaveURL('/sign-in');
 }
 
-test('a wrong password shows an error without leaving sign-in', async ({ workspace, openApp }) => {
+test('acceptance check 1: a wrong password shows an error without leaving sign-in', async ({ workspace, openApp }) => {
   const page = await openApp(null);
 
   await submitSignIn(page, { email: workspace.agent.email, password: 'wrong-password' });
@@ -51,7 +51,7 @@ test('an invited person joins with the emailed code', async ({ workspace, openAp
   await expect(page.getByRole('button', { name: 'Oud & Amber, switch workspace' })).toBeVisible();
 });
 
-test.describe('switching to Arabic', () => {
+test.describe('acceptance check 11: switching to Arabic', () => {
   let page;
 
   test.beforeEach(async ({ workspace, openApp }) => {
@@ -88,7 +88,7 @@ test('a removed membership drops the workspace from the open app', async ({
   await expect(page.getByRole('button', { name: 'Oud & Amber' })).toBeHidden();
 });
 
-test('a deleted account cannot sign in again', async ({ workspace, openApp }) => {
+test('acceptance check 12: a deleted account cannot sign in again', async ({ workspace, openApp }) => {
   const page = await openApp(workspace.agent, { path: '/settings' });
   await tapButton(page, 'Delete account');
   await confirmDeletion(page);

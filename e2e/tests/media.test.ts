@@ -5,7 +5,7 @@ import { startTouch } from '../harness/touch';
 
 const ARABIC_FILE_NAME = 'فاتورة رقم ١٢٣ (نهائي).pdf';
 
-test('a photo from the camera moves from pending to sent', async ({ workspace, openApp }) => {
+test('acceptance check 4: a photo from the camera moves from pending to sent', async ({ workspace, openApp }) => {
   const { id, customer } = await workspace.seedConversation({});
   const page = await openApp(workspace.agent, { path: `/conversations/${id}`, permissions: ['camera'] });
   const suspendedUpload = new Promise((resolve) => page.route('**/media?*', resolve));

@@ -10,7 +10,7 @@ async function waitForNotification(stack, pushToken) {
   return listNotifications(stack, pushToken)[0];
 }
 
-test.describe('assigning a conversation to a colleague', () => {
+test.describe('acceptance check 7: assigning a conversation to a colleague', () => {
   let colleague;
   let colleaguePage;
   let conversation;

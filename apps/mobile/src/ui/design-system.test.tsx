@@ -1,11 +1,14 @@
+import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { useState } from 'react';
+import { BackHandler, View } from 'react-native';
 import { createFakeDevice } from '../../test/fake-device';
 import { DeviceContext } from '../device/device';
 import { i18n } from '../i18n/i18n';
 import { Button } from './controls/button';
 import { useToast } from './feedback/toast';
 import { TextInput } from './forms/text-input';
+import { ListCell } from './layout/list-cell';
 import { Sheet } from './sheets/sheet';
 import { Text } from './text/text';
 import { UiProvider } from './ui-provider';
@@ -98,9 +101,26 @@ describe('a toast', () => {
     );
   }
 
+  function SheetButton() {
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Open sheet" onPress={() => setIsOpen(true)} />
+        <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)}>
+          <Text>Content</Text>
+        </Sheet>
+      </>
+    );
+  }
+
   beforeEach(async () => {
     jest.useFakeTimers();
-    await renderComponent(<ArchiveButton />);
+    await renderComponent(
+      <>
+        <ArchiveButton />
+        <SheetButton />
+      </>,
+    );
     fireEvent.press(screen.getByText('Archive'));
   });
   afterEach(() => jest.useRealTimers());
@@ -109,6 +129,12 @@ describe('a toast', () => {
     fireEvent.press(screen.getByText('Undo'));
 
     expect(onUndo).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not cover a sheet that opens later', () => {
+    fireEvent.press(screen.getByText('Open sheet'));
+
+    expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
   });
 
   it('disappears after a timeout', () => {
@@ -132,4 +158,17 @@ it('closes a sheet on Android Back', async () => {
   pressBack();
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('ignores the layout event of a list row that has been removed', async () => {
+  const createList = (names) => (
+    <FlashList data={names} renderItem={({ item }) => <Text>{item}</Text>} CellRendererComponent={ListCell} />
+  );
+  render(createList(['Layla', 'Daniel']));
+  await screen.findByText('Daniel');
+  const { onLayout } = screen.UNSAFE_getAllByType(ListCell)[1].findByType(View).props;
+
+  screen.rerender(createList(['Layla']));
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { IGNORE_BIDI_MARKS, renderConversation, serveList } from '../../../test/conversation-screen';
-import { COLLEAGUE_ID, createMember, getTimeInMinutes, USER_ID } from '../../../test/factories';
+import { COLLEAGUE_ID, createChannel, createMember, getTimeInMinutes, USER_ID } from '../../../test/factories';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { pressButton, pressControl, waitForPathname } from '../../../test/user-actions';
 
@@ -43,6 +43,14 @@ describe('header', () => {
     await renderConversation(fakeApi, { conversation: { replyWindowExpiresAt: getTimeInMinutes(minuteCount) } });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('names the channel when the workspace has two of its type', async () => {
+    serveList(fakeApi, '/channels', [createChannel({ name: 'Sales' }), createChannel({ id: 'support-id' })]);
+
+    await renderConversation(fakeApi);
+
+    expect(await screen.findByText(/Sales · /)).toBeOnTheScreen();
   });
 
   it('explains why an action is disabled offline', async () => {

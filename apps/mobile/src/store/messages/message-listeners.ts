@@ -1,11 +1,12 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { selectConversation, selectIsConversationRemoved } from '../conversations/conversation-selectors';
-import { conversationRemoved, conversationsEvicted } from '../conversations/conversations-slice';
+import { conversationRemoved, conversationsEvicted, listRefreshed } from '../conversations/conversations-slice';
 import type { RootState, StartListening } from '../store-types';
 import { runInBackground } from '../sync/run-in-background';
 import { workspaceRemoved } from '../workspaces/workspaces-slice';
 import { refreshThread } from './message-thunks';
 import { selectOpenConversationIds, threadsCleared } from './messages-slice';
+import { prefetchThreads } from './prefetch-threads';
 
 /** Open conversations that the user had lost access to, and can see again. */
 function getRestoredConversationIds(state: RootState, previousState: RootState): string[] {
@@ -32,6 +33,14 @@ export function addMessageListeners(startListening: StartListening): void {
     effect: async (_action, listener) => {
       const restoredIds = getRestoredConversationIds(listener.getState(), listener.getOriginalState());
       await listener.dispatch(runInBackground(...restoredIds.map(refreshThread)));
+    },
+  });
+
+  startListening({
+    actionCreator: listRefreshed,
+    effect: async (_action, listener) => {
+      listener.cancelActiveListeners();
+      await listener.dispatch(runInBackground(prefetchThreads(listener.signal)));
     },
   });
 }

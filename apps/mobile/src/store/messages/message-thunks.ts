@@ -65,7 +65,7 @@ function fetchRange(conversationId: string, { first, last }: SequenceRange): App
 }
 
 /** Fetches new messages, and refetches the visible ones, whose status or text can have changed. */
-function refreshMessages(conversationId: string): AppThunk<Promise<void>> {
+export function refreshMessages(conversationId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const wasShowingLatest = !selectThread(getState(), conversationId).hasNewer;
     const latestPageStart = await dispatch(fetchPage(conversationId, { limit: MESSAGE_PAGE_SIZE }));

@@ -30,6 +30,7 @@ export const messagesSlice = createSlice({
     threadOpened({ threads, openConversationIds }, { payload: conversationId }: PayloadAction<string>) {
       openConversationIds.push(conversationId);
       threadsAdapter.addOne(threads, createThread(conversationId));
+      threadsAdapter.updateOne(threads, { id: conversationId, changes: { isPrefetched: false } });
       threads.ids = [...threads.ids.filter((id) => id !== conversationId), conversationId];
 
       const evictedIds = threads.ids
@@ -45,6 +46,17 @@ export const messagesSlice = createSlice({
       if (thread && !openConversationIds.includes(conversationId)) {
         threads.entities[conversationId] = trimThread(thread);
       }
+    },
+    /** Replaces the previously prefetched threads, so that a busy inbox does not evict those that the user opened. */
+    prefetchStarted({ threads }, { payload: conversationIds }: PayloadAction<string[]>) {
+      const evictedIds = threads.ids.filter(
+        (id) => threads.entities[id]?.isPrefetched && !conversationIds.includes(id),
+      );
+      threadsAdapter.removeMany(threads, evictedIds);
+      threadsAdapter.addMany(
+        threads,
+        conversationIds.map((id) => ({ ...createThread(id), isPrefetched: true })),
+      );
     },
     /** An open thread stays registered, because the user can regain access while its screen is mounted. */
     threadsCleared({ threads, openConversationIds }, { payload: conversationIds }: PayloadAction<string[]>) {
@@ -86,8 +98,15 @@ export const messagesSlice = createSlice({
   },
 });
 
-export const { threadOpened, threadClosed, threadsCleared, messagesReceived, messagesExpired, threadStartMoved } =
-  messagesSlice.actions;
+export const {
+  threadOpened,
+  threadClosed,
+  prefetchStarted,
+  threadsCleared,
+  messagesReceived,
+  messagesExpired,
+  threadStartMoved,
+} = messagesSlice.actions;
 
 export function selectCachedThread(state: RootState, conversationId: string): Thread | undefined {
   return state.messages.threads.entities[conversationId];

@@ -9,6 +9,8 @@ export interface Thread {
   messagesBySequence: Record<number, Message>;
   /** Where the visible history starts. Null until a page has been fetched. */
   firstSequence: number | null;
+  /** True while the thread is cached only because of its position in the inbox, and has not been opened. */
+  isPrefetched: boolean;
 }
 
 export interface ThreadView {
@@ -20,7 +22,7 @@ export interface ThreadView {
 }
 
 export function createThread(conversationId: string): Thread {
-  return { conversationId, messagesBySequence: {}, firstSequence: null };
+  return { conversationId, messagesBySequence: {}, firstSequence: null, isPrefetched: false };
 }
 
 export function upsertMessage({ messagesBySequence }: Thread, message: Message): void {
@@ -58,7 +60,7 @@ export function trimThread(thread: Thread): Thread {
   if (thread.firstSequence === null || highestSequence === 0) {
     return thread;
   }
-  const trimmedThread = createThread(thread.conversationId);
+  const trimmedThread: Thread = { ...thread, messagesBySequence: {} };
   let message = thread.messagesBySequence[highestSequence];
   while (message && message.sequence > highestSequence - MESSAGE_PAGE_SIZE) {
     trimmedThread.messagesBySequence[message.sequence] = message;

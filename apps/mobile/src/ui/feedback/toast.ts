@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect, type Dispatch, type SetStateAction } from 'react';
 
 export interface LabeledAction {
   label: string;
@@ -12,7 +12,7 @@ export interface Toast {
   action?: LabeledAction;
 }
 
-export const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+export const ToastContext = createContext<Dispatch<SetStateAction<Toast | null>> | null>(null);
 
 /** Returns the function that shows a toast, replacing the current one. */
 export function useToast(): (toast: Toast) => void {
@@ -21,4 +21,10 @@ export function useToast(): (toast: Toast) => void {
     throw new Error('useToast requires a ToastProvider');
   }
   return showToast;
+}
+
+/** On mount, dismisses a toast that has an action, because it would intercept touches on the content below it. */
+export function useDismissActionToast(): void {
+  const setToast = use(ToastContext);
+  useEffect(() => setToast?.((toast) => (toast?.action ? null : toast)), [setToast]);
 }

@@ -10,6 +10,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDismissActionToast } from '../feedback/toast';
 
 const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -30,6 +31,7 @@ export function SheetProvider({ children }: PropsWithChildren): ReactNode {
 /** Counts the calling component as an open sheet while it is mounted. */
 export function useOpenSheetRegistration(): void {
   const setOpenSheetCount = use(SetOpenSheetCountContext);
+  useDismissActionToast();
   useEffect(() => {
     setOpenSheetCount?.((openSheetCount) => openSheetCount + 1);
     return () => setOpenSheetCount?.((openSheetCount) => openSheetCount - 1);

@@ -62,8 +62,8 @@ export function createSignedHttpAdapter({ ALLOW_PRIVATE_CALLBACK_URLS }: Configu
       return toSendResult(postCallback(channel, event).then(() => ({ providerMessageId })));
     },
 
-    testConnection: (channel) =>
-      toConnectionResult(postCallback(channel, { type: 'ping' }).then(() => new URL(getCallbackUrl(channel)).host)),
+    // Customers never see the callback URL, so the channel has no address.
+    testConnection: (channel) => toConnectionResult(postCallback(channel, { type: 'ping' }).then(() => null)),
 
     downloadMedia: async (_channel, url, signal) => toMediaStream(await guardedFetch(url, { signal })),
   };

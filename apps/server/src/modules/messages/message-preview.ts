@@ -1,7 +1,17 @@
-import { normalizeSearchText, truncateText } from '@inbox/domain';
+import { detectTextDirection, normalizeSearchText, truncateText } from '@inbox/domain';
 import type { ConversationRow, MessageRow } from '../../database/tables/conversations';
 
 const MAX_PREVIEW_LENGTH = 160;
+
+/** Stops before the first line of the opposite direction, such as a translation, which one line would show reordered. */
+function joinLines(body: string): string {
+  const lines = body.split('\n');
+  const directions = lines.map(detectTextDirection);
+  const firstDirection = directions.find((direction) => direction !== null);
+  const oppositeLineIndex = directions.findIndex((direction) => direction !== null && direction !== firstDirection);
+  const previewLines = oppositeLineIndex === -1 ? lines : lines.slice(0, oppositeLineIndex);
+  return previewLines.join(' ').replace(/\s+/g, ' ').trim();
+}
 
 export function createPreview(
   {
@@ -14,9 +24,8 @@ export function createPreview(
   }: Pick<MessageRow, 'id' | 'kind' | 'direction' | 'status' | 'body' | 'unsentAt'>,
   durationSec: number | null,
 ): Pick<ConversationRow, 'lastPreview' | 'lastMessage'> {
-  const singleLineBody = (body ?? '').replace(/\s+/g, ' ').trim();
   return {
-    lastPreview: truncateText(singleLineBody, MAX_PREVIEW_LENGTH),
+    lastPreview: truncateText(joinLines(body ?? ''), MAX_PREVIEW_LENGTH),
     lastMessage: { id, kind, direction, status, unsentAt: unsentAt?.toISOString() ?? null, durationSec },
   };
 }

@@ -33,9 +33,10 @@ export function createInstagramConversations(
     {
       contact: { name: 'جود الحربي' },
       username: 'joud.alharbi',
-      unreadCount: 1,
+      unreadCount: 2,
       messages: [
-        { from: 'customer', body: 'يجنن 😍 بكم الطقم؟', origin: { type: 'story_reply', url: null }, minutesAgo: 52 },
+        { from: 'customer', body: 'يجنن 😍 بكم الطقم؟', origin: { type: 'story_reply', url: null } },
+        { from: 'customer', attachments: [rose], minutesAgo: 7 },
       ],
     },
     {

@@ -1,7 +1,7 @@
 import type { ConversationSeed } from '../../seeding/seeds';
 import type { DemoTeam } from '../demo-accounts';
 import type { DemoAttachments } from '../demo-attachments';
-import { createAssignment, createStatusChange, DAYS, HOURS } from '../message-seeds';
+import { createAssignment, createStatusChange, DAYS } from '../message-seeds';
 
 export function createMessengerConversations({ omar, noor }: DemoTeam, { musk }: DemoAttachments): ConversationSeed[] {
   const seeds: ConversationSeed[] = [
@@ -20,8 +20,11 @@ export function createMessengerConversations({ omar, noor }: DemoTeam, { musk }:
     },
     {
       contact: { name: 'هند صالح' },
-      unreadCount: 1,
-      messages: [{ from: 'customer', body: 'فرع جدة يفتح يوم الجمعة؟', minutesAgo: 6 * HOURS }],
+      unreadCount: 2,
+      messages: [
+        { from: 'customer', body: 'فرع جدة يفتح يوم الجمعة؟' },
+        { from: 'customer', attachments: [{ kind: 'voice' }], minutesAgo: 25 },
+      ],
     },
     {
       contact: { name: 'Miguel Santos', tags: ['Gift'] },

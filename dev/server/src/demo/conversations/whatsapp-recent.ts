@@ -93,13 +93,19 @@ export function createRecentWhatsappConversations(
       tracked: true,
       messages: [
         { from: 'customer', body: 'مرحبا، أبغى توزيعات لزواجي، تقريبًا 150 قطعة' },
-        { from: 'customer', body: 'وهل ممكن نكتب الأسماء على العبوة؟' },
+        { from: 'customer', body: 'وهل ممكن نكتب الأسماء على العبوة؟', minutesAgo: 22 * HOURS },
         createAssignment(noor),
-        { from: noor, body: 'ألف مبروك! أكيد، النقش مجاني للطلبات فوق 100 قطعة.', quotedIndex: 1, reaction: '❤️' },
+        {
+          from: noor,
+          body: 'ألف مبروك! أكيد، النقش مجاني للطلبات فوق 100 قطعة.',
+          quotedIndex: 1,
+          reaction: '❤️',
+          minutesAgo: 22 * HOURS - 4,
+        },
         createPrivateNote(noor, '@Rami Khoury can we offer SAR 35 a piece for 150?', [rami]),
         createPrivateNote(rami, 'Yes, and add a full-size bottle for the bride.'),
         { from: noor, body: 'هذا عرض السعر، ومعه هدية منا للعروس.', attachments: [quotation], status: 'delivered' },
-        createStatusChange(noor, 'pending', 95),
+        createStatusChange(noor, 'pending', 28),
       ],
     },
     {

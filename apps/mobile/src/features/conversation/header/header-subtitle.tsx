@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useServerTime } from '../../../store/connection/use-server-time';
+import { useGetChannelsQuery } from '../../../store/server-api';
 import { MAX_COMPACT_FONT_SCALE, Text, TextSpan } from '../../../ui/text/text';
 import { useThreadContext } from '../thread/thread-context';
 
@@ -20,10 +21,9 @@ interface ReplyState {
 }
 
 export function HeaderSubtitle({ conversation }: { conversation: Conversation }): ReactNode {
-  const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const replyState = useReplyState(conversation);
-  const channelName = t(`channelTypes.${conversation.channelType}`);
+  const channelName = useChannelName(conversation);
   const channelPrefix = width / fontScale >= MIN_WIDTH_FOR_CHANNEL_NAME ? `${channelName} · ` : '';
 
   return (
@@ -38,6 +38,15 @@ export function HeaderSubtitle({ conversation }: { conversation: Conversation })
       {replyState && <TextSpan color={replyState.color}>{replyState.label}</TextSpan>}
     </Text>
   );
+}
+
+/** Returns the name of the channel's type, or the channel's own name where the type does not identify it. */
+function useChannelName({ channelId, channelType }: Conversation): string {
+  const { t } = useTranslation();
+  const channelsOfType = useGetChannelsQuery().data?.filter(({ type }) => type === channelType) ?? [];
+  const channel = channelsOfType.find(({ id }) => id === channelId);
+  const isTypeAmbiguous = channelType === 'other' || channelsOfType.length > 1;
+  return channel && isTypeAmbiguous ? channel.name : t(`channelTypes.${channelType}`);
 }
 
 function useReplyState({ replyWindowExpiresAt }: Conversation): ReplyState | null {

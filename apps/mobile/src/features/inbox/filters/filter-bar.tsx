@@ -29,9 +29,9 @@ export const FilterBar = memo(function FilterBar() {
       <ResettableChipRow isFiltered={isFiltered} resetLabel={t('filters.reset')} onReset={clearFilters}>
         <ToggleFilter name="unread" />
         <ToggleFilter name="needsReply" />
+        <ChannelFilter />
         <AssigneeFilter />
         <StatusFilter />
-        <ChannelFilter />
         <ToggleFilter name="tracked" />
         <ToggleFilter name="snoozed" />
       </ResettableChipRow>
