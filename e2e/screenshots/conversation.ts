@@ -1,9 +1,10 @@
 import { createReferenceData } from '@inbox/dev-server/demo/reference-data';
-import { closeSheet, conversationScene as scene, waitForSheet } from '../harness/conversation-scene';
+import { conversationScene as scene } from '../harness/conversation-scene';
 import { scrollBackUntilVisible } from '../harness/message-list';
+import { respondWithServerError, suspendRequest } from '../harness/route-handlers';
+import { closeSheet, waitForSheet } from '../harness/sheets';
 import { tapButton } from '../harness/tap-button';
 
-const SERVER_ERROR = { error: { code: 'internal_error', message: 'Internal server error' } };
 const MESSAGES_URL = '**/conversations/*/messages?*';
 
 scene('thread', { tag: '@narrow' }, async ({ workspace, openConversation, openApp, capture, texts, t }) => {
@@ -130,13 +131,13 @@ scene('loading', async ({ workspace, openApp, capture, texts, t }) => {
     index % 2 === 0 ? { from: 'customer', body: texts.followUp } : { from: workspace.agent, body: texts.shortAnswer },
   );
   const page = await openApp(workspace.agent);
-  await page.route(MESSAGES_URL, () => undefined);
+  await page.route(MESSAGES_URL, suspendRequest);
   const { id, customer } = await workspace.seedConversation({ contact: { name: texts.contactName }, messages });
   await page.goto(`/conversations/${id}`);
   await page.getByTestId('conversation-view').waitFor();
   await capture(page, 'skeleton');
 
-  await page.route(MESSAGES_URL, (route) => route.fulfill({ status: 500, json: SERVER_ERROR }));
+  await page.route(MESSAGES_URL, respondWithServerError);
   await page.reload();
   await page.getByText(t('errors:loadFailedTitle')).waitFor();
   await capture(page, 'error');
@@ -144,7 +145,7 @@ scene('loading', async ({ workspace, openApp, capture, texts, t }) => {
   await page.unroute(MESSAGES_URL);
   await page.reload();
   await page.getByTestId('message-bubble').first().waitFor();
-  await page.route(/messages\?.*before=/, () => undefined);
+  await page.route(/messages\?.*before=/, suspendRequest);
   await scrollBackUntilVisible(page.getByRole('progressbar'));
   await capture(page, 'older-page-loading');
 

@@ -57,3 +57,14 @@ desktopTest('a reload stays on the current screen', async ({ app }) => {
 
   await expect(messageList).toBeVisible();
 });
+
+desktopTest('an input in a sheet logs no warning', async ({ app }) => {
+  const searchField = app.getByPlaceholder('Search teammates');
+  await getRows(app).click();
+
+  await app.getByRole('button', { name: /^Assignee: / }).click();
+  await searchField.click();
+
+  const consoleMessages = await searchField.page().consoleMessages();
+  expect(consoleMessages.filter((message) => message.type() === 'warning')).toEqual([]);
+});

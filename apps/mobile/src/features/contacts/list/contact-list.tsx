@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGetTagsQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
 import { Divider } from '../../../ui/display/divider';
 import { PullToRefresh } from '../../../ui/feedback/pull-to-refresh';
+import { ListCell } from '../../../ui/layout/list-cell';
 import { Text } from '../../../ui/text/text';
 import { NextPageFooter } from '../../requests/next-page-footer';
 import { RequestErrorState } from '../../requests/request-error-state';
@@ -63,6 +64,7 @@ export const ContactList = memo(function ContactList({ filters, onClearFilters }
       testID="contact-list"
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       // With the default, the rows that a cleared search restores land above the viewport.

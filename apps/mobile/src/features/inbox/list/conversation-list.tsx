@@ -12,6 +12,7 @@ import { runInBackground } from '../../../store/sync/run-in-background';
 import { refreshWorkspaces } from '../../../store/workspaces/workspace-thunks';
 import { Banner } from '../../../ui/feedback/banner';
 import { PullToRefresh } from '../../../ui/feedback/pull-to-refresh';
+import { ListCell } from '../../../ui/layout/list-cell';
 import { NextPageFooter } from '../../requests/next-page-footer';
 import { ConversationRow } from '../row/conversation-row';
 import { ListHeader } from './list-header';
@@ -49,6 +50,7 @@ export function ConversationList(): ReactNode {
         testID="conversation-list"
         data={conversationIds}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyExtractor={(conversationId) => conversationId}
         // With the default, a row that moves to the top lands above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -9,6 +9,7 @@ import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { useAppSelector } from '../../../store/hooks';
 import { TextButton } from '../../../ui/controls/text-button';
 import { EmptyState } from '../../../ui/feedback/empty-state';
+import { ListCell } from '../../../ui/layout/list-cell';
 import { Text } from '../../../ui/text/text';
 import { NextPageFooter } from '../../requests/next-page-footer';
 import { RequestErrorState } from '../../requests/request-error-state';
@@ -86,6 +87,7 @@ export function SearchResults({ search }: { search: string }): ReactNode {
     <FlashList
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       maintainVisibleContentPosition={{ disabled: true }}
