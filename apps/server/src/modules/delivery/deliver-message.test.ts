@@ -1,4 +1,5 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { registerTestDevice } from '../../../test/account-fixtures';
 import { appendTestMessage } from '../../../test/conversation-fixtures';
 import { createErrorResponse, HOUR_MS, MINUTE_MS, setUpMessagingServer } from '../../../test/messaging-server';
 
@@ -158,6 +159,36 @@ describe('a database error after the provider call', () => {
 
     await server.waitForJobs();
     expect(await getMessage(message.id)).toMatchObject({ status: 'sent' });
+  });
+});
+
+describe('a backlog of notifications', () => {
+  const WORKER_COUNT = 16;
+
+  /** Returns a list that receives, for each push, the function that lets it finish. */
+  function holdPushes() {
+    const releaseFunctions = [];
+    const sendSpy = vi
+      .spyOn(server.pushSender, 'send')
+      .mockImplementation(() => new Promise((resolve) => releaseFunctions.push(() => resolve({ outcome: 'sent' }))));
+    onTestFinished(() => {
+      sendSpy.mockRestore();
+      releaseFunctions.forEach((releasePush) => releasePush());
+    });
+    return releaseFunctions;
+  }
+
+  it('leaves the first free worker to a reply', async () => {
+    const { agent, customer, postMessage } = await createThread();
+    await registerTestDevice(server, agent);
+    const releaseFunctions = holdPushes();
+    await Promise.all(Array.from({ length: WORKER_COUNT + 1 }, () => customer.sendText('Hello?')));
+    await expect.poll(() => releaseFunctions).toHaveLength(WORKER_COUNT);
+    await postMessage({ body: 'Welcome' });
+
+    releaseFunctions[0]();
+
+    await expect.poll(() => customer.receivedTexts).toEqual(['Welcome']);
   });
 });
 

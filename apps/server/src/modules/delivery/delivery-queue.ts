@@ -5,11 +5,13 @@ import type { MessageRow } from '../../database/tables/conversations';
 import { enqueueJob } from '../../jobs/job-queue';
 
 export const DELIVERY_JOB = 'deliver_next_message';
+/** A burst of inbound messages queues many notifications, which must not delay replies. */
+const DELIVERY_PRIORITY = -1;
 export const deliveryPayloadSchema = z.object({ conversationId: idSchema });
 
 /** The job names the conversation and sends its oldest pending message, so the order of jobs does not matter. */
 export async function enqueueDelivery(database: Database, conversationId: string, delayMs = 0): Promise<void> {
-  await enqueueJob(database, DELIVERY_JOB, { conversationId }, { delayMs });
+  await enqueueJob(database, DELIVERY_JOB, { conversationId }, { delayMs, priority: DELIVERY_PRIORITY });
 }
 
 export async function findOldestPendingMessage(
