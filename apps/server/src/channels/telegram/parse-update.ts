@@ -48,6 +48,7 @@ const callbackQuerySchema = z.object({
 const reactionSchema = z.object({
   message_id: z.int(),
   chat: chatSchema,
+  date: optionalTimestampSchema,
   new_reaction: createListSchema(z.object({ emoji: providerTextSchema })),
 });
 
@@ -113,7 +114,12 @@ function parseButtonTap({ id, data, from, message }: z.infer<typeof callbackQuer
 
 function parseReaction(reaction: z.infer<typeof reactionSchema>): InboundEvent {
   const providerMessageId = toProviderMessageId(reaction.chat.id, reaction.message_id);
-  return { type: 'reaction', providerMessageId, emoji: reaction.new_reaction.at(-1)?.emoji ?? null };
+  return {
+    type: 'reaction',
+    providerMessageId,
+    timestamp: reaction.date,
+    emoji: reaction.new_reaction.at(-1)?.emoji ?? null,
+  };
 }
 
 /** The customer is the chat, so a group is one contact that has the group's title. */

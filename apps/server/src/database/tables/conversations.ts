@@ -82,6 +82,8 @@ export interface ConversationTables {
     templateId: string | null;
     templateVars: string[] | null;
     reaction: string | null;
+    /** When the customer last set or removed `reaction`. */
+    reactedAt: Date | null;
     status: MessageStatus;
     errorCode: DeliveryErrorCode | null;
     /** Increases with each retry and resend. A failure status applies only to the attempt that it names. */

@@ -66,6 +66,16 @@ describe('customer reaction', () => {
     expect(await inbox.getLastMessage()).toMatchObject({ body: 'Welcome', reaction: '👍' });
   });
 
+  it('is not restored by a webhook that arrives after its removal', async () => {
+    const { customer, inbox } = await createInbox();
+    const reaction = { kind: 'reaction', targetMessageId: (await customer.sendText('Hello')).id };
+    await customer.sendMessage({ ...reaction, emoji: null });
+
+    await customer.sendMessage({ ...reaction, emoji: '👍' }, { sentAt: new Date(Date.now() - 60_000) });
+
+    expect((await inbox.getLastMessage()).reaction).toBeNull();
+  });
+
   it('can be removed', async () => {
     const { customer, inbox } = await createInbox();
     const reaction = { kind: 'reaction', targetMessageId: (await customer.sendText('Hello')).id };

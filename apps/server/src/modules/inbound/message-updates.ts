@@ -19,7 +19,7 @@ const messageUpdateSchema = z.object({
 });
 type MessageUpdate = z.infer<typeof messageUpdateSchema>;
 
-/** Applies an edit, an unsend or a reaction. A repeated event changes nothing. */
+/** Applies an edit, an unsend or a reaction. A repeated or late event does not undo a newer one. */
 export async function applyMessageUpdate(transaction: Transaction, update: MessageUpdate, now: Date): Promise<void> {
   const { channelId, event } = update;
   const eventTime = resolveEventTime(event.timestamp, now);
@@ -63,8 +63,10 @@ function getMessageChanges(
   switch (event.type) {
     case 'unsend':
       return { unsentAt: eventTime, body: null, content: null, origin: null, reaction: null, durationSec: null };
-    case 'reaction':
-      return event.emoji === message.reaction ? undefined : { reaction: event.emoji };
+    case 'reaction': {
+      const isSuperseded = message.reactedAt !== null && eventTime < message.reactedAt;
+      return isSuperseded ? undefined : { reaction: event.emoji, reactedAt: eventTime };
+    }
     case 'edit': {
       const isSuperseded = message.editedAt !== null && eventTime < message.editedAt;
       return isSuperseded || event.body === message.body ? undefined : { body: event.body, editedAt: eventTime };
