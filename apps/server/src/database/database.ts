@@ -12,6 +12,7 @@ import type { WebchatTables } from './tables/webchat';
 
 const MAX_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const UNIQUE_VIOLATION = '23505';
 
 export type Tables = AccountTables &
@@ -29,11 +30,15 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
 }
 
 export function createPool(databaseUrl: string, maxSize: number, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({
+  const poolOptions = {
     connectionString: databaseUrl,
     max: maxSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+    // A replica whose host becomes unreachable would keep its row locks until TCP keepalive ends the connection.
+    onConnect: (client: pg.ClientBase) =>
+      client.query(`set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`),
+  };
+  const pool = new pg.Pool(poolOptions);
 
   // Without these listeners, a connection that PostgreSQL terminates would crash the process.
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'Database connection failed');

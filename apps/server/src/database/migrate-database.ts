@@ -32,6 +32,8 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
   const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(migrations) } });
   try {
     await database.transaction().execute(async (lockTransaction) => {
+      // This transaction is idle while the migrations run on other connections.
+      await sql`set local idle_in_transaction_session_timeout = 0`.execute(lockTransaction);
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK_ID})`.execute(lockTransaction);
       const { error } = await migrator.migrateToLatest();
       if (error !== undefined) {
