@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { backOff } from 'exponential-backoff';
 import { sql } from 'kysely';
+import { vi } from 'vitest';
 import { createDatabase } from '../../src/database/database';
 import { createLogger } from '../../src/logger';
 import { createLocalDatabase, dropLocalDatabase } from '../local-databases';
@@ -11,6 +12,7 @@ import { createRange, REPLICA_COUNT } from './fault-plan';
 import { startReplica } from './replica';
 
 const REQUEST_RETRY_OPTIONS = { numOfAttempts: 100, startingDelay: 10, maxDelay: 500 };
+const STARTUP_OPTIONS = { timeout: 90_000, interval: 100 };
 /** Empty values override a `.env` file, so that the replicas reach no real service. */
 const DISABLED_SERVICES = { SMTP_URL: '', FCM_SERVICE_ACCOUNT_FILE: '', APNS_KEY_FILE: '' };
 
@@ -47,12 +49,23 @@ export async function startCluster(environment) {
     return backOff(() => attemptRequest(path, init), { ...REQUEST_RETRY_OPTIONS, retry: shouldRetry });
   }
 
+  /** A replica answers requests before its job workers listen. */
+  async function isClusterReady() {
+    const healthResults = await Promise.all(replicas.map((replica) => replica.isHealthy()));
+    const { rows: jobListeners } = await sql`
+      select from pg_stat_activity where datname = current_database() and query like 'LISTEN "jobs:insert"%'
+    `.execute(database);
+    return healthResults.every(Boolean) && jobListeners.length === REPLICA_COUNT;
+  }
+
+  const waitUntilReady = () => vi.waitUntil(isClusterReady, STARTUP_OPTIONS);
+
   return {
     database,
     getNextUrl,
     sendRequest,
     getJson: async (member, path) => JSON.parse(await sendRequest(path, { headers: member.headers })),
-    waitUntilHealthy: () => Promise.all(replicas.map((replica) => replica.waitUntilHealthy())),
+    waitUntilReady,
 
     /** Sends SIGKILL, then starts the replica again. */
     async crashReplica(replicaIndex) {
@@ -60,7 +73,7 @@ export async function startCluster(environment) {
       replica.assertRunning();
       await replica.killProcess();
       replica.spawnProcess();
-      await replica.waitUntilHealthy();
+      await waitUntilReady();
     },
 
     async terminateConnections() {

@@ -20,7 +20,7 @@ export async function setUpFaultHarness({ webhookFaults, customerCount }) {
     await proxy.stop();
     await cluster.stop();
   });
-  await cluster.waitUntilHealthy();
+  await cluster.waitUntilReady();
 
   const server = { url: cluster.getNextUrl(), database: cluster.database };
   const { workspaceId, admin, agent } = await createTestWorkspace(server, { agentVisibility: 'own_and_unassigned' });
