@@ -162,10 +162,10 @@ it('closes a sheet on Android Back', async () => {
 
 it('ignores the layout event of a list row that has been removed', async () => {
   const createList = (names) => (
-    <FlashList data={names} renderItem={({ item }) => <Text>{item}</Text>} CellRendererComponent={ListCell} />
+    <FlashList data={names} renderItem={({ item }) => <View testID={item} />} CellRendererComponent={ListCell} />
   );
   render(createList(['Layla', 'Daniel']));
-  await screen.findByText('Daniel');
+  await screen.findByTestId('Daniel');
   const { onLayout } = screen.UNSAFE_getAllByType(ListCell)[1].findByType(View).props;
 
   screen.rerender(createList(['Layla']));

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { http } from 'msw';
+import { IGNORE_BIDI_MARKS } from '../../../test/conversation-screen';
 import { createDeferred } from '../../../test/deferred';
 import { COLLEAGUE_ID, createMedia, getTimeInMinutes } from '../../../test/factories';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
@@ -67,6 +68,24 @@ describe('a row', () => {
     await act(async () => fakeApi.addMessage(id, { ...message, body: null }));
 
     await waitForRows(expectedText);
+  });
+
+  describe.each(['en', 'ar'])('with the %s interface', (language) => {
+    const orderText = 'طلبك SA-1042 مع Aramex، اتصل على +966 50 123 4567';
+
+    async function renderPreview(body) {
+      fakeApi.addMessage(fakeApi.addConversation().id, { body });
+      await renderApp(fakeApi, { language });
+      return screen.findByText(body, IGNORE_BIDI_MARKS);
+    }
+
+    it.each([orderText, 'iPhone 15 متوفر عندكم؟'])('previews "%s" right to left', async (body) => {
+      expect(await renderPreview(body)).toHaveStyle({ writingDirection: 'rtl' });
+    });
+
+    it('isolates a phone number inside an Arabic preview', async () => {
+      expect(await renderPreview(orderText)).toHaveTextContent('\u2066+966 50 123 4567\u2069', { exact: false });
+    });
   });
 
   it('previews a draft', async () => {
