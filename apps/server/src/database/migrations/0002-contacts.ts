@@ -23,8 +23,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on contacts (workspace_id, normalized_name collate "C", id) where blocked;
     create index on contacts (workspace_id, email) where email is not null;
     create index on contacts using gin (normalized_name gin_trgm_ops);
-    create index on contacts using gin (phone gin_trgm_ops);
-    create index on contacts using gin (email gin_trgm_ops);
+    -- The collation keeps the planner from using these for equality, where a B-tree is far faster.
+    create index on contacts using gin (phone collate "C" gin_trgm_ops);
+    create index on contacts using gin (email collate "C" gin_trgm_ops);
 
     create table tags (
       id uuid primary key default gen_random_uuid(),

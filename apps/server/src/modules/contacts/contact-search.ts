@@ -12,9 +12,9 @@ export function createContactSearchPredicate(search: string): RawBuilder<SqlBool
 
   const phoneDigits = getPhoneSearchDigits(search);
   if (phoneDigits !== null) {
-    predicates.push(sql`contacts.phone like ${`%${phoneDigits}%`}`);
+    predicates.push(sql`contacts.phone collate "C" like ${`%${phoneDigits}%`}`);
   } else if (normalizedSearch.length >= TRIGRAM_LENGTH && !normalizedSearch.includes(' ')) {
-    predicates.push(sql`contacts.email like ${`%${escapeLikePattern(normalizedSearch)}%`}`);
+    predicates.push(sql`contacts.email collate "C" like ${`%${escapeLikePattern(normalizedSearch)}%`}`);
   }
   return sql`(${sql.join(predicates, sql` or `)})`;
 }
