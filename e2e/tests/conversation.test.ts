@@ -111,7 +111,10 @@ test('scrolls to the original of a quote that is not loaded', async ({ workspace
 });
 
 test('opens at the unread divider when the unread messages exceed the screen', async ({ workspace, openApp }) => {
-  const { id } = await workspace.seedConversation({ messages: createLongThreadSeed().messages.slice(0, 40) });
+  const { id } = await workspace.seedConversation({
+    messages: createLongThreadSeed().messages.slice(0, 40),
+    unreadCount: 35,
+  });
 
   const page = await openApp(workspace.agent, { path: `/conversations/${id}` });
 

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from '../text/text';
 import { Pressable, type ControlProps } from './pressable';
 
-interface TextButtonProps extends ControlProps, Pick<TextProps, 'color' | 'weight' | 'variant'> {
+interface TextButtonProps
+  extends ControlProps, Pick<TextProps, 'color' | 'weight' | 'variant' | 'maxFontSizeMultiplier'> {
   label: string;
 }
 
@@ -14,12 +15,19 @@ export function TextButton({
   color = 'accentText',
   weight = 500,
   variant,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextButtonProps): ReactNode {
   return (
     <Pressable {...props} style={[styles.button, style]}>
-      <Text variant={variant} color={color} weight={weight} align="center">
+      <Text
+        variant={variant}
+        color={color}
+        weight={weight}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Text>
     </Pressable>

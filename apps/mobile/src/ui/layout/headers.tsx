@@ -1,10 +1,11 @@
 import { size, spacing } from '@inbox/design-tokens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import type { ControlProps } from '../controls/pressable';
+import { TextButton } from '../controls/text-button';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../text/text';
 import { navigateBack } from './navigate-back';
 
@@ -20,6 +21,11 @@ export function BackButton(props: ControlProps): ReactNode {
       {...props}
     />
   );
+}
+
+/** Limits the font size, because the title leaves about a quarter of the header's width to each side. */
+export function HeaderTextButton(props: ComponentProps<typeof TextButton>): ReactNode {
+  return <TextButton {...props} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} />;
 }
 
 /** The header of a tab. */

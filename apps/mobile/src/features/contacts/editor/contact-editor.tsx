@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TextButton } from '../../../ui/controls/text-button';
 import { Spinner } from '../../../ui/feedback/spinner';
 import { FormFields } from '../../../ui/forms/form-fields';
 import { FormTextField } from '../../../ui/forms/form-text-field';
-import { NavigationHeader } from '../../../ui/layout/headers';
+import { HeaderTextButton, NavigationHeader } from '../../../ui/layout/headers';
 import { navigateBack } from '../../../ui/layout/navigate-back';
 import { Screen } from '../../../ui/layout/screen';
 import { DiscardGuard } from '../../../ui/sheets/discard-guard';
@@ -50,12 +49,17 @@ export function ContactEditor({ contact }: { contact?: Contact }): ReactNode {
     <Screen background="backgroundGrouped">
       <NavigationHeader
         title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
-        leading={<TextButton weight={400} label={t('common:cancel')} onPress={navigateBack} />}
+        leading={<HeaderTextButton weight={400} label={t('common:cancel')} onPress={navigateBack} />}
         trailing={
           form.isSaving ? (
             <Spinner color="accentText" />
           ) : (
-            <TextButton weight={600} label={t('common:save')} disabledReason={offlineReason} onPress={form.submit} />
+            <HeaderTextButton
+              weight={600}
+              label={t('common:save')}
+              disabledReason={offlineReason}
+              onPress={form.submit}
+            />
           )
         }
       />
