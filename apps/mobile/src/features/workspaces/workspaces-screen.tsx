@@ -91,7 +91,7 @@ export function WorkspacesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.xxl, paddingHorizontal: spacing.lg },
-  list: { flexGrow: 1, gap: 10 },
+  list: { flexGrow: 1, gap: 10, paddingTop: spacing.sm },
   listWithoutHeader: { paddingTop: spacing.xxxl },
   heading: { gap: 6, padding: spacing.xs, paddingBottom: 10 },
 });

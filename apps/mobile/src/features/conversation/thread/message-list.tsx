@@ -57,7 +57,8 @@ export function MessageList({ conversation, rows, scrollRequest }: MessageListPr
           listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
         }
         onScroll={handleScroll}
-        onStartReached={newerPage.loadPage}
+        // A newer page would shift the row to which the list is scrolling.
+        onStartReached={scrollTarget.rowKey === undefined ? newerPage.loadPage : undefined}
         onStartReachedThreshold={0.5}
         onEndReached={olderPage.loadPage}
         onEndReachedThreshold={1}
