@@ -48,5 +48,3 @@ export const conversationScene = scene.extend({
     });
   },
 });
-
-export { closeSheet, waitForSheet } from './sheets';

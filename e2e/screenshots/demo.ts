@@ -3,7 +3,7 @@ import { scene } from '../harness/scene';
 
 const contactNamesByLanguage = { en: 'Layla Haddad', ar: 'خالد العتيبي' };
 
-scene('the screens in the README', async ({ workspace, openApp, capture, language }) => {
+scene('the screens in the README', async ({ workspace, openApp, capture, language, t }) => {
   await workspace.seedDemoData();
   const page = await openApp(workspace.agent);
   const row = getRow(page, contactNamesByLanguage[language]);
@@ -13,4 +13,8 @@ scene('the screens in the README', async ({ workspace, openApp, capture, languag
   await row.tap();
   await page.getByTestId('message-bubble').first().waitFor();
   await capture(page, 'conversation');
+
+  const photo = page.getByRole('button', { name: t('conversation:kinds.image'), exact: true });
+  await photo.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await capture(page, 'conversation-photo');
 });

@@ -104,7 +104,7 @@ textarea {
 }
 
 /* An address reads left to right, but aligns with its label. */
-[dir='rtl'] input[dir='ltr'] {
+[dir='rtl'] input:is([type='email'], [type='url']) {
   text-align: right;
 }
 

@@ -8,7 +8,7 @@ const VARIABLE_PATTERN = /\{\{\s*([\w.]+)\s*\}\}/g;
 
 interface VariableTextProps {
   text: string;
-  /** A variable without a label shows its name. */
+  /** A variable without a label is shown as written. */
   labelsByName?: Map<string, string>;
 }
 
@@ -31,7 +31,7 @@ export function VariableText({ text, labelsByName }: VariableTextProps): ReactEl
             fw={500}
             lh={1.35}
           >
-            {labelsByName?.get(part) ?? part}
+            {labelsByName?.get(part) ?? `{{${part}}}`}
           </Box>
         ),
       )}

@@ -1,7 +1,7 @@
 import { textStyles, type ColorRole, type TextVariant } from '@inbox/design-tokens';
 import { isolateNumberGroups } from '@inbox/domain';
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useDevice } from '../../device/device';
 import { useDirection } from '../theme/direction';
 import { useTheme } from '../theme/theme';
@@ -11,6 +11,8 @@ import { detectContentDirection, extractText, getDirectionMark } from './text-co
 export const MAX_FONT_SCALE = 2;
 /** For text in a container that cannot grow much, such as a badge or the tab bar. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
+/** How far the dots of a final yeh extend below the line box, as a ratio of the font size. */
+const ARABIC_DESCENDER_OVERFLOW_RATIO = 0.2;
 
 interface TextSpanProps extends NativeTextProps {
   color?: ColorRole;
@@ -53,6 +55,7 @@ export function Text({
     lineHeight: script === 'arabic' ? lineHeightArabic : lineHeight,
     textAlign: align === 'center' ? 'center' : getTextAlign(edge, interfaceDirection),
     writingDirection: contentDirection,
+    ...(script === 'arabic' && getDescenderStyle(size, style)),
   };
 
   return (
@@ -61,6 +64,16 @@ export function Text({
       {script === 'arabic' ? Children.map(children, isolateNumbersInChild) : children}
     </NativeText>
   );
+}
+
+/** Text is clipped to its bounds. This extends the bounds without changing the layout, unless `style` has padding. */
+function getDescenderStyle(fontSize: number, style: TextProps['style']): TextStyle {
+  const { padding, paddingVertical, paddingBottom } = StyleSheet.flatten([style]);
+  if (padding || paddingVertical || paddingBottom) {
+    return {};
+  }
+  const overflowHeight = Math.ceil(fontSize * ARABIC_DESCENDER_OVERFLOW_RATIO);
+  return { paddingBottom: overflowHeight, marginBottom: -overflowHeight };
 }
 
 function isolateNumbersInChild(child: ReactNode): ReactNode {

@@ -14,7 +14,7 @@ export function WorkspaceMenu(): ReactElement {
       <Menu.Target>
         <UnstyledButton className={styles.item}>
           <img src={logoUrl} width={32} height={32} alt="" />
-          <Text component="span" truncate flex={1} ta="start" c="var(--text)" fw={600}>
+          <Text component="span" truncate flex={1} ta="start" c="var(--text)" fw={600} lh={2}>
             <bdi>{workspace.name}</bdi>
           </Text>
           <ChevronDown size={16} />

@@ -83,7 +83,7 @@ function ReplyBody({ body }: { body: string }): ReactElement {
     ['agent.firstName', t('savedReplies.variables.agent')],
   ]);
   return (
-    <Text component="div" size="sm" w="fit-content" lineClamp={3}>
+    <Text component="div" size="sm" w="fit-content" py={3} lineClamp={3}>
       <VariableText text={body} labelsByName={labelsByName} />
     </Text>
   );

@@ -61,6 +61,10 @@ textarea {
   background: var(--surfaceMuted);
 }
 
+[dir='rtl'] .profile-card input {
+  text-align: right;
+}
+
 .profile-card input[aria-invalid='true'] {
   outline: 2px solid var(--danger);
 }

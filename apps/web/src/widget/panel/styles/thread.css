@@ -91,16 +91,19 @@ video,
 audio {
   display: block;
   width: 220px;
-  margin-top: 4px;
 }
 
 img,
 video {
   height: auto;
   max-height: 260px;
-  border-radius: 10px;
+  border-radius: 14px;
   background: var(--surfaceMuted);
   object-fit: cover;
+}
+
+.bubble > :is(video, .attachment-link:has(img)):first-child {
+  margin: -4px -8px 0;
 }
 
 .attachment-link {
