@@ -53,6 +53,8 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // expo-image-picker has no replacement for this option, which compresses videos on iOS.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['videoExportPreset'] }],
       // RTK Query uses `void` as the type argument of an endpoint that takes no parameter.
       '@typescript-eslint/no-invalid-void-type': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],

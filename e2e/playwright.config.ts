@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'tests',
   globalSetup: './harness/global-setup.ts',
   // Each worker starts its own server, database and browser, and one of each already occupies two cores.
-  workers: 1,
+  workers: '50%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

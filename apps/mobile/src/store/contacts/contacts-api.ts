@@ -113,7 +113,8 @@ function isAfterLoadedPages(name: string, { isLoading, data }: CachedList): bool
   if (isLoading || !lastPage?.nextCursor || !lastContact) {
     return false;
   }
-  return normalizeSearchText(name) > normalizeSearchText(lastContact.name);
+  // The server lists contacts without a name last.
+  return lastContact.name !== '' && (name === '' || normalizeSearchText(name) > normalizeSearchText(lastContact.name));
 }
 
 /**

@@ -9,6 +9,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       workspace_id uuid not null references workspaces on delete cascade,
       name text not null,
       normalized_name text not null,
+      -- Code point order is alphabetical for normalized Latin and Arabic text. U+FFFF puts an empty name last.
+      sort_name text collate "C" not null generated always as (coalesce(nullif(normalized_name, ''), chr(65535))) stored,
       is_name_edited boolean not null default false,
       phone text check (phone ~ '^[+][0-9]+$'),
       email text,
@@ -19,8 +21,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       version integer not null default 1,
       constraint contacts_phone_key unique (workspace_id, phone)
     );
-    create index on contacts (workspace_id, normalized_name collate "C", id);
-    create index on contacts (workspace_id, normalized_name collate "C", id) where blocked;
+    create index on contacts (workspace_id, sort_name, id);
+    create index on contacts (workspace_id, sort_name, id) where blocked;
     create index on contacts (workspace_id, email) where email is not null;
     create index on contacts using gin (normalized_name gin_trgm_ops);
     -- The collation keeps the planner from using these for equality, where a B-tree is far faster.

@@ -1,5 +1,5 @@
 import type { CustomFieldType, CustomValue, TagColor } from '@inbox/domain';
-import type { Generated, Selectable } from 'kysely';
+import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
 export interface ContactTables {
   contacts: {
@@ -8,6 +8,7 @@ export interface ContactTables {
     name: string;
     /** `normalizeSearchText(name)`. */
     normalizedName: string;
+    sortName: GeneratedAlways<string>;
     /** A name that staff entered is never replaced by a provider's profile name. */
     isNameEdited: Generated<boolean>;
     phone: string | null;

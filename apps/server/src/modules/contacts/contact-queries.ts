@@ -13,9 +13,7 @@ type ContactDetailsRow = ContactRow & Pick<Contact, 'tagIds' | 'channels'>;
 const SEARCH_SCAN_ROW_COUNT = 500;
 
 const sortKeySchema = z.tuple([storableTextSchema, idSchema]);
-/** Code point order is alphabetical for normalized Latin and Arabic text, in every database locale. */
-const sortName = sql`contacts.normalized_name collate "C"`;
-const sortOrder = sql`${sortName}, contacts.id`;
+const sortOrder = sql`contacts.sort_name, contacts.id`;
 
 const detailColumns = [
   sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id order by tag_id)`.as('tagIds'),
@@ -56,14 +54,14 @@ export async function listContacts(
     query = query.where('blocked', '=', blocked);
   }
   if (cursor !== undefined) {
-    const [normalizedName, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(sql<SqlBool>`(${sortName}, contacts.id) > (${normalizedName}, ${id})`);
+    const [sortName, id] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(sql<SqlBool>`(contacts.sort_name, contacts.id) > (${sortName}, ${id})`);
   }
 
   const rows = search
     ? await searchContacts(database, query, search, limit + 1)
     : await loadFirstContacts(database, query, limit + 1);
-  const { items, nextCursor } = createPage(rows, limit, (row) => [row.normalizedName, row.id]);
+  const { items, nextCursor } = createPage(rows, limit, (row) => [row.sortName, row.id]);
   return { items: items.map(serializeContact), nextCursor };
 }
 
@@ -102,6 +100,6 @@ function selectContacts(database: Database): SelectQueryBuilder<Tables, 'contact
   return database.selectFrom('contacts').selectAll().select(detailColumns);
 }
 
-function serializeContact({ normalizedName, isNameEdited, ...row }: ContactDetailsRow): Contact {
+function serializeContact({ normalizedName, sortName, isNameEdited, ...row }: ContactDetailsRow): Contact {
   return { ...row, createdAt: row.createdAt.toISOString(), updatedAt: row.updatedAt.toISOString() };
 }

@@ -72,6 +72,13 @@ describe('GET /contacts', async () => {
     expect(await listNames(agent, { limit: 3 })).toEqual(['layla Haddad', 'Omar Fahad', 'أحمد']);
   });
 
+  it('lists a contact without a name last', async () => {
+    const { agent: member, channel } = await createContactFixture();
+    await createTestConversation(server, channel, { contact: { name: '' } });
+
+    expect((await listNames(member, {})).at(-1)).toBe('');
+  });
+
   it('continues after the cursor', async () => {
     const firstPage = await agent.get('/contacts?limit=3');
 

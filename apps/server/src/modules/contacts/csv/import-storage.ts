@@ -23,7 +23,7 @@ export async function lockCandidateContacts(
 
   const isCandidate = sql<SqlBool>`(
     id = any(${ids}) or phone = any(${phones}) or email = any(${emails})
-    or normalized_name collate "C" = any(${names.map(normalizeSearchText)})
+    or sort_name = any(${names.map(normalizeSearchText)})
   )`;
 
   return transaction
