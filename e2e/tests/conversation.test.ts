@@ -1,5 +1,7 @@
 import { expect, test } from '../harness/fixtures';
+import { getRows } from '../harness/inbox-locators';
 import { scrollBackUntilVisible } from '../harness/message-list';
+import { tapButton } from '../harness/tap-button';
 import { swipeElement } from '../harness/touch';
 
 const REPLY_TEXT = 'It ships today.';
@@ -119,6 +121,23 @@ test('opens at the unread divider when the unread messages exceed the screen', a
   const page = await openApp(workspace.agent, { path: `/conversations/${id}` });
 
   await expect(page.getByText('Unread messages')).toBeInViewport();
+});
+
+test('stays at a search result in the middle of a cached thread', async ({ workspace, openApp }) => {
+  const messages = Array.from({ length: 220 }, (_value, index) => ({ from: 'customer', body: `Order W-${index}.` }));
+  await workspace.seedConversation({ messages, unreadCount: 0 });
+  const page = await openApp(workspace.agent);
+  const messageList = page.getByTestId('message-list');
+  await getRows(page).tap();
+  await messageList.waitFor();
+  await tapButton(page, 'Back');
+  await page.getByRole('searchbox').fill('W-80');
+
+  await page.getByTestId('message-result').tap();
+  await page.getByTestId('row-highlight').waitFor();
+  await page.getByTestId('row-highlight').waitFor({ state: 'detached' });
+
+  await expect(messageList.getByText('W-80')).toBeInViewport();
 });
 
 test('jumps from an old message to the latest one', async ({ workspace, openApp }) => {

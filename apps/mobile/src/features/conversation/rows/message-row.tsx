@@ -47,6 +47,7 @@ export function RowHighlight({ onLayout }: { onLayout: () => void }): ReactNode 
   const styles = useStyles();
   return (
     <Animated.View
+      testID="row-highlight"
       entering={FadeIn.duration(ANIMATION_DURATION_MS)}
       onLayout={onLayout}
       style={[StyleSheet.absoluteFill, styles.highlight]}
