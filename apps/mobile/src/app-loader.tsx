@@ -35,10 +35,10 @@ function useStoreState({ device, defaultServerUrl }: AppOptions): StoreState {
 
   useEffect(() => {
     const creation = createStore({ device, defaultServerUrl }).then(
-      ({ store, stop }) => {
+      ({ store, stopStore }) => {
         applyStoredLanguage(store);
         setStoreState({ status: 'ready', store });
-        return stop;
+        return stopStore;
       },
       (error: unknown) => {
         console.error(`Store creation failed: attemptCount=${attemptCount}`, error);
@@ -47,7 +47,7 @@ function useStoreState({ device, defaultServerUrl }: AppOptions): StoreState {
       },
     );
     // Android unmounts the root when it destroys the activity, and keeps the JavaScript runtime.
-    return () => void creation.then((stop) => stop?.());
+    return () => void creation.then((stopStore) => stopStore?.());
   }, [device, defaultServerUrl, attemptCount]);
 
   return storeState;

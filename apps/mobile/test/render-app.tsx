@@ -50,7 +50,7 @@ export async function renderApp(fakeApi: FakeApi, options: RenderAppOptions = {}
   const { device = createFakeDevice(), isSignedIn = true, language, defaultServerUrl = SERVER_URL } = options;
   stopApp();
 
-  const { store, stop } = await createStore({ device, defaultServerUrl, createSocket: fakeApi.createSocket });
+  const { store, stopStore } = await createStore({ device, defaultServerUrl, createSocket: fakeApi.createSocket });
   if (language) {
     store.dispatch(preferencesChanged({ locale: language }));
   }
@@ -68,7 +68,7 @@ export async function renderApp(fakeApi: FakeApi, options: RenderAppOptions = {}
   );
   stopRunningApp = () => {
     unmount();
-    stop();
+    stopStore();
     // Cancels the cache expiry timers, which would keep Jest from exiting.
     store.dispatch(serverApi.util.resetApiState());
   };

@@ -12,7 +12,7 @@ import { createFakeDevice } from './fake-device';
 const stopFunctions = new Set<() => void>();
 
 export function stopStores() {
-  stopFunctions.forEach((stop) => stop());
+  stopFunctions.forEach((stopStore) => stopStore());
   stopFunctions.clear();
 }
 
@@ -29,12 +29,12 @@ export function setAppState(appState: AppStateStatus) {
 
 /** Starts the real store without any screen. Passing the `device` of a stopped store simulates a restart. */
 export async function startStore(fakeApi: FakeApi, device = createFakeDevice()) {
-  const { store, stop } = await createStore({
+  const { store, stopStore } = await createStore({
     device,
     defaultServerUrl: SERVER_URL,
     createSocket: fakeApi.createSocket,
   });
-  stopFunctions.add(stop);
+  stopFunctions.add(stopStore);
   const select = (selector, ...parameters) => selector(store.getState(), ...parameters);
 
   return {

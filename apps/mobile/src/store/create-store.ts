@@ -26,7 +26,7 @@ export async function createStore({
   device,
   defaultServerUrl,
   createSocket = (url) => new WebSocket(url),
-}: StoreOptions): Promise<{ store: AppStore; stop: () => void }> {
+}: StoreOptions): Promise<{ store: AppStore; stopStore: () => void }> {
   const services = createServices(device, createSocket, () => store);
   const { persistence, sessions } = services;
 
@@ -40,7 +40,7 @@ export async function createStore({
       getDefaultMiddleware({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
         .concat(serverApi.middleware),
-    // The default waits for an animation frame, which delays query results and outlives `stop`.
+    // The default waits for an animation frame, which delays query results and outlives `stopStore`.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 
@@ -57,7 +57,7 @@ export async function createStore({
   const stopSaving = store.subscribe(() => persistence.scheduleSave());
   const stopSync = startSync(store, services);
 
-  function stop(): void {
+  function stopStore(): void {
     listeners.clearListeners();
     stopSync();
     stopSaving();
@@ -65,5 +65,5 @@ export async function createStore({
     // Cancels the timers with which RTK Query expires unused entries.
     store.dispatch(serverApi.util.resetApiState());
   }
-  return { store, stop };
+  return { store, stopStore };
 }

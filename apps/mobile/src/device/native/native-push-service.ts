@@ -18,7 +18,7 @@ function parseNotificationData({ request }: Notifications.Notification): Notific
   return notificationDataSchema.safeParse(request.content.data).data;
 }
 
-async function register(): Promise<PushRegistration> {
+async function createRegistration(): Promise<PushRegistration> {
   const token = String((await Notifications.getDevicePushTokenAsync()).data);
   if (Platform.OS === 'android') {
     return { token, platform: 'android', apnsEnvironment: 'production' };
@@ -84,7 +84,7 @@ export function createNativePushService(): PushService {
         });
       }
     },
-    register,
+    register: createRegistration,
     unregister: Notifications.unregisterForNotificationsAsync,
     subscribeToTokenChanges(listener) {
       // The library emits this event for every `register` call too, so an unchanged token would cause an endless loop.

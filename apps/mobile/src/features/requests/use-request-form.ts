@@ -36,7 +36,7 @@ export function useRequestForm<Values extends FieldValues>({
   });
   const { isSubmitting } = formState;
 
-  function submit(): void {
+  function submitForm(): void {
     if (isSubmitting) {
       return;
     }
@@ -48,7 +48,7 @@ export function useRequestForm<Values extends FieldValues>({
     control,
     getValues,
     setFocus,
-    submit,
+    submit: submitForm,
     isSubmitting,
     errorCode,
     errorMessage: errorCode && t(`request.${errorCode}`),

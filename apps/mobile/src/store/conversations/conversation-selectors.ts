@@ -12,7 +12,7 @@ import { selectInboxFilters } from './inbox-filters-slice';
 const MAX_CACHED_CONVERSATION_COUNT = 1000;
 
 /** Every cached conversation, with optimistic changes applied. */
-export const selectConversationsById = createSelector(
+const selectConversationsById = createSelector(
   [
     (state: RootState) => state.conversations.conversations.entities,
     (state: RootState) => state.conversations.optimisticChanges,

@@ -98,7 +98,7 @@ const step = fc.oneof(
   ),
 
   defineStep('stallSocket', [], () => (fakeApi.getSocket().isStalled = true)),
-  defineStep('reconnect', [], ({ app }) => reconnect(app)),
+  defineStep('reconnect', [], ({ app }) => reconnectNetwork(app)),
   { weight: 3, arbitrary: defineStep('deliverEvent', [], ({ network }) => network.deliverEvent()) },
   {
     weight: 6,
@@ -106,7 +106,7 @@ const step = fc.oneof(
   },
 );
 
-function reconnect({ device }) {
+function reconnectNetwork({ device }) {
   device.network.setOnline(false);
   device.network.setOnline(true);
 }
@@ -136,7 +136,7 @@ async function runSteps(app, steps) {
     await network.waitUntilIdle();
   }
   if (fakeApi.getSocket().isStalled) {
-    reconnect(app);
+    reconnectNetwork(app);
     await network.waitUntilIdle();
   }
   await network.deliverAll();
