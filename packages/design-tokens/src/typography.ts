@@ -1,5 +1,3 @@
-export const fontFamilies = { latin: 'Inter', arabic: 'IBM Plex Sans Arabic' };
-
 export const textStyles = {
   display: { size: 28, lineHeight: 34, lineHeightArabic: 40, weight: 700 },
   title: { size: 20, lineHeight: 26, lineHeightArabic: 30, weight: 600 },

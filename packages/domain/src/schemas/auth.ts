@@ -14,7 +14,7 @@ export const newPasswordSchema = storableTextSchema
 
 const existingPasswordSchema = z.string().min(1).max(1000);
 
-export const emailCodeSchema = z
+const emailCodeSchema = z
   .string()
   .overwrite((code) => convertToWesternDigits(code).replace(/[\s\p{Format}-]/gu, ''))
   .length(EMAIL_CODE_LENGTH)

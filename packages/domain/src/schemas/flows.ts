@@ -3,9 +3,9 @@ import { createTextSchema, idSchema, nameSchema, timestampSchema } from './commo
 import { conversationStatusSchema } from './conversation-status';
 
 export const MAX_FLOW_STEP_COUNT = 100;
-export const MAX_FLOW_TEXT_LENGTH = 1000;
+const MAX_FLOW_TEXT_LENGTH = 1000;
 export const MAX_FLOW_CHOICE_COUNT = 10;
-export const MAX_FLOW_CHOICE_LENGTH = 20;
+const MAX_FLOW_CHOICE_LENGTH = 20;
 export const MAX_FLOW_WAIT_SECONDS = 86_400;
 
 const stepIdSchema = createTextSchema(50);

@@ -32,4 +32,3 @@ export const uploadMediaQuerySchema = z.object({
   conversationId: idSchema.optional().describe('Applies the limits of this conversation’s channel during the upload.'),
   fileName: createTextSchema(255).optional().describe('Overrides the file name of the multipart field.'),
 });
-export type UploadMediaQuery = z.infer<typeof uploadMediaQuerySchema>;

@@ -12,7 +12,6 @@ const templateButtonSchema = z.object({
   text: z.string(),
   url: z.string().nullable(),
 });
-export type TemplateButton = z.infer<typeof templateButtonSchema>;
 
 /** Header text, body and button URLs can contain positional (`{{1}}`) or named (`{{first_name}}`) variables. */
 export const templateSchema = z.object({
