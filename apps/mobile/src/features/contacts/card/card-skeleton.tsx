@@ -18,5 +18,5 @@ export function CardSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.lg },
+  skeleton: { alignItems: 'center', gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });
