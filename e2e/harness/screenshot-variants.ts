@@ -3,11 +3,12 @@ import { REPOSITORY_ROOT } from '@inbox/server/environment';
 
 export const galleryDirectory = join(REPOSITORY_ROOT, 'screenshots');
 
-/** Playwright projects. The narrow one runs only the scenes that have the tag `@narrow`. */
+/** Playwright projects. The narrow ones run only the scenes that have the tag `@narrow`. */
 export const screenshotVariants = [
   { name: 'en-light', use: { language: 'en', theme: 'light' } },
   { name: 'en-dark', use: { language: 'en', theme: 'dark' } },
   { name: 'ar-light', use: { language: 'ar', theme: 'light' } },
   { name: 'ar-dark', use: { language: 'ar', theme: 'dark' } },
-  { name: 'narrow', grep: /@narrow/, use: { language: 'en', theme: 'light', isNarrow: true } },
+  { name: 'en-narrow', grep: /@narrow/, use: { language: 'en', theme: 'light', isNarrow: true } },
+  { name: 'ar-narrow', grep: /@narrow/, use: { language: 'ar', theme: 'light', isNarrow: true } },
 ];

@@ -38,21 +38,21 @@ const webFixtures = {
     const origin = await server.listen({ host: '127.0.0.1', port: 0 });
 
     /** Opens the website with `embedSnippet` as a new visitor. */
-    async function visit(embedSnippet) {
+    async function openAsVisitor(embedSnippet) {
       snippet = embedSnippet;
       const page = await createPage({ reducedMotion: 'reduce' });
       await page.goto(origin);
       return createVisitor(page, language);
     }
 
-    await use({ origin, visit });
+    await use({ origin, openAsVisitor });
     await server.close();
   },
 
   /** A visitor who has opened the widget of a website chat channel in `workspace`. */
   visitor: async ({ workspace, website }, use) => {
     const channel = await workspace.seedChannel({ type: 'webchat', settings: { allowedOrigins: [website.origin] } });
-    const visitor = await website.visit(channel.embedSnippet);
+    const visitor = await website.openAsVisitor(channel.embedSnippet);
     await visitor.launcher.click();
     await use(visitor);
   },

@@ -66,7 +66,7 @@ test('a business goes from an empty database to its first takeover', async ({
     return snippet;
   });
   const agent = await createMemberClient(productionServer.url, agentCredentials);
-  const visitor = await website.visit(embedSnippet);
+  const visitor = await website.openAsVisitor(embedSnippet);
 
   await test.step('the bot saves the visitor’s answer on the contact', async () => {
     await visitor.launcher.click();

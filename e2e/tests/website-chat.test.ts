@@ -164,7 +164,7 @@ test('returns the focus to the launcher on Escape', async ({ visitor }) => {
 test('tells the developer of a website that is not allowed', async ({ workspace, website }) => {
   const channel = await workspace.seedChannel({ type: 'webchat', settings: { allowedOrigins: [] } });
 
-  const { page, launcher } = await website.visit(channel.embedSnippet);
+  const { page, launcher } = await website.openAsVisitor(channel.embedSnippet);
 
   await expect
     .poll(async () => (await page.consoleMessages()).map((message) => message.text()).join())

@@ -20,7 +20,7 @@ interface GraphRoute {
 
 /** `/facebook` stands for graph.facebook.com, and `/instagram` for graph.instagram.com. */
 export function registerGraphRoutes(app: FastifyInstance, state: SimulatorState): void {
-  function authenticate(request: FastifyRequest<GraphRoute>, operation: string): SimulatedAccount {
+  function authenticateAccount(request: FastifyRequest<GraphRoute>, operation: string): SimulatedAccount {
     const token = request.headers.authorization?.replace(/^Bearer /, '') ?? request.query.access_token;
     const account = state.accounts.find((candidate) => candidate.token === token);
     account?.calls.push({ operation, body: request.body });
@@ -31,7 +31,7 @@ export function registerGraphRoutes(app: FastifyInstance, state: SimulatorState)
   }
 
   function authorizeEdge(request: FastifyRequest<GraphRoute>, operation: string): SimulatedAccount {
-    const account = authenticate(request, operation);
+    const account = authenticateAccount(request, operation);
     if (!isOwnObjectId(account, request.params.objectId)) {
       throw createGraphError('unknownObject', `The token has no access to objectId=${request.params.objectId}`);
     }
@@ -52,28 +52,32 @@ export function registerGraphRoutes(app: FastifyInstance, state: SimulatorState)
   );
 
   app.post<GraphRoute>(`${OBJECT_PATH}/subscribed_apps`, (request) => {
-    authenticate(request, 'subscribe');
+    authenticateAccount(request, 'subscribe');
     return { success: true };
   });
 
   app.get<GraphRoute>(`${OBJECT_PATH}/message_templates`, (request) =>
-    listTemplates(authenticate(request, 'list_templates'), request.params.objectId, new URL(request.url, state.url)),
+    listTemplates(
+      authenticateAccount(request, 'list_templates'),
+      request.params.objectId,
+      new URL(request.url, state.url),
+    ),
   );
 
   app.get<GraphRoute>(OBJECT_PATH, (request) => {
-    const account = authenticate(request, 'read_object');
+    const account = authenticateAccount(request, 'read_object');
     const { objectId } = request.params;
     const file = state.filesById.get(objectId);
     return file ? describeMedia(state, objectId, file) : getProfile(account, objectId, request.query.fields);
   });
 
   app.get<GraphRoute>('/facebook/attachments/:objectId', (request, reply) => {
-    authenticate(request, 'download');
+    authenticateAccount(request, 'download');
     return sendFile(reply, state.filesById.get(request.params.objectId));
   });
 
   app.get<GraphRoute>('/instagram/refresh_access_token', (request) => {
-    const account = authenticate(request, 'refresh_token');
+    const account = authenticateAccount(request, 'refresh_token');
     if (request.query.grant_type !== 'ig_refresh_token') {
       throw createGraphError('invalidParameter', 'grant_type must be ig_refresh_token');
     }

@@ -7,7 +7,7 @@ import { botMethods } from './bot-methods';
 import { createTelegramError } from './telegram-errors';
 
 export function registerTelegramRoutes(app: FastifyInstance, state: SimulatorState): void {
-  function authenticate(botSegment: string, operation: string, body: unknown): SimulatedAccount {
+  function authenticateBot(botSegment: string, operation: string, body: unknown): SimulatedAccount {
     const account = state.accounts.find(({ token }) => botSegment === `bot${token}`);
     account?.calls.push({ operation, body });
     if (!account || account.isTokenRevoked) {
@@ -18,7 +18,7 @@ export function registerTelegramRoutes(app: FastifyInstance, state: SimulatorSta
 
   app.all<{ Params: { bot: string; method: string } }>('/telegram/:bot/:method', async (request) => {
     const { bot, method } = request.params;
-    const account = authenticate(bot, method.startsWith('send') ? 'send' : method, request.body);
+    const account = authenticateBot(bot, method.startsWith('send') ? 'send' : method, request.body);
     const callMethod = botMethods[method];
     if (!callMethod) {
       throw createTelegramError(404, 'Not Found');
@@ -32,7 +32,7 @@ export function registerTelegramRoutes(app: FastifyInstance, state: SimulatorSta
   });
 
   app.get<{ Params: { bot: string; fileId: string } }>('/telegram/file/:bot/files/:fileId', ({ params }, reply) => {
-    authenticate(params.bot, 'download', undefined);
+    authenticateBot(params.bot, 'download', undefined);
     return sendFile(reply, state.filesById.get(params.fileId));
   });
 }
