@@ -53,8 +53,6 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
-      // expo-image-picker has no replacement for this option, which compresses videos on iOS.
-      '@typescript-eslint/no-deprecated': ['error', { allow: ['videoExportPreset'] }],
       // RTK Query uses `void` as the type argument of an endpoint that takes no parameter.
       '@typescript-eslint/no-invalid-void-type': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -94,6 +92,11 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    // expo-image-picker has no replacement for `videoExportPreset`, which compresses videos on iOS.
+    files: ['apps/mobile/src/device/media/native-picker.ts'],
+    rules: { '@typescript-eslint/no-deprecated': 'off' },
   },
 
   {
