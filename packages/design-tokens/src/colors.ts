@@ -25,6 +25,7 @@ const lightColors = {
   botSoft: '#F3EBFD',
   scrim: '#12141C66',
   star: '#E8A317',
+  readReceipt: '#3B4BDB',
 };
 
 export type ColorRole = keyof typeof lightColors;
@@ -55,6 +56,7 @@ const darkColors: Colors = {
   botSoft: '#2D1E44',
   scrim: '#000000A6',
   star: '#F0B232',
+  readReceipt: '#5CCBFF',
 };
 
 export const colorsByScheme: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };

@@ -15,7 +15,7 @@ const STATUS_ICONS: Record<MessageStatus, { icon: LucideIcon; color: ColorRole; 
   pending: { icon: Clock, color: 'textTertiary', size: 13 },
   sent: { icon: Check, color: 'textTertiary', size: 15 },
   delivered: { icon: CheckCheck, color: 'textTertiary', size: 16 },
-  read: { icon: CheckCheck, color: 'accentText', size: 16 },
+  read: { icon: CheckCheck, color: 'readReceipt', size: 16 },
   failed: { icon: CircleAlert, color: 'danger', size: 14 },
 };
 

@@ -29,8 +29,8 @@ export const FilterBar = memo(function FilterBar() {
       <ResettableChipRow isFiltered={isFiltered} resetLabel={t('filters.reset')} onReset={clearFilters}>
         <ToggleFilter name="unread" />
         <ToggleFilter name="needsReply" />
-        <ChannelFilter />
         <AssigneeFilter />
+        <ChannelFilter />
         <StatusFilter />
         <ToggleFilter name="tracked" />
         <ToggleFilter name="snoozed" />

@@ -66,7 +66,7 @@
 }
 
 [data-status='read'] {
-  color: var(--accentText);
+  color: var(--readReceipt);
 }
 
 blockquote {
