@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from './fixtures';
 
-export async function listItems(member, path) {
+async function listItems(member, path) {
   return (await member.get(path)).body.items;
 }
 
