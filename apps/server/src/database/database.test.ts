@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createEmptyDatabase } from '../../test/empty-database';
 import { createLogger } from '../logger';
-import { createDatabase } from './database';
+import { closePool, createDatabase, createPool } from './database';
 
 describe('a database connection', () => {
   it('limits how long an idle transaction keeps its locks', async () => {
@@ -12,5 +12,16 @@ describe('a database connection', () => {
     const { rows } = await sql`show idle_in_transaction_session_timeout`.execute(database);
 
     expect(rows).toEqual([{ idleInTransactionSessionTimeout: '1min' }]);
+  });
+});
+
+describe('closePool', () => {
+  it('runs the queries that are waiting for a connection', async () => {
+    const pool = createPool(await createEmptyDatabase(), 1, createLogger('error'));
+    const queries = [pool.query('select 1 as value'), pool.query('select 2 as value')];
+
+    await closePool(pool);
+
+    expect(await Promise.all(queries)).toMatchObject([{ rows: [{ value: 1 }] }, { rows: [{ value: 2 }] }]);
   });
 });

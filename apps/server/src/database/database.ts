@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Kysely, type Transaction as KyselyTransaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../logger';
@@ -13,6 +14,7 @@ import type { WebchatTables } from './tables/webchat';
 const MAX_POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const POOL_DRAIN_CHECK_INTERVAL_MS = 10;
 const UNIQUE_VIOLATION = '23505';
 
 export type Tables = AccountTables &
@@ -45,6 +47,14 @@ export function createPool(databaseUrl: string, maxSize: number, logger: Logger)
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
+}
+
+/** `pool.end()` alone would abandon the queries that are still waiting for a connection. */
+export async function closePool(pool: pg.Pool): Promise<void> {
+  while (pool.waitingCount > 0) {
+    await setTimeout(POOL_DRAIN_CHECK_INTERVAL_MS);
+  }
+  await pool.end();
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {

@@ -1,6 +1,6 @@
 import { parseCronItems, run as runWorkers, type Runner, type TaskList } from 'graphile-worker';
 import type { ServerContext } from '../context';
-import { createPool } from '../database/database';
+import { closePool, createPool } from '../database/database';
 import { serverModules } from '../modules/server-modules';
 import { createWorkerLogger } from './worker-logger';
 
@@ -32,7 +32,8 @@ export async function startWorkers(context: ServerContext): Promise<Pick<Runner,
   return {
     async stop() {
       await runner.stop();
-      await pgPool.end();
+      // graphile-worker does not await the query that records a finished job.
+      await closePool(pgPool);
     },
   };
 }
