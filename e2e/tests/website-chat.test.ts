@@ -144,6 +144,20 @@ test('shows a photo that the visitor attached', async ({ visitor }) => {
   await expect(visitor.thread.getByRole('img', { name: fileName })).not.toHaveJSProperty('naturalWidth', 0);
 });
 
+test('asks before the page is left while a file is queued', async ({ visitor }) => {
+  const { fileName, bytes, mime } = await createSampleFile('image');
+  await visitor.page.route('**/webchat/channels/*/sessions', (route) => route.abort());
+  await selectFile(visitor.page, fileName, bytes, mime);
+  await visitor.thread.getByText(fileName).waitFor();
+  const dialogEvent = visitor.page.waitForEvent('dialog');
+
+  await visitor.page.close({ runBeforeUnload: true });
+
+  const dialog = await dialogEvent;
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.dismiss();
+});
+
 test('starts a new session when the stored one has expired', async ({ visitor, workspace, stack }) => {
   const { channelId } = await startConversation(visitor, workspace);
   await stack.database.deleteFrom('visitors').where('channelId', '=', channelId).execute();

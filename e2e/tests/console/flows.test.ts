@@ -55,6 +55,35 @@ test('asks before unsaved changes are lost', async ({ editor }) => {
   await expect(editor.getByRole('dialog', { name: 'Leave this page?' })).toBeVisible();
 });
 
+test.describe('switching workspace with unsaved changes', () => {
+  test.beforeEach(async ({ workspace, createWorkspace, stack }) => {
+    const { admin } = await createWorkspace({ name: 'Sidra Coffee' });
+    const membership = { workspaceId: admin.workspaceId, userId: workspace.admin.userId, role: 'admin' };
+    await stack.database.insertInto('memberships').values(membership).execute();
+  });
+
+  async function editFlowThenSwitch(editor) {
+    await getField(editor, 'Flow name').fill('Greeting');
+    await clickButton(editor, 'Oud & Amber');
+    await editor.getByRole('menuitem', { name: 'Sidra Coffee' }).click();
+  }
+
+  test('asks first', async ({ editor }) => {
+    await editFlowThenSwitch(editor);
+
+    await expect(editor.getByRole('dialog', { name: 'Leave this page?' })).toBeVisible();
+  });
+
+  test('opens the other workspace after confirmation', async ({ editor }) => {
+    await editFlowThenSwitch(editor);
+
+    await editor.getByRole('button', { name: /^Leave/ }).click();
+
+    await editor.waitForURL('**/setup');
+    await expect(editor.getByRole('button', { name: 'Sidra Coffee' })).toBeVisible();
+  });
+});
+
 test('names the channels that deleting a flow affects', async ({ workspace, openConsole }) => {
   await createDefaultFlow({ admin: workspace.admin, channel: await workspace.getChannel('webchat') }, steps);
   const page = await openConsole(workspace.admin, '/flows');

@@ -1,6 +1,5 @@
 import type { User, Workspace } from '@inbox/domain';
 import { Button } from '@mantine/core';
-import { useLocalStorage } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
 import { ShieldAlert } from 'lucide-react';
 import { useSyncExternalStore, type ReactElement } from 'react';
@@ -14,6 +13,7 @@ import { fetchAllPages } from '../data/fetch-all-pages';
 import { ConsoleLayout } from '../layout/console-layout';
 import { consoleAuthClient } from './console-auth-client';
 import { ConsoleContext } from './console-context';
+import { useWorkspaceSelection } from './use-workspace-selection';
 
 /** Shows the console only to a signed-in administrator. The server checks the role again on every request. */
 export function SessionGate(): ReactElement {
@@ -36,11 +36,7 @@ export function SessionGate(): ReactElement {
 function WorkspaceGate({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ queryKey: ['workspaces'], queryFn: () => fetchAllPages<Workspace>('/workspaces') });
-  const [selectedId, selectWorkspace] = useLocalStorage({
-    key: 'inbox-workspace-id',
-    getInitialValueInEffect: false,
-    sync: false,
-  });
+  const { selectedId, selectWorkspace } = useWorkspaceSelection();
   const workspaces = query.data?.filter(({ role }) => role === 'admin') ?? [];
   const workspace = workspaces.find(({ id }) => id === selectedId) ?? workspaces[0];
 

@@ -7,6 +7,7 @@ import { useChat, useChatState } from './chat-context';
 import { Composer } from './composer';
 import { MessageList } from './thread/message-list';
 import { useProfileForm } from './use-profile-form';
+import { useUnsentFileWarning } from './use-unsent-file-warning';
 import { Welcome } from './welcome';
 
 interface ChatPanelProps extends Pick<PanelOptions, 'onClose' | 'onUnreadCountChange'> {
@@ -22,6 +23,7 @@ export function ChatPanel({ isOpen, onClose, onUnreadCountChange }: ChatPanelPro
   const isReading = isOpen && isPageVisible;
   const isNewChat = state.connection === 'online' && state.messages.length === 0 && state.outbox.length === 0;
 
+  useUnsentFileWarning(state.outbox);
   useEffect(() => {
     if (isReading && unreadCount > 0) {
       connection.markRepliesRead();
