@@ -7,6 +7,8 @@ export default defineConfig({
   // Each worker starts its own server, database and browser, and one of each already occupies two cores.
   workers: '50%',
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
