@@ -34,6 +34,11 @@ export function MessageList({ conversation, rows, scrollRequest }: MessageListPr
   const { isAtLatest, handleScroll, jumpToLatest } = useLatestMessageScroll(listRef, conversation.id, rows[0]?.key);
   const scrollTarget = useScrollToMessage(listRef, rows, scrollRequest);
 
+  function handleJumpToLatest(): void {
+    scrollTarget.cancelRequest();
+    jumpToLatest();
+  }
+
   return (
     <KeyboardGestureArea interpolator="ios" style={styles.container}>
       <FlatList
@@ -68,7 +73,7 @@ export function MessageList({ conversation, rows, scrollRequest }: MessageListPr
         // In an inverted list, a tap on the iOS status bar would scroll to the bottom.
         scrollsToTop={false}
       />
-      {!isAtLatest && <JumpToLatestButton inboundCount={conversation.inboundCount} onPress={jumpToLatest} />}
+      {!isAtLatest && <JumpToLatestButton inboundCount={conversation.inboundCount} onPress={handleJumpToLatest} />}
     </KeyboardGestureArea>
   );
 }

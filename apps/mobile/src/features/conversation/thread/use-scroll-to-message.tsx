@@ -23,6 +23,8 @@ interface ScrollTarget {
   rowKey: string | undefined;
   /** The row with `rowKey` renders it. It reports when that row has been measured. */
   marker: ReactNode;
+  /** An active request loads its message again when the list moves to another page. */
+  cancelRequest: () => void;
 }
 
 /** Loads the requested message if necessary, and scrolls to it. `rowKey` is set for the duration of the highlight. */
@@ -78,5 +80,5 @@ export function useScrollToMessage(
     return <Marker onLayout={() => setMeasuredRequest(request)} />;
   }, [request]);
 
-  return { rowKey, marker };
+  return { rowKey, marker, cancelRequest: () => setCompletedRequest(request) };
 }
