@@ -79,7 +79,6 @@ test.describe('switching workspace with unsaved changes', () => {
 
     await editor.getByRole('button', { name: /^Leave/ }).click();
 
-    await editor.waitForURL('**/setup');
     await expect(editor.getByRole('button', { name: 'Sidra Coffee' })).toBeVisible();
   });
 });

@@ -1,15 +1,16 @@
 import { useLocalStorage } from '@mantine/hooks';
 import { useEffect } from 'react';
-import { useNavigate, useSearchParams } from 'react-router';
+import { useLocation, useNavigate, useSearchParams } from 'react-router';
 
 interface WorkspaceSelection {
   selectedId: string | undefined;
   selectWorkspace: (workspaceId: string) => void;
 }
 
-/** A switch is a navigation to `/?workspaceId=`, so that a page with unsaved changes can block it. */
+/** A switch is a navigation to the current section, so that a page with unsaved changes can block it. */
 export function useWorkspaceSelection(): WorkspaceSelection {
   const navigate = useNavigate();
+  const [, section = ''] = useLocation().pathname.split('/');
   const [searchParams] = useSearchParams();
   const requestedId = searchParams.get('workspaceId');
   const [storedId, setStoredId] = useLocalStorage({
@@ -26,6 +27,6 @@ export function useWorkspaceSelection(): WorkspaceSelection {
 
   return {
     selectedId: requestedId ?? storedId,
-    selectWorkspace: (workspaceId) => void navigate(`/?workspaceId=${workspaceId}`),
+    selectWorkspace: (workspaceId) => void navigate(`/${section}?workspaceId=${workspaceId}`),
   };
 }
