@@ -1,10 +1,10 @@
-import { createRequire } from 'node:module';
 import { expect } from '@playwright/test';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { recordConsoleErrors } from './console-errors';
 import { serverTest } from './server-fixtures';
 
-// apps/mobile is a CommonJS package, so Playwright cannot import its named exports.
-const { i18n } = createRequire(import.meta.url)('../../apps/mobile/src/i18n/i18n');
+// Playwright's loader cannot load a CommonJS package, such as apps/mobile, that imports TypeScript ES modules.
+const { i18n } = requireTypeScript('../../apps/mobile/src/i18n/i18n.ts', import.meta.url);
 
 const localesByLanguage = { en: 'en-GB', ar: 'ar-SA' };
 const standardPhone = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
