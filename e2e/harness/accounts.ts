@@ -23,3 +23,7 @@ export async function waitForPushRegistration({ database }, member) {
     .where('userId', '=', member.userId);
   await expect.poll(() => tokenQuery.execute()).toHaveLength(1);
 }
+
+export async function revokeSessions({ database }, member) {
+  await database.deleteFrom('authSessions').where('userId', '=', member.userId).execute();
+}

@@ -64,6 +64,16 @@ test('allows a website that is typed without its scheme', async ({ workspace, op
   await pollItems(workspace.admin, '/admin/channels').toMatchObject([{ settings: expectedSettings }]);
 });
 
+test('asks before unsaved settings are lost', async ({ workspace, openConsole }) => {
+  const { id } = await workspace.getChannel('webchat');
+  const page = await openConsole(workspace.admin, `/channels/${id}`);
+  await getField(page, 'Channel name').fill('Shop');
+
+  await page.getByRole('link', { name: 'Team' }).click();
+
+  await expect(page.getByRole('dialog', { name: 'Leave this page?' })).toBeVisible();
+});
+
 test('shows a template that was added at Meta after a sync', async ({ workspace, openConsole }) => {
   const { account } = await workspace.getChannel('whatsapp');
   const page = await openConsole(workspace.admin, '/templates');

@@ -4,8 +4,9 @@ import {
   createQuestionStep,
   createTestFlow,
 } from '@inbox/server/test/flow-fixtures';
+import { addMembership } from '../../harness/accounts';
 import { expect } from '../../harness/fixtures';
-import { chooseOption, chooseRowAction, clickButton, getField } from '../../harness/web-actions';
+import { chooseMenuItem, chooseOption, chooseRowAction, clickButton, getField } from '../../harness/web-actions';
 import { webTest } from '../../harness/web-fixtures';
 
 const steps = [
@@ -57,15 +58,12 @@ test('asks before unsaved changes are lost', async ({ editor }) => {
 
 test.describe('switching workspace with unsaved changes', () => {
   test.beforeEach(async ({ workspace, createWorkspace, stack }) => {
-    const { admin } = await createWorkspace({ name: 'Sidra Coffee' });
-    const membership = { workspaceId: admin.workspaceId, userId: workspace.admin.userId, role: 'admin' };
-    await stack.database.insertInto('memberships').values(membership).execute();
+    await addMembership(stack, workspace.admin, await createWorkspace({ name: 'Sidra Coffee' }), 'admin');
   });
 
   async function editFlowThenSwitch(editor) {
     await getField(editor, 'Flow name').fill('Greeting');
-    await clickButton(editor, 'Oud & Amber');
-    await editor.getByRole('menuitem', { name: 'Sidra Coffee' }).click();
+    await chooseMenuItem(editor.getByRole('button', { name: 'Oud & Amber' }), 'Sidra Coffee');
   }
 
   test('asks first', async ({ editor }) => {
@@ -77,7 +75,7 @@ test.describe('switching workspace with unsaved changes', () => {
   test('opens the other workspace after confirmation', async ({ editor }) => {
     await editFlowThenSwitch(editor);
 
-    await editor.getByRole('button', { name: /^Leave/ }).click();
+    await clickButton(editor, 'Leave');
 
     await expect(editor.getByRole('button', { name: 'Sidra Coffee' })).toBeVisible();
   });

@@ -15,7 +15,7 @@ test('lists an invited teammate', async ({ workspace, openConsole }) => {
 });
 
 test('resends an invitation', async ({ workspace, stack, openConsole }) => {
-  const email = 'resent@example.com';
+  const email = `invited.${workspace.admin.email}`;
   await workspace.admin.post('/admin/users', { email, displayName: 'Noor Salem', role: 'agent' });
   const page = await openConsole(workspace.admin, '/team');
 

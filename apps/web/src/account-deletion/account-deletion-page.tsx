@@ -11,7 +11,7 @@ export function AccountDeletionPage({ authClient }: { authClient: AuthClient }):
   const { t } = useTranslation();
   const auth = useSyncExternalStore(authClient.subscribe, authClient.getState);
   const [isDeleted, setIsDeleted] = useState(false);
-  const user = auth.status === 'signed_in' ? auth.session.user : undefined;
+  const user = auth.status === 'signed_in' ? auth.user : undefined;
 
   if (isDeleted) {
     return (

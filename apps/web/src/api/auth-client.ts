@@ -1,4 +1,4 @@
-import type { AuthSession, SignInRequest } from '@inbox/domain';
+import type { AuthSession, SignInRequest, User } from '@inbox/domain';
 import type { FetchOptions, MappedResponseType, ResponseType } from 'ofetch';
 import { getApiError } from './api-error';
 import { createAuthorizationHeader } from './authorization';
@@ -10,7 +10,7 @@ export type RequestOptions<Type extends ResponseType = 'json'> = Omit<FetchOptio
   headers?: Record<string, string>;
 };
 
-type AuthState = { status: 'signed_in'; session: AuthSession } | { status: 'signed_out' | 'expired' };
+type AuthState = ({ status: 'signed_in' } & AuthSession) | { status: 'expired'; user: User } | { status: 'signed_out' };
 
 /** Holds one auth session and refreshes its access token. */
 export class AuthClient {
@@ -22,7 +22,12 @@ export class AuthClient {
   constructor(private readonly storage?: Storage) {
     if (storage !== undefined) {
       this.restoreSession(storage);
-      window.addEventListener('storage', () => this.restoreSession(storage));
+      window.addEventListener('storage', ({ key }) => {
+        // `key` is null when the whole storage was cleared.
+        if (key === SESSION_STORAGE_KEY || key === null) {
+          this.restoreSession(storage);
+        }
+      });
     }
   }
 
@@ -40,7 +45,8 @@ export class AuthClient {
   /** Ends the session in this browser even when the server cannot be reached. */
   async signOut(): Promise<void> {
     const body = { refreshToken: this.getSession()?.refreshToken };
-    this.clearSession('signed_out');
+    this.storage?.removeItem(SESSION_STORAGE_KEY);
+    this.setState({ status: 'signed_out' });
     await Promise.allSettled([sendRequest('/auth/sign-out', { method: 'POST', body, keepalive: true })]);
   }
 
@@ -74,8 +80,9 @@ export class AuthClient {
         this.saveSession(session);
       }
     } catch (error) {
-      if (getApiError(error)?.code === 'invalid_refresh_token') {
-        this.clearSession('expired');
+      if (getApiError(error)?.code === 'invalid_refresh_token' && this.state.status === 'signed_in') {
+        // The refused tokens stay stored. Other tabs would take their removal for a sign-out, and discard their forms.
+        this.setState({ status: 'expired', user: this.state.user });
       }
       throw error;
     } finally {
@@ -84,22 +91,17 @@ export class AuthClient {
   }
 
   private getSession(): AuthSession | undefined {
-    return this.state.status === 'signed_in' ? this.state.session : undefined;
+    return this.state.status === 'signed_in' ? this.state : undefined;
   }
 
   private restoreSession(storage: Storage): void {
     const session = JSON.parse(storage.getItem(SESSION_STORAGE_KEY) ?? 'null') as AuthSession | null;
-    this.setState(session === null ? { status: 'signed_out' } : { status: 'signed_in', session });
+    this.setState(session === null ? { status: 'signed_out' } : { status: 'signed_in', ...session });
   }
 
   private saveSession(session: AuthSession): void {
     this.storage?.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
-    this.setState({ status: 'signed_in', session });
-  }
-
-  private clearSession(status: 'signed_out' | 'expired'): void {
-    this.storage?.removeItem(SESSION_STORAGE_KEY);
-    this.setState({ status });
+    this.setState({ status: 'signed_in', ...session });
   }
 
   private setState(state: AuthState): void {

@@ -80,8 +80,7 @@ textarea {
 }
 
 .mantine-Skeleton-root::after,
-.mantine-Progress-root,
-.mantine-SegmentedControl-root {
+.mantine-Progress-root {
   background: var(--surfaceMuted);
 }
 

@@ -1,5 +1,4 @@
 import { Button, Group, Stack, Text, Title } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
 import { Languages } from 'lucide-react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useLanguageSwitch } from '../i18n/language-preference';
@@ -13,9 +12,9 @@ interface StandalonePageProps extends PropsWithChildren {
 /** A narrow, centered page without navigation. */
 export function StandalonePage({ title, description, children }: StandalonePageProps): ReactElement {
   const { otherLanguageName, switchLanguage } = useLanguageSwitch();
-  useDocumentTitle(title);
   return (
     <>
+      <title>{title}</title>
       <Group component="header" justify="end" p="sm">
         <Button variant="subtle" color="gray" leftSection={<Languages size={18} />} onClick={switchLanguage}>
           {otherLanguageName}

@@ -1,5 +1,4 @@
 import { Anchor, Box, Button, Group, Stack, Text, Title } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
 import { ArrowLeft, Plus } from 'lucide-react';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -14,9 +13,9 @@ interface PageProps extends PropsWithChildren {
 
 export function Page({ title, description, parent, action, children }: PageProps): ReactElement {
   const { workspace } = useConsoleSession();
-  useDocumentTitle(`${title} · ${workspace.name}`);
   return (
     <Stack gap="lg">
+      <title>{`${title} · ${workspace.name}`}</title>
       <Group justify="space-between">
         <Box flex="1 1 240px">
           {parent && (

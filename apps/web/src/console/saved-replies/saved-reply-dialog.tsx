@@ -34,10 +34,12 @@ export function SavedReplyDialog({ savedReply, onClose }: SavedReplyDialogProps)
   const previewNames = { contact: t('savedReplies.sampleContactName'), agent: user.displayName };
 
   function insertVariable(variable: string): void {
-    const { body } = form.getValues();
-    const cursorIndex = bodyInput.current?.selectionEnd ?? body.length;
-    form.setFieldValue('body', body.slice(0, cursorIndex) + variable + body.slice(cursorIndex));
-    bodyInput.current?.focus();
+    const input = bodyInput.current;
+    if (input !== null) {
+      input.setRangeText(variable, input.selectionStart, input.selectionEnd, 'end');
+      input.focus();
+      form.setFieldValue('body', input.value);
+    }
   }
 
   return (

@@ -6,29 +6,23 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryProvider } from '../../api/query-provider';
 import { EmptyState } from '../../ui/empty-state';
-import { SignInForm } from '../../ui/forms/sign-in-form';
 import { QueryContent } from '../../ui/query-content';
 import { StandalonePage } from '../../ui/standalone-page';
 import { fetchAllPages } from '../data/fetch-all-pages';
 import { ConsoleLayout } from '../layout/console-layout';
 import { consoleAuthClient } from './console-auth-client';
 import { ConsoleContext } from './console-context';
+import { SignInOverlay, SignInPage } from './sign-in-page';
 import { useWorkspaceSelection } from './use-workspace-selection';
 
 /** Shows the console only to a signed-in administrator. The server checks the role again on every request. */
 export function SessionGate(): ReactElement {
-  const { t } = useTranslation();
   const auth = useSyncExternalStore(consoleAuthClient.subscribe, consoleAuthClient.getState);
-  const user = auth.status === 'signed_in' ? auth.session.user : undefined;
+  const user = auth.status === 'signed_out' ? undefined : auth.user;
   return (
     <QueryProvider key={user?.id}>
-      {user === undefined ? (
-        <StandalonePage title={t('signIn.title')} description={t('signIn.description')}>
-          <SignInForm authClient={consoleAuthClient} submitLabel={t('signIn.action')} />
-        </StandalonePage>
-      ) : (
-        <WorkspaceGate user={user} />
-      )}
+      {user === undefined ? <SignInPage /> : <WorkspaceGate user={user} />}
+      {auth.status === 'expired' && <SignInOverlay />}
     </QueryProvider>
   );
 }

@@ -16,6 +16,7 @@ import { focusFirstInvalidField, validateWithSchema } from '../../ui/forms/form-
 import { ErrorNotice } from '../../ui/notice';
 import { showSuccessToast } from '../../ui/toasts';
 import { useWorkspaceMutation } from '../data/mutations';
+import { LeaveGuard } from '../layout/leave-guard';
 import { Page } from '../layout/page';
 import { useConsoleSession } from '../session/console-context';
 import { ServerCard } from './server-card';
@@ -31,7 +32,12 @@ export function WorkspacePage(): ReactElement {
   });
   const update = useWorkspaceMutation(
     (api, body: UpdateWorkspaceRequest) => api.sendRequest('/admin/workspace', { method: 'PATCH', body }),
-    { onSuccess: () => showSuccessToast(t('common.saved')) },
+    {
+      onSuccess: (_result, savedValues) => {
+        form.resetDirty(savedValues);
+        showSuccessToast(t('common.saved'));
+      },
+    },
   );
 
   return (
@@ -71,6 +77,7 @@ export function WorkspacePage(): ReactElement {
         </SectionCard>
       </form>
       <ServerCard />
+      {form.isDirty() && <LeaveGuard message={t('navigation.unsavedChanges')} />}
     </Page>
   );
 }

@@ -47,6 +47,7 @@ export const navigation: typeof english.navigation = {
   goToStart: 'الانتقال إلى الصفحة الرئيسية',
   leaveTitle: 'مغادرة هذه الصفحة؟',
   leave: 'مغادرة',
+  unsavedChanges: 'لم تُحفظ تعديلاتك.',
 };
 
 export const contactFields: typeof english.contactFields = {

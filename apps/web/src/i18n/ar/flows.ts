@@ -19,7 +19,6 @@ export const flowEditor: typeof english.flowEditor = {
   save: 'حفظ المسار',
   name: 'اسم المسار',
   keywordsHint: 'اختياري. يبدأ المسار عند ورود إحدى هذه الكلمات في رسالة. تُضاف كل كلمة بالضغط على Enter.',
-  unsavedChanges: 'لم تُحفظ تعديلاتك على هذا المسار.',
   step: 'الخطوة {{number}}',
   addStep: 'إضافة خطوة',
   stepLimit: 'الحد الأقصى لخطوات المسار هو {{limit}}.',

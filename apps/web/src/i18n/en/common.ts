@@ -45,6 +45,7 @@ export const navigation = {
   goToStart: 'Go to the start page',
   leaveTitle: 'Leave this page?',
   leave: 'Leave',
+  unsavedChanges: 'Your changes haven’t been saved.',
 };
 
 export const contactFields = {

@@ -6,6 +6,7 @@ export const errors = {
   payload_too_large: 'This is too large for the server. Try a smaller file.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
   invalid_credentials: 'Account not found or wrong password',
+  invalid_refresh_token: 'Your session had ended, so this didn’t go through. Try again.',
   mail_not_configured: 'This server can’t send email. Create the account with a password instead.',
   workspace_not_found: 'You’re no longer a member of this workspace.',
   admin_required: 'You’re no longer an administrator of this workspace.',

@@ -17,7 +17,6 @@ export const flowEditor = {
   save: 'Save flow',
   name: 'Flow name',
   keywordsHint: 'Optional. A message with one of these words starts the flow. Press Enter after each.',
-  unsavedChanges: 'Your changes to this flow haven’t been saved.',
   step: 'Step {{number}}',
   addStep: 'Add a step',
   stepLimit: 'A flow can have up to {{limit}} steps.',

@@ -1,7 +1,7 @@
 import { signInSchema, type SignInRequest } from '@inbox/domain';
 import { Button, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AuthClient } from '../../api/auth-client';
@@ -17,9 +17,15 @@ interface SignInFormProps {
 
 export function SignInForm({ authClient, submitLabel }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
-  const signIn = useMutation({ mutationFn: (request: SignInRequest) => authClient.signIn(request) });
+  const queryClient = useQueryClient();
+  const auth = authClient.getState();
+  const signIn = useMutation({
+    mutationFn: (request: SignInRequest) => authClient.signIn(request),
+    // Repeats the queries that failed because the previous session had ended.
+    onSuccess: () => queryClient.invalidateQueries(),
+  });
   const form = useForm({
-    initialValues: { email: '', password: '' },
+    initialValues: { email: auth.status === 'expired' ? auth.user.email : '', password: '' },
     validate: (values) => validateWithSchema(signInSchema, values),
   });
 
@@ -27,9 +33,7 @@ export function SignInForm({ authClient, submitLabel }: SignInFormProps): ReactE
     <Card>
       <form noValidate onSubmit={form.onSubmit((values) => signIn.mutate(values), focusFirstInvalidField)}>
         <Stack>
-          {authClient.getState().status === 'expired' && signIn.isIdle && (
-            <Notice tone="info">{t('signIn.sessionExpired')}</Notice>
-          )}
+          {auth.status === 'expired' && signIn.isIdle && <Notice tone="info">{t('signIn.sessionExpired')}</Notice>}
           <TextInput
             label={t('common.email')}
             type="email"
@@ -40,6 +44,7 @@ export function SignInForm({ authClient, submitLabel }: SignInFormProps): ReactE
           <SecretInput
             label={t('common.password')}
             autoComplete="current-password"
+            data-autofocus
             {...form.getInputProps('password')}
           />
           <ErrorNotice error={signIn.error} />

@@ -8,6 +8,7 @@ import { focusFirstInvalidField } from '../../../ui/forms/form-validation';
 import { ErrorNotice } from '../../../ui/notice';
 import { showSuccessToast } from '../../../ui/toasts';
 import { useWorkspaceMutation } from '../../data/mutations';
+import { LeaveGuard } from '../../layout/leave-guard';
 import { updateChannel } from '../channel-requests';
 import { SettingFields } from './channel-fields';
 import { initialSettingsByType, validateChannelForm } from './channel-values';
@@ -23,8 +24,8 @@ export function ChannelSettingsForm({ channel }: { channel: AdminChannel }): Rea
     (api, { name, settings }: UpdateChannelRequest) =>
       updateChannel(api, channel.id, form.isDirty('settings') ? { name, settings } : { name }),
     {
-      onSuccess: () => {
-        form.resetDirty();
+      onSuccess: (_result, savedValues) => {
+        form.resetDirty(savedValues);
         showSuccessToast(t('common.saved'));
       },
     },
@@ -42,6 +43,7 @@ export function ChannelSettingsForm({ channel }: { channel: AdminChannel }): Rea
           </Button>
         </Group>
       </SectionCard>
+      {form.isDirty() && <LeaveGuard message={t('navigation.unsavedChanges')} />}
     </form>
   );
 }

@@ -73,7 +73,7 @@ export function FlowEditor({ flow, references }: FlowEditorProps): ReactElement 
           </Stack>
         </Grid.Col>
       </Grid>
-      {form.isDirty() && <LeaveGuard message={t('flowEditor.unsavedChanges')} />}
+      {form.isDirty() && <LeaveGuard message={t('navigation.unsavedChanges')} />}
     </Page>
   );
 }

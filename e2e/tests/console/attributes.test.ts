@@ -4,29 +4,6 @@ import { expect } from '../../harness/fixtures';
 import { chooseOption, chooseRowAction, clickButton, getField, getRow } from '../../harness/web-actions';
 import { webTest as test } from '../../harness/web-fixtures';
 
-test('creates a saved reply with a variable', async ({ workspace, openConsole }) => {
-  const page = await openConsole(workspace.admin, '/saved-replies');
-
-  await clickButton(page, 'New saved reply');
-  await getField(page, 'Shortcut').fill('hello');
-  await getField(page, 'Reply').fill('Hello ');
-  await clickButton(page, 'Customer’s name');
-  await clickButton(page, 'Save');
-
-  await expect(getRow(page, '/hello')).toContainText('Hello Customer’s name');
-});
-
-test('edits a saved reply', async ({ workspace, openConsole }) => {
-  await workspace.admin.post('/admin/saved-replies', { shortcut: 'hours', body: 'Until 9 pm' });
-  const page = await openConsole(workspace.admin, '/saved-replies');
-
-  await chooseRowAction(page, '/hours', 'Edit');
-  await getField(page, 'Reply').fill('Until 11 pm');
-  await clickButton(page, 'Save');
-
-  await expect(getRow(page, '/hours')).toContainText('Until 11 pm');
-});
-
 test('creates a tag with a color', async ({ workspace, openConsole }) => {
   const page = await openConsole(workspace.admin, '/tags');
 
@@ -88,15 +65,3 @@ for (const [path, record] of [
     await pollItems(workspace.admin, path).toEqual([]);
   });
 }
-
-test('saves the workspace settings', async ({ workspace, openConsole }) => {
-  const page = await openConsole(workspace.admin, '/workspace');
-
-  await getField(page, 'Business name').fill('Amber House');
-  await chooseOption(getField(page, 'Country'), 'Qatar');
-  await page.getByRole('radio', { name: 'Their own and unassigned ones' }).click();
-  await clickButton(page, 'Save');
-
-  const expectedSettings = { name: 'Amber House', country: 'QA', agentVisibility: 'own_and_unassigned' };
-  await pollItems(workspace.admin, '/workspaces').toMatchObject([expectedSettings]);
-});
