@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import { recordConsoleErrors } from './console-errors';
 import { serverTest } from './server-fixtures';
+import { createAppSessionItems, createStorageState } from './stored-sessions';
 
 // Playwright's loader cannot load a CommonJS package, such as apps/mobile, that imports TypeScript ES modules.
 const { i18n } = requireTypeScript('../../apps/mobile/src/i18n/i18n.ts', import.meta.url);
@@ -41,18 +42,19 @@ export const test = serverTest.extend({
     expect(errorsBeforeClosing, 'browser console errors').toEqual([]);
   },
 
-  /** Opens the app on a new phone, signed in as `member` unless that is null. */
+  /** Starts the app at `path` on a new phone, which holds a session of `member` unless that is null. */
   openApp: async ({ stack, createPage, isNarrow }, use) => {
-    await use(async (member, { path, permissions = [], pushPermission = 'granted' } = {}) => {
+    await use(async (member, options = {}) => {
+      const { path = '/', permissions = [], pushPermission = 'granted', serverUrl = stack.url } = options;
       const { viewport, insets } = isNarrow ? narrowPhone : standardPhone;
-      const previewSettings = {
-        'preview.serverUrl': stack.url,
-        'preview.pushToken': member?.pushToken,
-        'preview.pushPermission': pushPermission,
-      };
       const page = await createPage({
         baseURL: process.env.PREVIEW_URL,
-        storageState: createStorageState(previewSettings),
+        storageState: createStorageState(process.env.PREVIEW_URL, {
+          ...(member && (await createAppSessionItems(serverUrl, member))),
+          'preview.serverUrl': serverUrl,
+          'preview.pushToken': member?.pushToken,
+          'preview.pushPermission': pushPermission,
+        }),
         viewport,
         permissions,
         hasTouch: true,
@@ -61,12 +63,9 @@ export const test = serverTest.extend({
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
-      await page.goto('/');
-      if (member) {
-        await signIn(page, member);
-      }
-      if (path) {
-        await page.goto(path);
+      await page.goto(path);
+      if (member && path === '/') {
+        await page.getByTestId('tab-bar').waitFor();
       }
       return page;
     });
@@ -79,15 +78,4 @@ export async function submitSignIn(page, { email, password }) {
   await page.getByTestId('sign-in-email').fill(email);
   await page.getByTestId('sign-in-password').fill(password);
   await page.getByTestId('sign-in-submit').tap();
-}
-
-/** Waits for the inbox, so a member of several workspaces needs `submitSignIn` instead. */
-export async function signIn(page, member) {
-  await submitSignIn(page, member);
-  await expect(page.getByTestId('tab-bar')).toBeVisible();
-}
-
-function createStorageState(items) {
-  const localStorage = Object.entries(items).flatMap(([name, value]) => (value ? [{ name, value }] : []));
-  return { cookies: [], origins: [{ origin: new URL(process.env.PREVIEW_URL).origin, localStorage }] };
 }

@@ -1,3 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { parseEnv } from 'node:util';
 import { createLocalStack } from '@inbox/dev-server/local-stack';
 import { serveSimulatorPage } from '@inbox/dev-server/simulator-sync/simulator-page';
 import { createTemporaryEnvironment } from '@inbox/dev-server/test/temporary-environment';
@@ -40,7 +43,7 @@ export const serverTest = baseTest.extend({
   productionServer: async ({ stack }, use) => {
     const { environment, deleteData } = await createTemporaryEnvironment();
     const { SMTP_URL, MAIL_FROM } = stack.context.configuration;
-    const variables = { ...stack.simulator.environment, ...environment, SMTP_URL, MAIL_FROM };
+    const variables = { ...readEmptyVariables(), ...stack.simulator.environment, ...environment, SMTP_URL, MAIL_FROM };
     const url = environment.PUBLIC_URL;
 
     function createWorkspaceWithCli({ email, password }) {
@@ -61,3 +64,9 @@ export const serverTest = baseTest.extend({
     }
   },
 });
+
+/** Returns an empty value for every configuration variable. It overrides `.env`, which can hold real credentials. */
+function readEmptyVariables() {
+  const variableNames = Object.keys(parseEnv(readFileSync(join(REPOSITORY_ROOT, '.env.example'), 'utf8')));
+  return Object.fromEntries(variableNames.map((name) => [name, '']));
+}

@@ -4,6 +4,7 @@ import { panelTexts } from '@inbox/web/widget/panel/panel-texts';
 import fastify from 'fastify';
 import { test } from './fixtures';
 import { scene } from './scene';
+import { createConsoleSessionItems, createStorageState } from './stored-sessions';
 
 const webFixtures = {
   /** Translates a key of the web pages, such as `common.cancel`, into the test's language. */
@@ -12,10 +13,9 @@ const webFixtures = {
   /** Opens the console at `path`, signed in as `member`. */
   openConsole: ({ stack, createPage }, use) =>
     use(async (member, path = '') => {
-      const page = await createPage({ baseURL: stack.url, reducedMotion: 'reduce' });
+      const storageState = createStorageState(stack.url, await createConsoleSessionItems(stack.url, member));
+      const page = await createPage({ baseURL: stack.url, reducedMotion: 'reduce', storageState });
       await page.goto(`/console${path}`);
-      await submitWebSignIn(page, member);
-      await page.locator('[autocomplete="current-password"]').waitFor({ state: 'detached' });
       return page;
     }),
 

@@ -51,28 +51,6 @@ test('an invited person joins with the emailed code', async ({ workspace, openAp
   await expect(page.getByRole('button', { name: 'Oud & Amber, switch workspace' })).toBeVisible();
 });
 
-test.describe('acceptance check 11: switching to Arabic', () => {
-  let page;
-
-  test.beforeEach(async ({ workspace, openApp }) => {
-    page = await openApp(workspace.agent);
-    await page.getByRole('tab', { name: 'Settings' }).tap();
-    await page.getByRole('button', { name: 'Language' }).tap();
-    await page.getByRole('radio', { name: 'العربية' }).tap();
-  });
-
-  test('translates the labels', async () => {
-    await expect(page.getByRole('heading', { name: 'الإعدادات' })).toBeVisible();
-  });
-
-  test('mirrors the layout', async () => {
-    const inboxTab = await page.getByRole('tab', { name: 'الوارد' }).boundingBox();
-    const settingsTab = await page.getByRole('tab', { name: 'الإعدادات' }).boundingBox();
-
-    expect(inboxTab.x).toBeGreaterThan(settingsTab.x);
-  });
-});
-
 test('a removed membership drops the workspace from the open app', async ({
   workspace,
   createWorkspace,

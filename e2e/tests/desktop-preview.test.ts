@@ -1,46 +1,47 @@
-import { expect, test } from '../harness/fixtures';
+import { test as baseTest, expect } from '../harness/fixtures';
 import { getRows } from '../harness/inbox-locators';
+import { createAppSessionItems, createStorageState } from '../harness/stored-sessions';
 
-const DRAG_DISTANCE = 150;
+const DRAG_DISTANCE_PX = 150;
 
-const desktopTest = test.extend({
+const test = baseTest.extend({
   /** The app inside the phone frame of a desktop window, with one conversation in its inbox. */
-  app: async ({ workspace, openApp, createPage }, use) => {
+  app: async ({ workspace, stack, createPage }, use) => {
     await workspace.seedConversation();
-    const phonePage = await openApp(workspace.agent);
-    await getRows(phonePage).waitFor();
-    const storageState = await phonePage.context().storageState();
-    await phonePage.close();
-
+    const storageState = createStorageState(process.env.PREVIEW_URL, {
+      ...(await createAppSessionItems(stack.url, workspace.agent)),
+      'preview.serverUrl': stack.url,
+      'preview.pushPermission': 'granted',
+    });
     const page = await createPage({ storageState });
     await page.goto(process.env.PREVIEW_URL);
     await use(page.frameLocator('iframe'));
   },
 });
 
-async function dragHorizontally(locator, distance) {
+async function dragHorizontally(locator, distancePx) {
   const { mouse } = locator.page();
   await locator.hover();
   const box = await locator.boundingBox();
   await mouse.down();
-  await mouse.move(box.x + box.width / 2 + distance, box.y + box.height / 2, { steps: 10 });
+  await mouse.move(box.x + box.width / 2 + distancePx, box.y + box.height / 2, { steps: 10 });
   await mouse.up();
 }
 
-desktopTest('a mouse drag scrolls to a filter that is off screen', async ({ app }) => {
-  await dragHorizontally(app.getByRole('button', { name: 'Channel' }), -DRAG_DISTANCE);
+test('a mouse drag scrolls to a filter that is off screen', async ({ app }) => {
+  await dragHorizontally(app.getByRole('button', { name: 'Channel' }), -DRAG_DISTANCE_PX);
 
   await expect(app.getByRole('button', { name: 'Status' })).toBeInViewport({ ratio: 1 });
 });
 
-desktopTest('a swipe with the mouse does not open the conversation', async ({ app }) => {
-  await dragHorizontally(getRows(app), DRAG_DISTANCE);
-  await app.getByText('Marked as unread').waitFor();
+test('a swipe with the mouse does not open the conversation', async ({ app }) => {
+  await dragHorizontally(getRows(app), DRAG_DISTANCE_PX);
+  await getRows(app).getByLabel('1 unread').waitFor();
 
   await expect(app.getByTestId('conversation-view')).toHaveCount(0);
 });
 
-desktopTest('Escape closes a sheet', async ({ app }) => {
+test('Escape closes a sheet', async ({ app }) => {
   await app.getByRole('button', { name: 'Channel' }).click();
 
   await app.getByRole('button', { name: 'Show conversations' }).press('Escape');
@@ -48,7 +49,7 @@ desktopTest('Escape closes a sheet', async ({ app }) => {
   await expect(app.getByRole('dialog')).toHaveCount(0);
 });
 
-desktopTest('a reload stays on the current screen', async ({ app }) => {
+test('a reload stays on the current screen', async ({ app }) => {
   const messageList = app.getByTestId('message-list');
   await getRows(app).click();
   await messageList.waitFor();
@@ -58,7 +59,7 @@ desktopTest('a reload stays on the current screen', async ({ app }) => {
   await expect(messageList).toBeVisible();
 });
 
-desktopTest('an input in a sheet logs no warning', async ({ app }) => {
+test('an input in a sheet logs no warning', async ({ app }) => {
   const searchField = app.getByPlaceholder('Search teammates');
   await getRows(app).click();
 

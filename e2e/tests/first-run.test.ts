@@ -1,18 +1,11 @@
-import { createApiClient } from '@inbox/server/test/api-client';
-import { waitForConversation } from '../harness/api-actions';
-import { expect } from '../harness/fixtures';
+import { sendReplyInApp } from '../harness/composer';
+import { expect, submitSignIn } from '../harness/fixtures';
+import { getRow } from '../harness/inbox-locators';
 import { chooseMenuItem, chooseOption, clickButton, getField } from '../harness/web-actions';
 import { submitWebSignIn, webTest as test } from '../harness/web-fixtures';
 
 const owner = { email: 'owner@example.com', password: 'owner-password' };
 const agentCredentials = { email: 'sara@example.com', password: 'agent-password' };
-
-async function createMemberClient(serverUrl, credentials) {
-  const { accessToken, user } = (await createApiClient(serverUrl).post('/auth/sign-in', credentials)).body;
-  const headers = { Authorization: `Bearer ${accessToken}` };
-  const [workspace] = (await createApiClient(serverUrl, headers).get('/workspaces')).body.items;
-  return { ...createApiClient(serverUrl, { ...headers, 'X-Workspace-Id': workspace.id }), userId: user.id };
-}
 
 async function addAgent(page) {
   await page.getByRole('link', { name: 'Add your team' }).click();
@@ -52,9 +45,11 @@ async function createDefaultFlow(page) {
 test('a business goes from an empty database to its first takeover', async ({
   productionServer,
   createPage,
+  openApp,
   website,
 }) => {
-  const page = await createPage();
+  test.slow();
+  const page = await createPage({ reducedMotion: 'reduce' });
 
   const embedSnippet = await test.step('the owner sets the workspace up', async () => {
     await productionServer.createWorkspaceWithCli(owner);
@@ -63,27 +58,29 @@ test('a business goes from an empty database to its first takeover', async ({
     await addAgent(page);
     const snippet = await connectWebsiteChat(page, website.origin);
     await createDefaultFlow(page);
+    await page.close();
     return snippet;
   });
-  const agent = await createMemberClient(productionServer.url, agentCredentials);
   const visitor = await website.openAsVisitor(embedSnippet);
+  const app = await openApp(null, { serverUrl: productionServer.url });
+  await submitSignIn(app, agentCredentials);
 
   await test.step('the bot saves the visitor’s answer on the contact', async () => {
     await visitor.launcher.click();
     await visitor.sendText('Hello');
     await visitor.thread.getByText('What is your name?').waitFor();
     await visitor.sendText('Layla Haddad');
-    await expect.poll(() => waitForConversation(agent)).toMatchObject({ contact: { name: 'Layla Haddad' } });
+    await expect(getRow(app, /Layla Haddad.*Layla Haddad/), 'the name and the preview').toBeVisible();
   });
 
   await test.step('the flow hands off', async () => {
-    await expect.poll(() => waitForConversation(agent)).toMatchObject({ botActive: false, assigneeId: null });
+    await getRow(app, 'Layla Haddad').tap();
+    await expect(app.getByRole('button', { name: 'Bot off' })).toBeVisible();
   });
 
   await test.step('the agent takes over', async () => {
-    const { sendReply } = await waitForConversation(agent);
-    await sendReply('Hello Layla, how can I help?');
+    await sendReplyInApp(app, 'Hello Layla, how can I help?');
     await expect(visitor.thread).toContainText(/Hello Layla, how can I help\?\s*Sara/);
-    expect((await waitForConversation(agent)).assigneeId).toBe(agent.userId);
+    await expect(app.getByRole('button', { name: 'Assignee: Sara' })).toBeVisible();
   });
 });

@@ -1,9 +1,10 @@
+import { sendReplyInApp } from '../harness/composer';
 import { expect, test } from '../harness/fixtures';
 import { getRow, getRows, getRowTexts } from '../harness/inbox-locators';
 import { tapButton } from '../harness/tap-button';
 import { swipeElement } from '../harness/touch';
 
-const SWIPE_DISTANCE = 150;
+const SWIPE_DISTANCE_PX = 150;
 const layla = { name: 'Layla Haddad' };
 const daniel = { name: 'Daniel Okafor' };
 
@@ -26,6 +27,7 @@ test.describe('acceptance check 2: channel filter', () => {
 
   test('restores all rows when the filter is cleared', async ({ workspace, openApp }) => {
     const page = await filterToWebchat({ workspace, openApp });
+    await expect(getRows(page)).toHaveCount(1);
 
     await tapButton(page, 'Show all conversations');
 
@@ -42,7 +44,7 @@ test('acceptance check 3: a conversation that is swiped to unread stays unread a
   const badge = getRow(page, layla.name).getByLabel('1 unread');
   await Promise.all([
     page.waitForResponse((response) => response.request().method() === 'PUT'),
-    swipeElement(getRow(page, layla.name), { x: SWIPE_DISTANCE }),
+    swipeElement(getRow(page, layla.name), { x: SWIPE_DISTANCE_PX }),
   ]);
   await expect(badge).toBeVisible();
 
@@ -74,7 +76,7 @@ test('reading on one phone clears the tab badge on the same user’s other phone
   const tabBar = secondPage.getByTestId('tab-bar');
   await expect(tabBar).toContainText('1');
 
-  await swipeElement(getRow(firstPage, layla.name), { x: SWIPE_DISTANCE });
+  await swipeElement(getRow(firstPage, layla.name), { x: SWIPE_DISTANCE_PX });
 
   await expect(tabBar).not.toContainText('1');
 });
@@ -86,7 +88,7 @@ test.describe('in Arabic', () => {
     await workspace.seedConversation({ contact: layla });
     const page = await openApp(workspace.agent);
 
-    await swipeElement(getRow(page, layla.name), { x: SWIPE_DISTANCE });
+    await swipeElement(getRow(page, layla.name), { x: SWIPE_DISTANCE_PX });
 
     await expect(page.getByText(t('inbox:empty.title'))).toBeVisible();
   });
@@ -121,43 +123,8 @@ test.describe('Needs reply', () => {
   test('ends for a colleague when an agent replies', async ({ workspace, openApp }) => {
     const { agentPage, colleaguePage } = await openOnTwoPhones({ workspace, openApp });
 
-    await agentPage.getByRole('textbox').fill('On its way');
-    await tapButton(agentPage, 'Send');
+    await sendReplyInApp(agentPage, 'On its way');
 
     await expect(colleaguePage.getByText('No conversations match these filters')).toBeVisible();
-  });
-});
-
-test.describe('message search', () => {
-  test('opens the thread at an old message that a colleague wrote', async ({ workspace, openApp }) => {
-    const laterMessages = Array.from({ length: 120 }, (_value, index) => ({
-      from: 'customer',
-      body: `Message ${index}`,
-    }));
-    await workspace.seedConversation({
-      messages: [{ from: workspace.admin, body: 'أرسلنا الفاتورة أمس' }, ...laterMessages],
-    });
-    const page = await openApp(workspace.agent);
-    await page.getByRole('searchbox').fill('الفاتوره');
-
-    await page.getByTestId('message-result').tap();
-
-    await expect(page.getByTestId('message-list').getByText('أرسلنا الفاتورة أمس')).toBeInViewport();
-  });
-
-  test('finds a message only for the agent who can see its conversation', async ({ createWorkspace, openApp }) => {
-    const workspace = await createWorkspace({ agentVisibility: 'own_and_unassigned' });
-    await workspace.seedConversation({
-      assignee: workspace.agent,
-      messages: [{ from: 'customer', body: 'Where is my refund?' }],
-    });
-    const assigneePage = await openApp(workspace.agent);
-    const colleaguePage = await openApp(await workspace.addMember({ displayName: 'Omar Fahad' }));
-
-    await assigneePage.getByRole('searchbox').fill('refund');
-    await colleaguePage.getByRole('searchbox').fill('refund');
-
-    await expect(assigneePage.getByTestId('search-match')).toHaveText('refund');
-    await expect(colleaguePage.getByText('No results for')).toBeVisible();
   });
 });

@@ -1,5 +1,5 @@
 import { addMembership, waitForPushRegistration } from '../harness/accounts';
-import { expect, signIn, test } from '../harness/fixtures';
+import { expect, submitSignIn, test } from '../harness/fixtures';
 
 function listNotifications(stack, pushToken) {
   return stack.pushes.filter(({ token }) => token === pushToken).map(({ notification }) => notification);
@@ -88,7 +88,7 @@ test('a phone gets no push for a user who signed out while offline', async ({ wo
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).tap();
   await expect(page).toHaveURL('/sign-in');
   await page.context().setOffline(false);
-  await signIn(page, nextUser);
+  await submitSignIn(page, nextUser);
   await waitForPushRegistration(stack, nextUser);
 
   await previousConversation.customer.sendText('For the previous user');

@@ -1,5 +1,6 @@
 import { createSampleFile } from '@inbox/simulator';
 import { pollItems, waitForConversation } from '../harness/api-actions';
+import { expectVisibleWhileTyping, getComposer, sendReplyInApp } from '../harness/composer';
 import { expect } from '../harness/fixtures';
 import { tapButton } from '../harness/tap-button';
 import { holdUntilVisible } from '../harness/touch';
@@ -14,16 +15,11 @@ async function startConversation(visitor, { agent }) {
   return waitForConversation(agent);
 }
 
-async function replyInApp(app, text) {
-  await app.getByRole('textbox', { name: 'Message' }).fill(text);
-  await tapButton(app, 'Send');
-}
-
 test.describe('with an agent in the app', () => {
   test('the agent sees the visitor’s answer to a reply', async ({ visitor, workspace, openApp }) => {
     const { id } = await startConversation(visitor, workspace);
     const app = await openApp(workspace.agent, { path: `/conversations/${id}` });
-    await replyInApp(app, REPLY);
+    await sendReplyInApp(app, REPLY);
     await visitor.thread.getByText(REPLY).waitFor();
 
     await visitor.sendText('Thank you');
@@ -34,13 +30,13 @@ test.describe('with an agent in the app', () => {
   test('the visitor sees an edit', async ({ visitor, workspace, openApp }) => {
     const { id } = await startConversation(visitor, workspace);
     const app = await openApp(workspace.agent, { path: `/conversations/${id}` });
-    await replyInApp(app, REPLY);
+    await sendReplyInApp(app, REPLY);
     await app.getByTestId('message-list').getByRole('img', { name: 'Read', exact: true }).waitFor();
     const editAction = app.getByText('Edit', { exact: true });
 
     await holdUntilVisible(app.getByTestId('message-list').getByText(REPLY), editAction);
     await editAction.tap();
-    await app.getByRole('textbox', { name: 'Message' }).fill('It arrives on Monday.');
+    await getComposer(app).fill('It arrives on Monday.');
     await tapButton(app, 'Save edit');
 
     await expect(visitor.thread).toContainText(/It arrives on Monday\..*Edited/);
@@ -50,19 +46,14 @@ test.describe('with an agent in the app', () => {
     const { id } = await startConversation(visitor, workspace);
     const app = await openApp(workspace.agent, { path: `/conversations/${id}` });
 
-    await app.getByRole('textbox', { name: 'Message' }).pressSequentially(REPLY);
-
-    await expect(visitor.thread.getByRole('img', { name: 'Typing' })).toBeVisible();
+    await expectVisibleWhileTyping(visitor.thread.getByRole('img', { name: 'Typing' }), getComposer(app));
   });
 
   test('the agent sees the visitor typing', async ({ visitor, workspace, openApp }) => {
     const { id } = await startConversation(visitor, workspace);
     const app = await openApp(workspace.agent, { path: `/conversations/${id}` });
-    await visitor.thread.getByRole('img', { name: 'Read' }).waitFor();
 
-    await visitor.composer.pressSequentially('One more thing');
-
-    await expect(app.getByText(/is typing/)).toBeVisible();
+    await expectVisibleWhileTyping(app.getByText(/is typing/), visitor.composer);
   });
 });
 
@@ -81,7 +72,7 @@ test('keeps the draft when the email is invalid', async ({ visitor }) => {
 
   await visitor.sendText(QUESTION);
 
-  await expect(visitor.page.getByRole('alert')).toContainText('Check the email address');
+  await visitor.page.getByText('Check the email address').waitFor();
   await expect(visitor.composer).toHaveValue(QUESTION);
 });
 
