@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeSearchText } from '@inbox/domain';
+import { createBulkInsert } from '../src/database/bulk-writes';
 import { lockConversation } from '../src/modules/conversations/conversation-access';
 import { appendMessage } from '../src/modules/messages/append-message';
 
@@ -31,6 +32,28 @@ export async function createTestConversation(server, channel, { contact = {}, bo
   const changes = { inboundCount: 1, lastInboundAt: now, needsReplySince: now, ...columns };
   const { conversation } = await appendTestMessage(server, id, { body }, changes);
   return { ...conversation, externalUserId };
+}
+
+/** Creates many unread conversations without message rows, and returns their IDs. `name` is each contact's name. */
+export async function insertTestConversations(server, channel, conversationCount, { name = '', ...columns } = {}) {
+  const { id: channelId, workspaceId } = channel;
+  const ids = Array.from({ length: conversationCount }, () => randomUUID());
+  const insertRows = (table, createRow) => createBulkInsert(table, ids.map(createRow)).execute(server.database);
+
+  await insertRows('contacts', (id) => ({ id, workspaceId, name, normalizedName: normalizeSearchText(name) }));
+  await insertRows('contactChannels', (id) => ({ id, contactId: id, channelId, externalUserId: id }));
+  await insertRows('conversations', (id) => ({
+    id,
+    workspaceId,
+    channelId,
+    contactId: id,
+    contactChannelId: id,
+    inboundCount: 1,
+    lastMessageAt: server.clock.now(),
+    lastMessage: { id, kind: 'text', direction: 'in', status: 'delivered', unsentAt: null, durationSec: null },
+    ...columns,
+  }));
+  return ids;
 }
 
 /** Stores a message, a customer's text by default, without applying any rule. Returns `{ messageId, conversation }`. */

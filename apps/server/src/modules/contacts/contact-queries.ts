@@ -2,6 +2,7 @@ import { idSchema, storableTextSchema, type Contact, type ContactListQuery, type
 import { sql, type AliasableExpression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Database, Tables } from '../../database/database';
+import { isAnyOf } from '../../database/key-lookup';
 import { createPage, decodeCursor } from '../../database/pagination';
 import type { ContactRow } from '../../database/tables/contacts';
 import { createContactNotFoundError } from './contact-access';
@@ -35,9 +36,7 @@ export async function getContact(database: Database, workspaceId: string, contac
 
 /** Loads contacts of any workspace. The caller decides who may receive each one. */
 export async function loadContacts(database: Database, contactIds: string[]): Promise<Contact[]> {
-  const rows = await selectContacts(database)
-    .where(sql<SqlBool>`contacts.id = any(${contactIds})`)
-    .execute();
+  const rows = await selectContacts(database).where(isAnyOf('id', contactIds)).execute();
   return rows.map(serializeContact);
 }
 

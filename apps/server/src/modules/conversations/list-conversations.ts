@@ -6,17 +6,14 @@ import {
   type ConversationListQuery,
   type Page,
 } from '@inbox/domain';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Database, Tables } from '../../database/database';
+import { sql, type SqlBool } from 'kysely';
+import type { Database } from '../../database/database';
 import { createPage, decodeCursor, timeSortKeySchema } from '../../database/pagination';
-import type { ConversationRow } from '../../database/tables/conversations';
-import { createContactSearchPredicate } from '../contacts/contact-search';
 import { createContactPredicate } from './contact-conversations';
 import { createVisibilityPredicate, type WorkspaceViewer } from './conversation-access';
-import { loadConversationDetails, toConversation } from './conversation-details';
+import { loadConversationDetails, toConversation, type ConversationDetails } from './conversation-details';
 import { loadUnreadPredicate } from './read-states/unread-predicate';
-
-type ConversationQuery = SelectQueryBuilder<Tables, 'conversations', ConversationRow>;
+import { searchConversations, type ConversationQuery } from './search-conversations';
 
 const newestFirstOrder = sql`conversations.last_message_at desc, conversations.id desc`;
 const longestWaitFirstOrder = sql`conversations.needs_reply_since, conversations.id`;
@@ -42,33 +39,44 @@ export async function listConversations(
     );
   }
 
-  const pageQuery = query.orderBy(sortOrder).limit(limit + 1);
-  const rows = await loadConversationDetails(database, pageQuery, { userIds: [viewer.userId], sortOrder });
+  const rowCount = limit + 1;
+  function loadFirstRows(conversations: ConversationQuery): Promise<ConversationDetails[]> {
+    const pageQuery = conversations.clearOrderBy().orderBy(sortOrder).limit(rowCount);
+    return loadConversationDetails(database, pageQuery, { userIds: [viewer.userId], sortOrder });
+  }
+
+  const { workspaceId } = viewer;
+  const { search = '' } = filters;
+  const rows = hasSearchText(filters)
+    ? await searchConversations(database, {
+        workspaceId,
+        search,
+        candidates: query.orderBy(sortOrder),
+        rowCount,
+        loadFirstRows,
+      })
+    : await loadFirstRows(query);
   const page = createPage(rows, limit, (row) => [isOrderedByWait ? row.needsReplySince : row.lastMessageAt, row.id]);
   return { ...page, items: page.items.map((row) => toConversation(row, viewer.userId)) };
+}
+
+function hasSearchText({ search = '' }: ConversationFilters): boolean {
+  return normalizeSearchText(search) !== '';
 }
 
 function selectFilteredConversations(
   database: Database,
   viewer: WorkspaceViewer,
-  { channelId, status, assignee, tracked, needsReply, snoozed, contactId, search = '' }: ConversationFilters,
+  filters: ConversationFilters,
 ): ConversationQuery {
-  const hasSearch = normalizeSearchText(search) !== '';
-  const isContactLookup = hasSearch || contactId !== undefined;
+  const { channelId, status, assignee, tracked, needsReply, snoozed, contactId } = filters;
+  const isContactLookup = hasSearchText(filters) || contactId !== undefined;
   let query = selectVisibleConversations(database, viewer, assignee);
 
   if (contactId === undefined) {
     query = query.where('lastMessage', 'is not', null);
   } else {
     query = query.where(createContactPredicate(contactId));
-  }
-  if (hasSearch) {
-    const matchingContacts = database
-      .selectFrom('contacts')
-      .select('contacts.id')
-      .where('contacts.workspaceId', '=', viewer.workspaceId)
-      .where(createContactSearchPredicate(search));
-    query = query.where('contactId', 'in', matchingContacts);
   }
 
   if (status !== undefined) {

@@ -1,4 +1,5 @@
 import type { ServerModule } from '../server-module';
+import { BULK_UNASSIGN_JOB, continueBulkUnassign } from './actions/bulk-unassign';
 import { endExpiredSnoozes } from './actions/snooze';
 import { registerConversationRoutes } from './routes';
 import { BULK_READ_JOB, continueBulkRead } from './read-states/bulk-read';
@@ -7,7 +8,7 @@ import { sendWindowReminders } from './window-reminders';
 
 export const conversationsModule: ServerModule = {
   registerRoutes: registerConversationRoutes,
-  jobHandlers: { [BULK_READ_JOB]: continueBulkRead },
+  jobHandlers: { [BULK_READ_JOB]: continueBulkRead, [BULK_UNASSIGN_JOB]: continueBulkUnassign },
   periodicTasks: {
     end_expired_snoozes: endExpiredSnoozes,
     refresh_unread_snapshots: refreshUnreadSnapshots,

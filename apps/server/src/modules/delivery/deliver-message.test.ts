@@ -182,7 +182,9 @@ describe('a backlog of notifications', () => {
     const { agent, customer, postMessage } = await createThread();
     await registerTestDevice(server, agent);
     const releaseFunctions = holdPushes();
-    await Promise.all(Array.from({ length: WORKER_COUNT + 1 }, () => customer.sendText('Hello?')));
+    for (let index = 0; index <= WORKER_COUNT; index++) {
+      await customer.sendText('Hello?');
+    }
     await expect.poll(() => releaseFunctions).toHaveLength(WORKER_COUNT);
     await postMessage({ body: 'Welcome' });
 

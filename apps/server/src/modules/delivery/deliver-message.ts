@@ -22,7 +22,7 @@ export async function deliverNextMessage(context: ServerContext, payload: unknow
 
   const result = await callProvider(context, lease);
   // A repeated job cannot obtain `result` again, so a database error would fail a delivered message as unconfirmed.
-  await backOff(() => recordSendResult(context, lease.message, result), RESULT_RETRY_OPTIONS);
+  await backOff(() => recordSendResult(context, lease, result), RESULT_RETRY_OPTIONS);
 }
 
 async function callProvider(context: ServerContext, lease: DeliveryLease): Promise<SendResult> {

@@ -1,4 +1,5 @@
 import { idSchema } from '@inbox/domain';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import type { MessageRow } from '../../database/tables/conversations';
@@ -22,9 +23,9 @@ export async function findOldestPendingMessage(
     .selectFrom('messages')
     .selectAll()
     .where('conversationId', '=', conversationId)
-    .where('status', '=', 'pending')
+    .where('status', '=', sql.lit('pending'))
     .orderBy('sequence')
-    .limit(1)
+    .limit(sql.lit(1))
     .executeTakeFirst();
 }
 

@@ -6,7 +6,7 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import type { ConversationRow, MessageRow } from '../../database/tables/conversations';
 import { enqueueJob } from '../../jobs/job-queue';
-import { lockMessage, lockProviderMessage, updateMessage } from '../messages/message-changes';
+import { lockMessage, lockProviderMessage } from '../messages/message-changes';
 import { parseCallbackData } from './callback-data';
 import { advanceMessageStatus, canChangeStatus, failMessage } from './status-transitions';
 
@@ -22,7 +22,7 @@ const statusReportSchema = z.object({
   errorCode: deliveryErrorCodeSchema.nullable(),
   deferralCount: z.int().optional(),
 });
-type StatusReport = z.infer<typeof statusReportSchema>;
+export type StatusReport = z.infer<typeof statusReportSchema>;
 
 interface Echo {
   providerMessageId: string;
@@ -62,32 +62,6 @@ export async function applyDeliveryStatus(transaction: Transaction, report: Stat
 export async function applyDeferredStatus({ database, clock }: ServerContext, payload: unknown): Promise<void> {
   const report = statusReportSchema.parse(payload);
   await database.transaction().execute((transaction) => applyDeliveryStatus(transaction, report, clock.now()));
-}
-
-/** Advances every message that the provider accepted up to `until`. `conversation` must be locked. */
-export async function applyDeliveryWatermark(
-  transaction: Transaction,
-  conversation: ConversationRow,
-  { status, until }: { status: 'delivered' | 'read'; until: { sentAt: Date } | { sequence: number } },
-): Promise<void> {
-  const isCovered =
-    'sequence' in until
-      ? sql<boolean>`sequence <= ${until.sequence}`
-      : sql<boolean>`coalesce(attempted_at, provider_timestamp, created_at) <= ${until.sentAt}`;
-  const messages = await transaction
-    .selectFrom('messages')
-    .selectAll()
-    .where('conversationId', '=', conversation.id)
-    .where('direction', '=', 'out')
-    .where('kind', 'not in', ['note', 'system'])
-    .where('status', 'in', status === 'read' ? ['sent', 'delivered'] : ['sent'])
-    .where(isCovered)
-    .orderBy('sequence')
-    .execute();
-
-  for (const message of messages) {
-    await updateMessage(transaction, { conversation, message }, { status });
-  }
 }
 
 /** Returns true, and marks the message as sent, when this server sent the echoed message. `conversation` must be locked. */

@@ -4,9 +4,9 @@ import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import type { MessageRow } from '../../database/tables/conversations';
 import { recordChannelHealth } from '../channels/channel-health';
-import { recordResolvedIdentity } from '../inbound/customers/customer-identity';
+import { storeNewIdentifiers } from '../inbound/customers/customer-identity';
 import { lockMessage, type LockedMessage } from '../messages/message-changes';
-import { CONFIRMATION_TIMEOUT_MS } from './delivery-lease';
+import { CONFIRMATION_TIMEOUT_MS, type DeliveryLease } from './delivery-lease';
 import { enqueueDelivery } from './delivery-queue';
 import { advanceMessageStatus, failMessage } from './status-transitions';
 
@@ -14,7 +14,7 @@ const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 16_000, 32_000, 64_000];
 
 export async function recordSendResult(
   { database, clock }: ServerContext,
-  { id: messageId, channelId, deliveryAttempt }: MessageRow,
+  { message: { id: messageId, channelId, deliveryAttempt }, target }: DeliveryLease,
   result: SendResult,
 ): Promise<void> {
   const now = clock.now();
@@ -30,11 +30,11 @@ export async function recordSendResult(
   if (result.outcome === 'rejected') {
     await recordChannelHealth(database, channelId, result.errorCode, now);
   }
-  if (result.outcome === 'accepted') {
+  if (result.outcome === 'accepted' && target.channel.errorCode !== null) {
     await recordChannelHealth(database, channelId, null, now);
-    if (conversation !== undefined && result.recipient !== undefined) {
-      await recordResolvedIdentity(database, conversation.contactChannelId, result.recipient);
-    }
+  }
+  if (result.outcome === 'accepted' && result.recipient !== undefined && conversation !== undefined) {
+    await storeNewIdentifiers(database, { id: conversation.contactChannelId, ...target.recipient }, result.recipient);
   }
 }
 

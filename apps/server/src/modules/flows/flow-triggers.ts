@@ -6,11 +6,23 @@ import { appendSystemMessage } from '../messages/append-message';
 import { enqueueFlowRun } from './flow-queue';
 import { containsKeyword } from './text-matching';
 
+export type KeywordFlow = Pick<FlowRow, 'id' | 'keywords'>;
+
 interface InboundTrigger {
   body: string | null;
+  keywordFlows: KeywordFlow[];
   defaultFlowId: string | null;
   isNewOrReopened: boolean;
   now: Date;
+}
+
+export async function listKeywordFlows(transaction: Transaction, workspaceId: string): Promise<KeywordFlow[]> {
+  return transaction
+    .selectFrom('flows')
+    .select(['id', 'keywords'])
+    .where('workspaceId', '=', workspaceId)
+    .orderBy('name')
+    .execute();
 }
 
 /** Passes a stored customer message to the running flow, or starts the flow that it triggers. */
@@ -78,15 +90,15 @@ async function resumeQuestion(transaction: Transaction, conversationId: string, 
 /** A keyword takes precedence over the channel's default flow. */
 async function findTriggeredFlow(
   transaction: Transaction,
-  { workspaceId, assigneeId, botActive, isBotStoppedByStaff }: ConversationRow,
-  { body, defaultFlowId, isNewOrReopened }: InboundTrigger,
+  { assigneeId, botActive, isBotStoppedByStaff }: ConversationRow,
+  { body, keywordFlows, defaultFlowId, isNewOrReopened }: InboundTrigger,
 ): Promise<FlowRow | undefined> {
   const canBotTurnOn = assigneeId === null && (isNewOrReopened || !isBotStoppedByStaff);
   if (!botActive && !canBotTurnOn) {
     return undefined;
   }
 
-  const keywordFlowId = body === null ? undefined : await findKeywordFlowId(transaction, workspaceId, body);
+  const keywordFlowId = body === null ? undefined : findKeywordFlowId(keywordFlows, body);
   const flowId = keywordFlowId ?? (botActive || isNewOrReopened ? defaultFlowId : null);
   if (flowId === null) {
     return undefined;
@@ -94,16 +106,6 @@ async function findTriggeredFlow(
   return transaction.selectFrom('flows').selectAll().where('id', '=', flowId).forKeyShare().executeTakeFirst();
 }
 
-async function findKeywordFlowId(
-  transaction: Transaction,
-  workspaceId: string,
-  body: string,
-): Promise<string | undefined> {
-  const flows = await transaction
-    .selectFrom('flows')
-    .select(['id', 'keywords'])
-    .where('workspaceId', '=', workspaceId)
-    .orderBy('name')
-    .execute();
+function findKeywordFlowId(flows: KeywordFlow[], body: string): string | undefined {
   return flows.find(({ keywords }) => keywords.some((keyword) => containsKeyword(body, keyword)))?.id;
 }

@@ -26,19 +26,19 @@ export async function handOffToStaff(
   transaction: Transaction,
   conversation: ConversationRow,
   { outcome, now }: { outcome: HandoffOutcome; now: Date },
-): Promise<void> {
+): Promise<ConversationRow> {
   const flowName = conversation.runningFlowName;
   if (flowName === null) {
-    return;
+    return conversation;
   }
   await endFlowRun(transaction, conversation, outcome === 'done' ? 'done' : 'failed');
-  await appendSystemMessage(
+  await enqueueNotification(transaction, { type: 'bot_handoff', conversationId: conversation.id });
+  return appendSystemMessage(
     transaction,
     conversation,
     { event: { type: 'flow_ended', flowName, outcome }, actorUserId: null, now },
     { botActive: false, runningFlowName: null },
   );
-  await enqueueNotification(transaction, { type: 'bot_handoff', conversationId: conversation.id });
 }
 
 /** The last messages of a completed run are still sent. Those of any other run are cancelled. */

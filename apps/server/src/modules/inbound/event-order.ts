@@ -1,23 +1,55 @@
-import type { CustomerMessageEvent, EchoEvent, InboundEvent } from '../../channels/inbound-event';
+import { isDeepStrictEqual } from 'node:util';
+import type {
+  CustomerMessageEvent,
+  EchoEvent,
+  InboundCustomer,
+  InboundEvent,
+  StatusEvent,
+} from '../../channels/inbound-event';
+import { hasCommonIdentifier } from './customers/identity-matching';
 
 type MessageEvent = CustomerMessageEvent | EchoEvent;
 
-/** The events of a sequence are applied in order. The sequences of a stage are independent of each other. */
-type EventStage = InboundEvent[][];
+/** Consecutive customer messages or statuses, which are stored together, or one event of another type. */
+export type IngestStep =
+  | { type: 'messages'; events: CustomerMessageEvent[] }
+  | { type: 'statuses'; events: StatusEvent[] }
+  | Exclude<InboundEvent, CustomerMessageEvent | StatusEvent>;
 
-/** Orders a webhook's events so that each customer's messages keep their order and precede the changes to them. */
-export function planEventStages(events: InboundEvent[]): EventStage[] {
-  // An identity change joins the messages of two identifiers, so those are no longer independent.
+/** Sorts messages by time, and puts them before the events that can refer to them. */
+export function orderEvents(events: InboundEvent[]): InboundEvent[] {
+  // An identity change decides which customer the messages before and after it belong to.
   if (events.some(({ type }) => type === 'identity_change')) {
-    return [[events]];
+    return events;
   }
+  return [...sortByTimestamp(events.filter(isMessageEvent)), ...events.filter((event) => !isMessageEvent(event))];
+}
 
-  const messageEvents = events.filter(isMessageEvent);
-  const otherEvents = events.filter((event) => !isMessageEvent(event));
-  return [
-    groupEvents(sortByTimestamp(messageEvents), ({ customer }) => customer.externalUserId ?? customer.externalPhone),
-    groupEvents(otherEvents, (event) => ('providerMessageId' in event ? event.providerMessageId : null)),
-  ];
+/** Keeps the order of `events`. Within a step, all the messages of a customer describe that customer identically. */
+export function groupIntoSteps(events: InboundEvent[]): IngestStep[] {
+  const steps: IngestStep[] = [];
+  for (const event of events) {
+    const lastStep = steps.at(-1);
+    if (
+      event.type === 'message' &&
+      lastStep?.type === 'messages' &&
+      !changesCustomer(lastStep.events, event.customer)
+    ) {
+      lastStep.events.push(event);
+    } else if (event.type === 'status' && lastStep?.type === 'statuses') {
+      lastStep.events.push(event);
+    } else {
+      steps.push(createStep(event));
+    }
+  }
+  return steps;
+}
+
+function createStep(event: InboundEvent): IngestStep {
+  if (event.type === 'message') {
+    return { type: 'messages', events: [event] };
+  }
+  return event.type === 'status' ? { type: 'statuses', events: [event] } : event;
 }
 
 function isMessageEvent(event: InboundEvent): event is MessageEvent {
@@ -29,13 +61,8 @@ function sortByTimestamp(events: MessageEvent[]): MessageEvent[] {
   return events.toSorted((first, second) => getTime(first) - getTime(second));
 }
 
-function groupEvents<Event>(events: Event[], getKey: (event: Event) => string | null): Event[][] {
-  const groupsByKey = new Map<string | null, Event[]>();
-  for (const event of events) {
-    const key = getKey(event);
-    const group = groupsByKey.get(key) ?? [];
-    group.push(event);
-    groupsByKey.set(key, group);
-  }
-  return [...groupsByKey.values()];
+function changesCustomer(earlierEvents: CustomerMessageEvent[], customer: InboundCustomer): boolean {
+  return earlierEvents.some(
+    (event) => hasCommonIdentifier(event.customer, customer) && !isDeepStrictEqual(event.customer, customer),
+  );
 }

@@ -1,59 +1,73 @@
-import pMap from 'p-map';
+import { chunk } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+import { sql } from 'kysely';
+import { batchCalls } from '../../batch-calls';
 import type { ConnectedChannel } from '../../channels/channel-adapter';
 import type { InboundEvent } from '../../channels/inbound-event';
 import type { ServerContext } from '../../context';
-import { enqueueTemplateSync } from '../templates/sync-templates';
-import { enqueueTapAcknowledgement } from './button-taps';
-import { applyIdentityChange } from './customers/customer-identity';
-import { planEventStages } from './event-order';
-import { runIngestTransaction, type IngestScope } from './ingest-transaction';
-import { applyMessageUpdate } from './message-updates';
-import { applyStatus, applyWatermark } from './receipts';
-import { storeCustomerMessage, storeEcho } from './store-messages';
-import { storeUnparsedItem } from './unparsed-items';
+import { applyEvents } from './apply-events';
+import { orderEvents } from './event-order';
+import { runIngestAttempt, runIngestTransaction } from './ingest-transaction';
 
-/** Half of the database pool, so that a large batch leaves connections for other requests. */
-const MAX_CONCURRENT_TRANSACTIONS = 8;
+/** Bounds the time for which one webhook keeps conversations locked. */
+const MAX_EVENTS_PER_SUBMISSION = 100;
+/** Below PostgreSQL's `deadlock_timeout`, so that in a deadlock the shared transaction is the one to roll back. */
+const SHARED_LOCK_TIMEOUT_MS = 250;
 
-/** Resolves when every event is committed. Each has its own transaction, and a repeated event has no effect. */
+/** Events of one webhook. */
+interface Submission {
+  channel: ConnectedChannel;
+  events: InboundEvent[];
+}
+
+const trySharedCommit = batchCalls(commitSubmissions);
+
+/**
+ * Resolves when every event is committed. A repeated event has no effect.
+ * The concurrent webhooks of a channel share a transaction. If that fails, each event gets its own, so that one event
+ * cannot block or fail the others.
+ */
 export async function ingestEvents(
   context: ServerContext,
   channel: ConnectedChannel,
-  events: InboundEvent[],
+  webhookEvents: InboundEvent[],
 ): Promise<void> {
-  async function ingestSequence(sequence: InboundEvent[]): Promise<void> {
-    for (const event of sequence) {
-      await runIngestTransaction(context, channel, (scope) => applyEvent(scope, event));
+  for (const events of chunk(orderEvents(webhookEvents), MAX_EVENTS_PER_SUBMISSION)) {
+    const isCommitted = await trySharedCommit(context, { channel, events });
+    if (!isCommitted) {
+      await commitSeparately(context, { channel, events });
     }
-  }
-
-  for (const stage of planEventStages(events)) {
-    await pMap(stage, ingestSequence, { concurrency: MAX_CONCURRENT_TRANSACTIONS });
   }
 }
 
-function applyEvent(scope: IngestScope, event: InboundEvent): Promise<unknown> {
-  const { transaction, channel, now } = scope;
-  switch (event.type) {
-    case 'message':
-      return storeCustomerMessage(scope, event);
-    case 'echo':
-      return storeEcho(scope, event);
-    case 'edit':
-    case 'unsend':
-    case 'reaction':
-      return applyMessageUpdate(transaction, { channelId: channel.id, event }, now);
-    case 'status':
-      return applyStatus(scope, event);
-    case 'watermark':
-      return applyWatermark(scope, event);
-    case 'identity_change':
-      return applyIdentityChange(transaction, channel.id, event, now);
-    case 'templates_change':
-      return enqueueTemplateSync(transaction, channel.id);
-    case 'button_tap':
-      return enqueueTapAcknowledgement(transaction, { channelId: channel.id, tapId: event.tapId });
-    case 'unparsed':
-      return storeUnparsedItem(scope, event.rawJson);
+/** Returns, for each submission, whether it was committed. */
+async function commitSubmissions(context: ServerContext, submissions: readonly Submission[]): Promise<boolean[]> {
+  const commitOnce = memoize((channel: ConnectedChannel) => tryCommitChannel(context, channel, submissions), {
+    getCacheKey: (channel) => channel.id,
+  });
+  return Promise.all(submissions.map(({ channel }) => commitOnce(channel)));
+}
+
+async function tryCommitChannel(
+  context: ServerContext,
+  channel: ConnectedChannel,
+  submissions: readonly Submission[],
+): Promise<boolean> {
+  const events = submissions.flatMap((submission) => (submission.channel.id === channel.id ? submission.events : []));
+  try {
+    await runIngestAttempt(context, channel, async (scope) => {
+      await sql`set local lock_timeout = ${sql.lit(SHARED_LOCK_TIMEOUT_MS)}`.execute(scope.transaction);
+      await applyEvents(scope, orderEvents(events));
+    });
+    return true;
+  } catch (error) {
+    context.logger.info({ error, eventCount: events.length }, 'Shared ingest transaction rolled back');
+    return false;
+  }
+}
+
+async function commitSeparately(context: ServerContext, { channel, events }: Submission): Promise<void> {
+  for (const event of events) {
+    await runIngestTransaction(context, channel, (scope) => applyEvents(scope, [event]));
   }
 }

@@ -8,7 +8,7 @@ const MAX_ATTEMPTS = 4;
 /** PostgreSQL's codes for a unique violation and a deadlock. */
 const CONFLICT_ERROR_CODES = ['23505', '40P01'];
 
-/** The transaction in which one inbound event is applied. */
+/** The transaction in which inbound events of one channel are applied. */
 export interface IngestScope {
   transaction: Transaction;
   channel: ConnectedChannel;
@@ -16,24 +16,19 @@ export interface IngestScope {
   now: Date;
 }
 
-/**
- * Unique indexes decide every race, so the common case needs no lookup before its inserts. A message that is already
- * stored rolls the transaction back. A customer that another request has just created makes it run again.
- */
+/** Unique indexes decide every race. A customer that another request has just created makes the transaction run again. */
 export async function runIngestTransaction(
-  { database, channelAdapters, clock }: ServerContext,
+  context: ServerContext,
   channel: ConnectedChannel,
-  applyEvent: (scope: IngestScope) => Promise<unknown>,
+  applyEvent: (scope: IngestScope) => Promise<void>,
 ): Promise<void> {
-  const adapter = channelAdapters[channel.type];
   for (let attempt = 1; ; attempt++) {
     try {
-      await database
-        .transaction()
-        .execute((transaction) => applyEvent({ transaction, channel, adapter, now: clock.now() }));
+      await runIngestAttempt(context, channel, applyEvent);
       return;
     } catch (error) {
       if (isUniqueViolation(error, 'messages_provider_message_id_key')) {
+        // Another request has stored the same message.
         return;
       }
       if (!isConflict(error) || attempt === MAX_ATTEMPTS) {
@@ -41,6 +36,17 @@ export async function runIngestTransaction(
       }
     }
   }
+}
+
+export async function runIngestAttempt(
+  { database, channelAdapters, clock }: ServerContext,
+  channel: ConnectedChannel,
+  applyEvents: (scope: IngestScope) => Promise<void>,
+): Promise<void> {
+  const adapter = channelAdapters[channel.type];
+  await database
+    .transaction()
+    .execute((transaction) => applyEvents({ transaction, channel, adapter, now: clock.now() }));
 }
 
 /** A timestamp in the future would extend the reply window, so it counts as `now`. */

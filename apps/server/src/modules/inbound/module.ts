@@ -1,7 +1,7 @@
 import type { ServerModule } from '../server-module';
 import { acknowledgeButtonTap, BUTTON_TAP_JOB } from './button-taps';
 import { lookUpProfile, PROFILE_LOOKUP_JOB } from './customers/customer-profile';
-import { applyDeferredUpdate, DEFERRED_UPDATE_JOB } from './message-updates';
+import { applyDeferredUpdate, DEFERRED_UPDATE_JOB } from './messages/message-updates';
 import { registerWebhookRoutes } from './routes';
 import { deleteExpiredUnparsedItems } from './unparsed-items';
 

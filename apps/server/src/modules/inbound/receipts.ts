@@ -1,17 +1,17 @@
 import type { StatusEvent, WatermarkEvent } from '../../channels/inbound-event';
 import { recordChannelHealth } from '../channels/channel-health';
-import { applyDeliveryStatus, applyDeliveryWatermark } from '../delivery/delivery-status';
+import { applyDeliveryStatuses, applyDeliveryWatermark } from '../delivery/delivery-receipts';
 import { lockCustomer } from './customers/customer-conversations';
 import type { IngestScope } from './ingest-transaction';
-import { findProviderMessage } from './store-messages';
+import { findProviderMessage } from './messages/provider-messages';
 
-export async function applyStatus(
-  { transaction, channel, now }: IngestScope,
-  { type, ...report }: StatusEvent,
-): Promise<void> {
-  await applyDeliveryStatus(transaction, { ...report, channelId: channel.id }, now);
-  if (report.errorCode !== null) {
-    await recordChannelHealth(transaction, channel.id, report.errorCode, now);
+export async function applyStatuses({ transaction, channel, now }: IngestScope, events: StatusEvent[]): Promise<void> {
+  const reports = events.map(({ type, ...report }) => ({ channelId: channel.id, ...report }));
+  await applyDeliveryStatuses(transaction, reports, now);
+  for (const { errorCode } of events) {
+    if (errorCode !== null) {
+      await recordChannelHealth(transaction, channel.id, errorCode, now);
+    }
   }
 }
 
@@ -29,7 +29,7 @@ export async function applyWatermark(scope: IngestScope, { customer, status, upT
   const message = await findProviderMessage(transaction, conversation, upTo.providerMessageId);
   if (message === undefined) {
     // The receipt precedes the send response. A status waits for the message's provider ID to be stored.
-    await applyStatus(scope, { type: 'status', ...upTo, status, callbackData: null, errorCode: null });
+    await applyStatuses(scope, [{ type: 'status', ...upTo, status, callbackData: null, errorCode: null }]);
   } else {
     await applyDeliveryWatermark(transaction, conversation, { status, until: { sequence: message.sequence } });
   }

@@ -1,7 +1,8 @@
 import type { ChannelType, Media, SendableMediaKind } from '@inbox/domain';
+import { sql } from 'kysely';
 import type { InboundAttachment } from '../../channels/inbound-event';
 import type { Configuration } from '../../configuration';
-import type { Database, Transaction } from '../../database/database';
+import type { Transaction } from '../../database/database';
 import type { MediaRow } from '../../database/tables/media';
 import { NotFoundError } from '../../http/api-errors';
 import { enqueueMediaDownload } from './inbound/download-job';
@@ -20,7 +21,22 @@ interface UploadReference {
   channelType: ChannelType;
 }
 
-export function toMedia(configuration: Configuration, row: MediaRow): Media {
+export type AttachmentRow = Pick<MediaRow, 'hasThumbnail' | (keyof Media & keyof MediaRow)>;
+
+/** The attachments of a row of `messages`, or null when it has none. */
+export const attachmentsExpression = sql<AttachmentRow[] | null>`(
+  select json_agg(
+    json_build_object(
+      'id', id, 'kind', kind, 'state', state, 'hasThumbnail', has_thumbnail, 'mime', mime, 'sizeBytes', size_bytes,
+      'fileName', file_name, 'durationSec', duration_sec, 'width', width, 'height', height,
+      'placeholderColor', placeholder_color, 'waveform', waveform
+    )
+    order by attachment_index
+  )
+  from media where message_id = messages.id
+)`;
+
+export function toMedia(configuration: Configuration, row: AttachmentRow): Media {
   return {
     id: row.id,
     kind: row.kind,
@@ -36,31 +52,6 @@ export function toMedia(configuration: Configuration, row: MediaRow): Media {
     placeholderColor: row.placeholderColor,
     waveform: row.waveform,
   };
-}
-
-/** The result is keyed by message ID, and has no entry for a message without attachments. */
-export async function loadAttachments(
-  database: Database,
-  configuration: Configuration,
-  messageIds: string[],
-): Promise<Map<string, Media[]>> {
-  const attachmentsByMessageId = new Map<string, Media[]>();
-  if (messageIds.length === 0) {
-    return attachmentsByMessageId;
-  }
-
-  const rows = await database
-    .selectFrom('media')
-    .selectAll()
-    .where('messageId', 'in', messageIds)
-    .orderBy('attachmentIndex')
-    .$narrowType<{ messageId: string }>()
-    .execute();
-  for (const row of rows) {
-    const attachments = attachmentsByMessageId.get(row.messageId) ?? [];
-    attachmentsByMessageId.set(row.messageId, [...attachments, toMedia(configuration, row)]);
-  }
-  return attachmentsByMessageId;
 }
 
 /** Only the uploader can attach an upload, and only once. A violated channel limit rolls `transaction` back. */

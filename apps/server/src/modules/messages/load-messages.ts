@@ -1,41 +1,33 @@
-import { truncateText, type Media, type Message, type QuotedMessage } from '@inbox/domain';
-import { sql } from 'kysely';
+import { truncateText, type Message, type QuotedMessage } from '@inbox/domain';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
-import type { Database } from '../../database/database';
-import type { MessageRow } from '../../database/tables/conversations';
-import { loadAttachments } from '../media/attachments';
+import type { Tables } from '../../database/database';
+import { formatTimestampColumn } from '../../database/iso-timestamps';
+import { isAnyOf } from '../../database/key-lookup';
+import { attachmentsExpression, toMedia, type AttachmentRow } from '../media/attachments';
 import { createMessageNotFoundError } from './message-access';
 
 const MAX_QUOTED_BODY_LENGTH = 300;
 
-/** The columns that a response needs. */
-export const messageColumns = [
-  'id',
-  'clientId',
-  'conversationId',
-  'sequence',
-  'direction',
-  'senderType',
-  'senderUserId',
-  'kind',
-  'body',
-  'content',
-  'origin',
-  'replyToId',
-  'templateId',
-  'templateVars',
-  'reaction',
-  'status',
-  'errorCode',
-  'providerMessageId',
-  'providerTimestamp',
-  'editedAt',
-  'unsentAt',
-  'createdAt',
-  'version',
-] as const;
+type MessageResponseRow = Omit<Message, 'attachments'> & { attachments: AttachmentRow[] | null };
 
-type MessageResponseRow = Pick<MessageRow, (typeof messageColumns)[number]>;
+/** PostgreSQL formats the timestamps, which saves parsing and formatting each one in this process. */
+const responseColumns = sql.raw(`
+  id, client_id, conversation_id, sequence, direction, sender_type, sender_user_id, kind, body, content, origin,
+  reply_to_id, template_id, template_vars, reaction, status, error_code, provider_message_id, version,
+  ${formatTimestampColumn('provider_timestamp')} as provider_timestamp,
+  ${formatTimestampColumn('edited_at')} as edited_at,
+  ${formatTimestampColumn('unsent_at')} as unsent_at,
+  ${formatTimestampColumn('created_at')} as created_at,
+  attachments, attachments -> 0 ->> 'id' as media_id,
+  (
+    select json_build_object(
+      'id', id, 'sequence', sequence, 'senderType', sender_type, 'senderUserId', sender_user_id, 'kind', kind,
+      'body', body, 'unsentAt', ${formatTimestampColumn('unsent_at')}
+    )
+    from messages quoted where quoted.id = messages.reply_to_id
+  ) as reply_to
+`);
 
 export async function getMessage(context: ServerContext, messageId: string): Promise<Message> {
   const message = (await loadMessagesById(context, [messageId])).get(messageId);
@@ -47,73 +39,34 @@ export async function getMessage(context: ServerContext, messageId: string): Pro
 
 /** Does not check visibility. The result is keyed by message ID. */
 export async function loadMessagesById(context: ServerContext, messageIds: string[]): Promise<Map<string, Message>> {
-  const messages = await loadMessageDetails(context, await loadMessageRows(context.database, messageIds));
+  if (messageIds.length === 0) {
+    return new Map();
+  }
+  const messages = await loadMessages(
+    context,
+    context.database.selectFrom('messages').where(isAnyOf('id', messageIds)),
+  );
   return new Map(messages.map((message) => [message.id, message]));
 }
 
-/** Adds the attachments and the quoted message to each row. */
-export async function loadMessageDetails(
+/** Loads the rows of `messageQuery` with their attachments and quoted messages, highest sequence first. */
+export async function loadMessages(
   { database, configuration }: ServerContext,
-  rows: MessageResponseRow[],
+  messageQuery: SelectQueryBuilder<Tables, 'messages', object>,
 ): Promise<Message[]> {
-  const messageIds = rows.map(({ id }) => id);
-  const quotedMessageIds = rows.flatMap(({ replyToId }) => replyToId ?? []);
-  const [attachmentsByMessageId, quotedRows] = await Promise.all([
-    loadAttachments(database, configuration, messageIds),
-    loadMessageRows(database, quotedMessageIds),
-  ]);
+  const { rows } = await sql<MessageResponseRow>`
+    select ${responseColumns}
+    from ${messageQuery.selectAll()} as messages, lateral ${attachmentsExpression} as media (attachments)
+    order by sequence desc
+  `.execute(database);
 
-  return rows.map((row) => {
-    const quotedRow = quotedRows.find(({ id }) => id === row.replyToId);
-    return toMessage(row, attachmentsByMessageId.get(row.id) ?? [], quotedRow ? toQuotedMessage(quotedRow) : null);
-  });
+  return rows.map((row) => ({
+    ...row,
+    attachments: row.attachments?.map((attachment) => toMedia(configuration, attachment)) ?? [],
+    replyTo: row.replyTo && truncateQuote(row.replyTo),
+  }));
 }
 
-async function loadMessageRows(database: Database, messageIds: string[]): Promise<MessageResponseRow[]> {
-  if (messageIds.length === 0) {
-    return [];
-  }
-  return database
-    .selectFrom('messages')
-    .select(messageColumns)
-    .where(sql<boolean>`id = any(${messageIds})`)
-    .execute();
-}
-
-/** Names every field, because adding fields to a spread copy is several times slower. */
-function toMessage(row: MessageResponseRow, attachments: Media[], replyTo: QuotedMessage | null): Message {
-  return {
-    id: row.id,
-    clientId: row.clientId,
-    conversationId: row.conversationId,
-    sequence: row.sequence,
-    direction: row.direction,
-    senderType: row.senderType,
-    senderUserId: row.senderUserId,
-    kind: row.kind,
-    body: row.body,
-    content: row.content,
-    origin: row.origin,
-    replyToId: row.replyToId,
-    templateId: row.templateId,
-    templateVars: row.templateVars,
-    reaction: row.reaction,
-    status: row.status,
-    errorCode: row.errorCode,
-    providerMessageId: row.providerMessageId,
-    providerTimestamp: row.providerTimestamp?.toISOString() ?? null,
-    editedAt: row.editedAt?.toISOString() ?? null,
-    unsentAt: row.unsentAt?.toISOString() ?? null,
-    createdAt: row.createdAt.toISOString(),
-    version: row.version,
-    mediaId: attachments[0]?.id ?? null,
-    attachments,
-    replyTo,
-  };
-}
-
-function toQuotedMessage(row: MessageResponseRow): QuotedMessage {
-  const { id, sequence, senderType, senderUserId, kind } = row;
-  const body = row.body === null ? null : truncateText(row.body, MAX_QUOTED_BODY_LENGTH);
-  return { id, sequence, senderType, senderUserId, kind, body, unsentAt: row.unsentAt?.toISOString() ?? null };
+function truncateQuote(quote: QuotedMessage): QuotedMessage {
+  return { ...quote, body: quote.body && truncateText(quote.body, MAX_QUOTED_BODY_LENGTH) };
 }

@@ -1,5 +1,6 @@
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../database/database';
+import { isAnyOf } from '../../database/key-lookup';
 import type { ConversationRow, MessageRow } from '../../database/tables/conversations';
 import { updateConversation, type ConversationChanges } from '../conversations/conversation-changes';
 import { createPublishExpression, publishChanges, type Change } from '../realtime/publish-changes';
@@ -18,19 +19,28 @@ export interface MessageChanges extends Partial<Omit<MessageRow, ImmutableColumn
   durationSec?: number | null;
 }
 
-export async function lockMessage(transaction: Transaction, messageId: string): Promise<LockedMessage | undefined> {
-  const messageQuery = transaction.selectFrom('messages').where('messages.id', '=', messageId);
-  const conversation = await transaction
+/** Omits a message that does not exist. */
+export async function lockMessages(transaction: Transaction, messageIds: string[]): Promise<LockedMessage[]> {
+  const messageQuery = transaction.selectFrom('messages').where(isAnyOf('messages.id', messageIds));
+  const conversations = await transaction
     .selectFrom('conversations')
     .selectAll()
-    .where('id', '=', messageQuery.select('conversationId'))
+    .where(sql<SqlBool>`id = any(array${messageQuery.select('conversationId')})`)
+    .orderBy('contactId')
     .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (conversation === undefined) {
-    return undefined;
-  }
-  // A join would return the message as it was before the wait for the lock.
-  return { conversation, message: await messageQuery.selectAll().executeTakeFirstOrThrow() };
+    .execute();
+  // A join would return the messages as they were before the wait for the locks.
+  const messages = await messageQuery.selectAll().execute();
+  return conversations.flatMap((conversation) =>
+    messages
+      .filter(({ conversationId }) => conversationId === conversation.id)
+      .map((message) => ({ conversation, message })),
+  );
+}
+
+export async function lockMessage(transaction: Transaction, messageId: string): Promise<LockedMessage | undefined> {
+  const [lockedMessage] = await lockMessages(transaction, [messageId]);
+  return lockedMessage;
 }
 
 export async function lockProviderMessage(
@@ -88,7 +98,7 @@ async function refreshQuotingMessages(transaction: Transaction, quotedMessageId:
   await publishChanges(transaction, quotingMessages.map(createMessageChange));
 }
 
-function createMessageChange({
+export function createMessageChange({
   id,
   workspaceId,
   conversationId,

@@ -1,8 +1,12 @@
 import { sequenceSchema, type Message, type MessageHistoryQuery, type Page } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import { InvalidRequestError } from '../../http/api-errors';
-import { getAuthorizedConversation, type WorkspaceViewer } from '../conversations/conversation-access';
-import { loadMessageDetails, messageColumns } from './load-messages';
+import {
+  createVisibilityPredicate,
+  getAuthorizedConversation,
+  type WorkspaceViewer,
+} from '../conversations/conversation-access';
+import { loadMessages } from './load-messages';
 
 const FIRST_SEQUENCE = 1;
 
@@ -13,20 +17,24 @@ export async function listMessages(
   { limit, cursor, before = cursor }: MessageHistoryQuery,
 ): Promise<Page<Message>> {
   const { database } = context;
-  await getAuthorizedConversation(database, viewer, conversationId);
-
-  let query = database.selectFrom('messages').select(messageColumns).where('conversationId', '=', conversationId);
+  const visibleConversationId = database
+    .selectFrom('conversations')
+    .select('id')
+    .where('id', '=', conversationId)
+    .where(createVisibilityPredicate(viewer));
+  let query = database.selectFrom('messages').where('conversationId', '=', visibleConversationId);
   if (before !== undefined) {
     query = query.where('sequence', '<', parseSequenceCursor(before));
   }
-  const rows = await query.orderBy('sequence', 'desc').limit(limit).execute();
+  const items = await loadMessages(context, query.orderBy('sequence', 'desc').limit(limit));
+  if (items.length === 0) {
+    // This distinguishes an empty page from a conversation that is missing or not visible.
+    await getAuthorizedConversation(database, viewer, conversationId);
+  }
 
-  // Sequences have no gaps, so the oldest row of the page shows whether another page exists.
-  const oldestSequence = rows.at(-1)?.sequence ?? FIRST_SEQUENCE;
-  return {
-    items: await loadMessageDetails(context, rows),
-    nextCursor: oldestSequence === FIRST_SEQUENCE ? null : String(oldestSequence),
-  };
+  // Sequences have no gaps, so the oldest message of the page shows whether another page exists.
+  const oldestSequence = items.at(-1)?.sequence ?? FIRST_SEQUENCE;
+  return { items, nextCursor: oldestSequence === FIRST_SEQUENCE ? null : String(oldestSequence) };
 }
 
 function parseSequenceCursor(cursor: string): number {

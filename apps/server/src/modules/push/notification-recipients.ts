@@ -1,15 +1,18 @@
-import { canViewConversation, type NotificationType, type UpdateMembershipRequest } from '@inbox/domain';
-import { sql } from 'kysely';
+import { canViewConversation, type NotificationType, type UpdateMembershipRequest, type Viewer } from '@inbox/domain';
 import type { Database } from '../../database/database';
 import type { DeviceRow } from '../../database/tables/accounts';
 import { selectActiveMemberships } from '../workspaces/memberships';
-import type { NotificationSubject } from './notification-subject';
-import type { NotificationJob } from './notify-members';
+import type { ResolvedNotification } from './notification-subject';
 
-export type RecipientDevice = DeviceRow & { userId: string };
+type NotificationSetting = keyof UpdateMembershipRequest;
+
+/** A device, with one membership of its user. */
+export interface MemberDevice extends DeviceRow, Viewer, Record<NotificationSetting, boolean> {
+  workspaceId: string;
+}
 
 /** A mention or a failed send concerns one member personally, so no setting disables it. */
-const settingByType: Record<NotificationType, keyof UpdateMembershipRequest | null> = {
+const settingByType: Record<NotificationType, NotificationSetting | null> = {
   new_message: 'notifyNewMessage',
   bot_handoff: 'notifyNewMessage',
   window_closing: 'notifyNewMessage',
@@ -19,36 +22,34 @@ const settingByType: Record<NotificationType, keyof UpdateMembershipRequest | nu
   send_failed: null,
 };
 
-export async function listRecipientDevices(
-  database: Database,
-  job: NotificationJob,
-  subject: NotificationSubject,
-): Promise<RecipientDevice[]> {
-  let query = selectActiveMemberships(database)
+export async function listMemberDevices(database: Database, workspaceIds: string[]): Promise<MemberDevice[]> {
+  return selectActiveMemberships(database)
     .innerJoin('workspaces', 'workspaces.id', 'memberships.workspaceId')
     .innerJoin('authSessions', 'authSessions.userId', 'memberships.userId')
     .innerJoin('deviceTokens', 'deviceTokens.authSessionId', 'authSessions.id')
     .selectAll('deviceTokens')
-    .select(['memberships.userId', 'role', 'agentVisibility', 'notifyNewMessage', 'notifyAssigned'])
-    .where('workspaceId', '=', subject.workspaceId);
-  const addressedUserIds = getAddressedUserIds(job, subject);
-  if (addressedUserIds !== null) {
-    query = query.where(sql<boolean>`memberships.user_id = any(${addressedUserIds})`);
-  }
-  const devices = await query.execute();
-
-  const setting = settingByType[job.type];
-  return devices
-    .filter((device) => device.userId !== job.actorUserId && canViewConversation(device, subject))
-    .filter((device) => setting === null || device[setting])
-    .filter((device) => job.retry === undefined || device.authSessionId === job.retry.authSessionId);
+    .select(['workspaceId', 'memberships.userId', 'role', 'agentVisibility', 'notifyNewMessage', 'notifyAssigned'])
+    .where('workspaceId', 'in', workspaceIds)
+    .execute();
 }
 
-/** Returns null when the notification is for every member. */
-function getAddressedUserIds(job: NotificationJob, { assigneeId }: NotificationSubject): string[] | null {
+export function isRecipient(device: MemberDevice, { notification, subject }: ResolvedNotification): boolean {
+  const { type, actorUserId, retry } = notification;
+  const setting = settingByType[type];
+  return (
+    device.workspaceId === subject.workspaceId &&
+    isAddressedTo(device.userId, { notification, subject }) &&
+    device.userId !== actorUserId &&
+    canViewConversation(device, subject) &&
+    (setting === null || device[setting]) &&
+    (retry === undefined || device.authSessionId === retry.authSessionId)
+  );
+}
+
+function isAddressedTo(userId: string, { notification, subject: { assigneeId } }: ResolvedNotification): boolean {
   // The conversation may have been reassigned since the job was enqueued.
-  if (job.type === 'assigned') {
-    return assigneeId === null ? [] : [assigneeId];
+  if (notification.type === 'assigned') {
+    return userId === assigneeId;
   }
-  return job.recipientUserIds ?? (assigneeId === null ? null : [assigneeId]);
+  return notification.recipientUserIds?.includes(userId) ?? (assigneeId === null || userId === assigneeId);
 }

@@ -1,4 +1,4 @@
-import { clientFrameSchema, type ClientFrame, type Presence } from '@inbox/domain';
+import { clientFrameSchema, idSchema, type ClientFrame, type Presence } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
 import { InvalidRequestError, ServiceUnavailableError } from '../../http/api-errors';
@@ -25,7 +25,8 @@ export function handleMemberSocket(
   let viewedConversationId: string | null = null;
 
   async function subscribeMember(channel: string, accessToken: string): Promise<void> {
-    const member = await authenticateMember(context, accessToken, channel.slice(WORKSPACE_CHANNEL_PREFIX.length));
+    const workspaceId = idSchema.parse(channel.slice(WORKSPACE_CHANNEL_PREFIX.length));
+    const member = await authenticateMember(context, accessToken, workspaceId);
     if (!changeListener.isConnected) {
       throw new ServiceUnavailableError('service_unavailable', 'The LISTEN connection is not established');
     }

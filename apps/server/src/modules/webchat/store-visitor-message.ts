@@ -2,7 +2,7 @@ import type { SendVisitorMessageRequest, VisitorMessage } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import { NotFoundError } from '../../http/api-errors';
 import { runIngestTransaction } from '../inbound/ingest-transaction';
-import { storeCustomerMessage } from '../inbound/store-messages';
+import { storeCustomerMessages } from '../inbound/messages/store-messages';
 import { attachUpload } from '../media/attachments';
 import { formatProviderMessageId } from './provider-message-ids';
 import { getCustomerIdentity } from './visitor-conversation';
@@ -19,12 +19,14 @@ export async function storeVisitorMessage(
   const providerMessageId = formatProviderMessageId(visitor.id, request.clientId);
 
   await runIngestTransaction(context, channel, async (scope) => {
-    const messageId = await storeCustomerMessage(scope, {
-      type: 'message',
-      customer: { ...request.profile, ...getCustomerIdentity(visitor) },
-      message: { providerMessageId, kind: request.kind, body: request.kind === 'text' ? request.body : undefined },
-    });
-    if (request.kind !== 'text') {
+    const [messageId] = await storeCustomerMessages(scope, [
+      {
+        type: 'message',
+        customer: { ...request.profile, ...getCustomerIdentity(visitor) },
+        message: { providerMessageId, kind: request.kind, body: request.kind === 'text' ? request.body : undefined },
+      },
+    ]);
+    if (messageId !== undefined && request.kind !== 'text') {
       await attachUpload(scope.transaction, {
         messageId,
         mediaId: request.mediaId,

@@ -2,7 +2,7 @@ import type { VisitorReceipt } from '@inbox/domain';
 import { sql } from 'kysely';
 import type { CustomerIdentity } from '../../channels/channel-adapter';
 import type { Database } from '../../database/database';
-import { applyDeliveryWatermark } from '../delivery/delivery-status';
+import { applyDeliveryWatermark } from '../delivery/delivery-receipts';
 import { lockCustomer } from '../inbound/customers/customer-conversations';
 import type { Visitor } from './visitor-sessions';
 

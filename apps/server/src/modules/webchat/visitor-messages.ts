@@ -16,7 +16,7 @@ import type { ServerContext } from '../../context';
 import type { Database, Tables } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/pagination';
 import type { MessageRow } from '../../database/tables/conversations';
-import { loadAttachments } from '../media/attachments';
+import { attachmentsExpression, toMedia } from '../media/attachments';
 import { createSignedMediaUrl } from '../media/media-urls';
 import { parseClientId } from './provider-message-ids';
 import { findConversationIds, getStaffReadSequence } from './visitor-conversation';
@@ -65,18 +65,17 @@ export async function listVisitorMessages(
 export async function loadVisitorMessages(context: ServerContext, query: MessageQuery): Promise<VisitorMessage[]> {
   const { database, configuration } = context;
   const rows = await database
-    .selectFrom(query.as('message'))
-    .leftJoin(selectVisibleMessages(database).as('quoted'), 'quoted.id', 'message.replyToId')
-    .leftJoin('users', 'users.id', 'message.senderUserId')
-    .selectAll('message')
+    .selectFrom(query.as('messages'))
+    .leftJoin(selectVisibleMessages(database).as('quoted'), 'quoted.id', 'messages.replyToId')
+    .leftJoin('users', 'users.id', 'messages.senderUserId')
+    .selectAll('messages')
     .select(['users.displayName', 'quoted.id as quotedId', 'quoted.body as quotedBody'])
-    .orderBy('message.sequence', 'desc')
+    .select(attachmentsExpression.as('attachments'))
+    .orderBy('messages.sequence', 'desc')
     .execute();
-  const mediaMessageIds = rows.filter(({ kind }) => kind !== 'text').map(({ id }) => id);
-  const attachmentsByMessageId = await loadAttachments(database, configuration, mediaMessageIds);
 
   return rows.map((row) => {
-    const media = attachmentsByMessageId.get(row.id)?.[0];
+    const attachment = row.attachments?.[0];
     return {
       id: row.id,
       clientId: parseClientId(row.providerMessageId),
@@ -85,7 +84,7 @@ export async function loadVisitorMessages(context: ServerContext, query: Message
       senderName: row.displayName === null ? null : getFirstName(row.displayName),
       body: row.body,
       choices: row.content?.type === 'choices' ? row.content.labels : [],
-      attachment: media === undefined ? null : toVisitorAttachment(context, media),
+      attachment: attachment === undefined ? null : toVisitorAttachment(context, toMedia(configuration, attachment)),
       quote: row.quotedId === null ? null : { body: row.quotedBody },
       isEdited: row.editedAt !== null,
       createdAt: row.createdAt.toISOString(),

@@ -2,7 +2,8 @@ import type { Role } from '@inbox/domain';
 import type { SelectQueryBuilder, Updateable } from 'kysely';
 import type { Database, Tables, Transaction } from '../../database/database';
 import { ConflictError } from '../../http/api-errors';
-import { unassignMemberConversations, type ChangeSource } from '../conversations/conversation-changes';
+import { unassignMemberConversations } from '../conversations/actions/bulk-unassign';
+import type { ChangeSource } from '../conversations/conversation-changes';
 import { markClosedConversationsRead } from '../conversations/read-states/bulk-read';
 import { publishChanges } from '../realtime/publish-changes';
 
@@ -66,16 +67,16 @@ export async function changeRole(transaction: Transaction, member: MembershipKey
 export async function removeMembership(
   transaction: Transaction,
   member: MembershipKey,
-  source: ChangeSource,
+  { actorUserId, now }: ChangeSource,
 ): Promise<void> {
   const { workspaceId, userId } = member;
-  await updateMembership(transaction, member, { removedAt: source.now });
+  await updateMembership(transaction, member, { removedAt: now });
   // Published first, so that the member's sockets close before the conversation events reach them.
   await publishChanges(transaction, [
     { type: 'membership.removed', workspaceId, userId },
     { type: 'resource.changed', workspaceId, resource: 'members' },
   ]);
-  await unassignMemberConversations(transaction, { workspaceId, userId, ...source });
+  await unassignMemberConversations(transaction, { workspaceId, userId, actorUserId }, now);
 }
 
 export async function updateMembership(

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { createTestChannel } from '../../../../test/channel-fixtures';
+import { insertTestConversations } from '../../../../test/conversation-fixtures';
 import { subscribeSocket } from '../../../../test/socket-client';
 import { setUpTestServer } from '../../../../test/test-server';
 import { createTestWorkspace } from '../../../../test/test-workspace';
@@ -12,19 +12,9 @@ const server = await setUpTestServer();
 async function createWorkspaceWithTwoBatches() {
   const { workspaceId, agent } = await createTestWorkspace(server);
   const channel = await createTestChannel(server, workspaceId);
-  await sql`
-    with customers as (
-      select gen_random_uuid() as id, case when number <= 2 then 'open' else 'resolved' end as status
-      from generate_series(1, ${BULK_READ_BATCH_SIZE + 10}) as number
-    ), inserted_contacts as (
-      insert into contacts (id, workspace_id, name, normalized_name) select id, ${workspaceId}, '', '' from customers
-    ), inserted_identities as (
-      insert into contact_channels (id, contact_id, channel_id, external_user_id)
-      select id, id, ${channel.id}, id from customers
-    )
-    insert into conversations (workspace_id, channel_id, contact_id, contact_channel_id, status, last_message_at, inbound_count)
-    select ${workspaceId}, ${channel.id}, id, id, status, now(), 1 from customers
-  `.execute(server.database);
+  const lastMessageAt = server.clock.now();
+  await insertTestConversations(server, channel, 2, { lastMessageAt, status: 'open' });
+  await insertTestConversations(server, channel, BULK_READ_BATCH_SIZE + 8, { lastMessageAt, status: 'resolved' });
 
   async function getUnreadCount() {
     await server.waitForJobs();

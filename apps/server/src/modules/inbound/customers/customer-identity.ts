@@ -7,29 +7,29 @@ import { appendSystemMessage } from '../../messages/append-message';
 import { findUnusedPhone } from './customer-contacts';
 import { lockCustomer, type CustomerRecord } from './customer-conversations';
 
-/** Stores the identifiers that a provider reported for the recipient of a message. */
-export async function recordResolvedIdentity(
+/** Stores the identifiers of `current` that `identity` does not have. Returns true when it stored a phone number. */
+export async function storeNewIdentifiers(
   database: Database,
-  contactChannelId: string,
-  recipient: CustomerIdentity,
-): Promise<void> {
-  await storeIdentifier(database, contactChannelId, 'externalUserId', recipient.externalUserId);
-  await storeIdentifier(database, contactChannelId, 'externalPhone', recipient.externalPhone);
+  identity: CustomerIdentity & { id: string },
+  current: CustomerIdentity,
+): Promise<boolean> {
+  if (current.externalUserId !== identity.externalUserId) {
+    await storeIdentifier(database, identity.id, 'externalUserId', current.externalUserId);
+  }
+  return (
+    current.externalPhone !== identity.externalPhone &&
+    storeIdentifier(database, identity.id, 'externalPhone', current.externalPhone)
+  );
 }
 
-/** Stores the identifiers of `current` that are new. Returns true when the phone number has changed. */
+/** Updates the customer's identity and contact. Returns true when the phone number has changed. */
 export async function updateIdentifiers(
   transaction: Transaction,
   { contact, identity }: CustomerRecord,
   current: CustomerIdentity,
   now: Date,
 ): Promise<boolean> {
-  if (current.externalUserId !== identity.externalUserId) {
-    await storeIdentifier(transaction, identity.id, 'externalUserId', current.externalUserId);
-  }
-  const hasNewPhone =
-    current.externalPhone !== identity.externalPhone &&
-    (await storeIdentifier(transaction, identity.id, 'externalPhone', current.externalPhone));
+  const hasNewPhone = await storeNewIdentifiers(transaction, identity, current);
   if (!hasNewPhone) {
     return false;
   }

@@ -1,5 +1,7 @@
+import { uniq } from 'es-toolkit/array';
 import { sql } from 'kysely';
-import { getCredential, type ConnectedChannel } from '../../../channels/channel-adapter';
+import { batchCalls } from '../../../batch-calls';
+import { getCredential } from '../../../channels/channel-adapter';
 import { splitMetaWebhook, type WebhookSection } from '../../../channels/meta/split-webhook';
 import { computeHmac, matchesSecret } from '../../../channels/signatures';
 import type { ServerContext } from '../../../context';
@@ -12,9 +14,11 @@ import { parseWebhookBody } from './webhook-body';
 const SIGNATURE_PATTERN = /^sha256=([0-9a-f]{64})$/;
 
 interface Recipient {
-  channel: ConnectedChannel;
+  row: ChannelRow;
   sections: WebhookSection[];
 }
+
+const findRecipients = batchCalls(findRecipientLists);
 
 /**
  * Stores each item in the channels that it is addressed to and whose own `appSecret` verifies the body.
@@ -31,9 +35,9 @@ export async function receiveMetaWebhook(
   }
 
   const recipients = await findRecipients(context, splitMetaWebhook(parseWebhookBody(rawBody)));
-  const verifiedRecipients = recipients.filter(({ channel }) =>
-    matchesSecret(signature, computeHmac(getCredential(channel, 'appSecret'), rawBody)),
-  );
+  const verifiedRecipients = recipients
+    .map(({ row, sections }) => ({ channel: toConnectedChannel(context.configuration, row), sections }))
+    .filter(({ channel }) => matchesSecret(signature, computeHmac(getCredential(channel, 'appSecret'), rawBody)));
   if (recipients.length > 0 && verifiedRecipients.length === 0) {
     throw new UnauthorizedError('invalid_signature', 'X-Hub-Signature-256 does not match the appSecret of the channel');
   }
@@ -44,22 +48,23 @@ export async function receiveMetaWebhook(
   }
 }
 
-/** The same provider account can be a channel in several workspaces. */
-async function findRecipients(
-  { configuration, database }: ServerContext,
-  sections: WebhookSection[],
-): Promise<Recipient[]> {
-  const recipientIds = [...new Set(sections.map(({ recipientId }) => recipientId))];
+/** The same provider account can be a channel in several workspaces. Returns the recipients of each webhook. */
+async function findRecipientLists(
+  { database }: ServerContext,
+  sectionLists: readonly WebhookSection[][],
+): Promise<Recipient[][]> {
+  const recipientIds = uniq(sectionLists.flat().map(({ recipientId }) => recipientId));
   const rows = await database
     .selectFrom('channels')
     .selectAll()
     .where(sql<boolean>`external_id = any(${recipientIds}) or business_account_id = any(${recipientIds})`)
     .execute();
 
-  return rows.flatMap((row) => {
-    const ownSections = sections.filter((section) => isAddressedTo(section, row));
-    return ownSections.length === 0 ? [] : { channel: toConnectedChannel(configuration, row), sections: ownSections };
-  });
+  return sectionLists.map((sections) =>
+    rows
+      .map((row) => ({ row, sections: sections.filter((section) => isAddressedTo(section, row)) }))
+      .filter((recipient) => recipient.sections.length > 0),
+  );
 }
 
 function isAddressedTo({ channelType, recipientColumn, recipientId }: WebhookSection, row: ChannelRow): boolean {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { setUpSimulatedChannels } from '../../../test/simulated-channels';
-import { createWhatsAppMessage, createWhatsAppWebhook } from '../../../test/webhook-fixtures';
+import { setUpSimulatedChannels } from '../../../../test/simulated-channels';
+import { createWhatsAppMessage, createWhatsAppWebhook } from '../../../../test/webhook-fixtures';
 
 const { server, createInbox } = await setUpSimulatedChannels();
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { setUpSimulatedChannels } from '../../../test/simulated-channels';
+import { setUpSimulatedChannels } from '../../../../test/simulated-channels';
 
 const { server, createInbox } = await setUpSimulatedChannels();
 

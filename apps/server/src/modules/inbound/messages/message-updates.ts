@@ -1,13 +1,13 @@
 import { idSchema } from '@inbox/domain';
 import { z } from 'zod';
-import { messageUpdateEventSchema, type MessageUpdateEvent } from '../../channels/inbound-event';
-import type { ServerContext } from '../../context';
-import type { Transaction } from '../../database/database';
-import type { MessageRow } from '../../database/tables/conversations';
-import { enqueueJob } from '../../jobs/job-queue';
-import { eraseAttachments } from '../media/attachments';
-import { lockProviderMessage, updateMessage, type MessageChanges } from '../messages/message-changes';
-import { resolveEventTime } from './ingest-transaction';
+import { messageUpdateEventSchema, type MessageUpdateEvent } from '../../../channels/inbound-event';
+import type { ServerContext } from '../../../context';
+import type { Transaction } from '../../../database/database';
+import type { MessageRow } from '../../../database/tables/conversations';
+import { enqueueJob } from '../../../jobs/job-queue';
+import { eraseAttachments } from '../../media/attachments';
+import { lockProviderMessage, updateMessage, type MessageChanges } from '../../messages/message-changes';
+import { resolveEventTime } from '../ingest-transaction';
 
 export const DEFERRED_UPDATE_JOB = 'apply_deferred_message_update';
 const DEFERRAL_DELAYS_MS = [2000, 30_000, 600_000, 7_200_000];
