@@ -1,12 +1,21 @@
+import type { Language } from '@inbox/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import type { ConversationOverrides } from './factories';
+import type { FakeApi } from './fake-api';
+import { renderApp } from './render-app';
 
-export function findRow() {
-  return screen.findByTestId('conversation-row');
+/** Longer than the distance that triggers a row's action. */
+export const SWIPE_DISTANCE = 120;
+
+export async function renderOneRow(fakeApi: FakeApi, overrides: ConversationOverrides = {}, language?: Language) {
+  const { id } = fakeApi.addConversation(overrides);
+  const app = await renderApp(fakeApi, { language });
+  return { ...app, id, row: await screen.findByTestId('conversation-row') };
 }
 
-/** `expectedTexts` holds a part of each row's text, in the order of the first render. */
+/** `expectedTexts` holds a part of each row's text, from top to bottom. */
 export function waitForRows(...expectedTexts: string[]) {
   return waitFor(() => {
     const rows = screen.queryAllByTestId('conversation-row');

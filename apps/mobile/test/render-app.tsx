@@ -10,6 +10,7 @@ import { signIn } from '../src/store/auth/auth-thunks';
 import { createStore } from '../src/store/create-store';
 import { preferencesChanged } from '../src/store/preferences/preferences-slice';
 import { serverApi } from '../src/store/server-api';
+import type { AppStore } from '../src/store/store-types';
 import { workspaceSelected } from '../src/store/workspaces/workspaces-slice';
 import { PASSWORD, SERVER_URL, type FakeApi } from './fake-api';
 import { createFakeDevice, type FakeDevice } from './fake-device';
@@ -69,10 +70,12 @@ export async function renderApp(fakeApi: FakeApi, options: RenderAppOptions = {}
   stopRunningApp = () => {
     unmount();
     stopStore();
-    // Cancels the cache expiry timers, which would keep Jest from exiting.
-    store.dispatch(serverApi.util.resetApiState());
   };
   // Applies the results of the device calls that the first render started.
   await act(() => Promise.resolve());
   return { device, store };
+}
+
+export function waitForQueries(store: AppStore) {
+  return act(() => Promise.all(store.dispatch(serverApi.util.getRunningQueriesThunk())));
 }

@@ -1,8 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
+import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 
-// The default of one second is too short for a full screen on a loaded machine.
-configure({ asyncUtilTimeout: 15_000 });
+// Measured on the fake clock. It covers two retries with backoff, and is shorter than the app's own timeouts.
+configure({ asyncUtilTimeout: 5000 });
+
+// React captures a stack trace for every element, which is slow at Jest's default of 100 frames.
+Error.stackTraceLimit = 10;
+
+const consoleErrors = [];
+console.error = (...values) => consoleErrors.push(format(...values));
+
+beforeEach(() => jest.clearAllTimers());
+afterEach(() => expect(consoleErrors.splice(0)).toEqual([]));
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
@@ -21,12 +31,3 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('@gorhom/bottom-sheet'),
   BottomSheetScrollView: require('react-native').ScrollView,
 }));
-
-// VirtualizedList sets its state from a timer after every render, which can fire between two `act` scopes.
-const logError = console.error;
-console.error = (message, ...values) => {
-  const isListTimerWarning = String(message).includes('not wrapped in act') && values[0] === 'VirtualizedList';
-  if (!isListTimerWarning) {
-    logError(message, ...values);
-  }
-};

@@ -1,4 +1,4 @@
-import { http } from 'msw';
+import { http, HttpResponse } from 'msw';
 import { SERVER_URL, type FakeApi } from './fake-api';
 import { createEmptyResponse } from './fake-server/responses';
 
@@ -21,4 +21,17 @@ export function stubRoute(
     }),
   );
   return requestBodies;
+}
+
+export function stubList(fakeApi: FakeApi, path: string, items: unknown[]) {
+  stubRoute(fakeApi, 'get', path, () => HttpResponse.json({ items, nextCursor: null }));
+}
+
+/** Answers a route below a conversation by applying `changes` to that conversation. */
+export function stubConversationChange(fakeApi: FakeApi, method: Method, path: string, changes: object) {
+  fakeApi.use(
+    http[method](`${SERVER_URL}/conversations/:id${path}`, ({ params }) =>
+      HttpResponse.json(fakeApi.updateConversation(params.id, changes)),
+    ),
+  );
 }

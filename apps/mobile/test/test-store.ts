@@ -1,11 +1,11 @@
-import { waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { signIn } from '../src/store/auth/auth-thunks';
 import { selectConversation, selectInboxConversationIds } from '../src/store/conversations/conversation-selectors';
 import { createStore } from '../src/store/create-store';
-import { refreshThread } from '../src/store/messages/message-thunks';
+import { refreshThread } from '../src/store/messages/thread-thunks';
 import { selectThread, threadOpened } from '../src/store/messages/messages-slice';
 import { syncWithServer } from '../src/store/sync/sync-thunks';
+import type { ConversationOverrides } from './factories';
 import { PASSWORD, SERVER_URL, type FakeApi } from './fake-api';
 import { createFakeDevice } from './fake-device';
 
@@ -17,11 +17,6 @@ export function stopStores() {
 }
 
 afterEach(stopStores);
-
-/** Retries `assertion` until it passes. */
-export function waitUntil(assertion: () => void) {
-  return waitFor(assertion, { timeout: 20_000, interval: 10 });
-}
 
 export function setAppState(appState: AppStateStatus) {
   jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(appState));
@@ -66,4 +61,11 @@ export async function startSignedInStore(fakeApi: FakeApi) {
   const app = await startStore(fakeApi);
   await app.signIn();
   return app;
+}
+
+export async function startWithConversation(fakeApi: FakeApi, overrides?: ConversationOverrides) {
+  const conversation = fakeApi.addConversation(overrides);
+  const app = await startSignedInStore(fakeApi);
+  const getCachedConversation = () => app.select(selectConversation, conversation.id);
+  return { app, conversation, id: conversation.id, getCachedConversation };
 }

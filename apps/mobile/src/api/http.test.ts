@@ -5,11 +5,8 @@ import { parseResponse, sendHttpRequest } from './http';
 
 const fakeApi = setUpFakeApi();
 
-afterEach(() => jest.useRealTimers());
-
 describe('sendHttpRequest', () => {
   it('rejects with timeout after 15 seconds', async () => {
-    jest.useFakeTimers();
     // msw turns an aborted request into a 500 response under Jest, so this test replaces `fetch` itself.
     jest
       .spyOn(globalThis, 'fetch')

@@ -1,13 +1,6 @@
 import { SERVER_URL, WORKSPACE_ID } from '../../test/factories';
 import { createFakeServer } from '../../test/fake-server/fake-server';
-import { getBackoffDelayMs } from './backoff';
 import { RealtimeClient } from './realtime-client';
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  jest.useRealTimers();
-  jest.restoreAllMocks();
-});
 
 async function connectClient() {
   const server = createFakeServer();
@@ -65,16 +58,4 @@ it('does not reconnect after disconnect', async () => {
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(server.sockets).toHaveLength(1);
-});
-
-it.each([
-  [0, 0, 500],
-  [0, 1, 1000],
-  [3, 1, 8000],
-  [2000, 0, 15_000],
-  [2000, 1, 30_000],
-])('delays retryIndex=%i with random=%i by %i ms', (retryIndex, random, expectedDelayMs) => {
-  jest.spyOn(Math, 'random').mockReturnValueOnce(random);
-
-  expect(getBackoffDelayMs(retryIndex)).toBe(expectedDelayMs);
 });

@@ -51,7 +51,7 @@ export class RealtimeClient {
 
   sendHeartbeat(): void {
     if (this.isSubscribed) {
-      this.expectResponse();
+      this.startResponseTimer();
       this.sendFrame({ type: 'ping' });
     }
   }
@@ -59,7 +59,7 @@ export class RealtimeClient {
   private openSocket({ session, workspaceId }: RealtimeSubscription): void {
     const socket = this.createSocket(`${session.serverUrl.replace(/^http/, 'ws')}/ws`);
     this.socket = socket;
-    this.expectResponse();
+    this.startResponseTimer();
 
     socket.onopen = () => {
       const frame: ClientFrame = { type: 'subscribe', channel: `ws:${workspaceId}`, accessToken: session.accessToken };
@@ -79,8 +79,8 @@ export class RealtimeClient {
     this.subscription?.onFrame(frame);
   }
 
-  /** A mobile network can drop a connection without a close event, so silence counts as a disconnect. */
-  private expectResponse(): void {
+  /** A mobile network can drop a connection without a close event, so a response timeout counts as a disconnect. */
+  private startResponseTimer(): void {
     this.responseTimer ??= setTimeout(() => this.scheduleReconnect(null), RESPONSE_TIMEOUT_MS);
   }
 

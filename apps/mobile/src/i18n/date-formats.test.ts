@@ -51,6 +51,6 @@ it.each([
   [0, '0:00'],
   [24.9, '0:24'],
   [300, '5:00'],
-])('formats %d seconds as %s', (durationSeconds, expected) => {
-  expect(formatDuration(durationSeconds)).toBe(expected);
+])('formats %d seconds as %s', (durationSec, expected) => {
+  expect(formatDuration(durationSec)).toBe(expected);
 });

@@ -87,8 +87,8 @@ export function formatTimeAgo(date: DateInput, now: DateInput, language: Languag
 }
 
 /** "0:24". */
-export function formatDuration(durationSeconds: number): string {
-  const minutes = Math.floor(durationSeconds / SECONDS_PER_MINUTE);
-  const seconds = Math.floor(durationSeconds % SECONDS_PER_MINUTE);
+export function formatDuration(durationSec: number): string {
+  const minutes = Math.floor(durationSec / SECONDS_PER_MINUTE);
+  const seconds = Math.floor(durationSec % SECONDS_PER_MINUTE);
   return `${minutes}:${String(seconds).padStart(2, '0')}`;
 }

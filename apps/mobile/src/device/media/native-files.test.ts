@@ -16,7 +16,6 @@ const cacheEntry = { cacheKey: 'media-1', fileName: 'invoice.pdf' };
 
 afterEach(async () => {
   jest.restoreAllMocks();
-  jest.useRealTimers();
   await nativeFiles.clearCache();
 });
 
@@ -81,7 +80,6 @@ describe('uploadAttachment', () => {
   /** Returns the options of a native upload that never completes. */
   async function startUpload(signal) {
     const attachment = await storePhoto();
-    jest.useFakeTimers();
     const upload = jest.spyOn(File.prototype, 'upload').mockReturnValue(new Promise(() => undefined));
     nativeFiles.uploadAttachment(attachment, { ...request, signal });
     return upload.mock.lastCall[1];

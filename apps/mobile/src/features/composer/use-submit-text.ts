@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useAppDispatch } from '../../store/hooks';
 import { editMessage } from '../../store/messages/message-thunks';
 import { useServerAction } from '../requests/use-server-action';
@@ -13,8 +14,13 @@ export function useSubmitText(
 ): (body: string) => void {
   const dispatch = useAppDispatch();
   const runServerAction = useServerAction();
-  const enqueue = useEnqueueMessage(conversation.id);
+  const enqueueMessage = useEnqueueMessage(conversation.id);
   const mentionableMembers = useMentionableMembers(conversation);
+  const currentModeRef = useRef(mode);
+
+  useEffect(() => {
+    currentModeRef.current = mode;
+  }, [mode]);
 
   function resetComposer(): void {
     clearText();
@@ -24,18 +30,24 @@ export function useSubmitText(
   return (body) => {
     switch (mode.type) {
       case 'reply':
-        enqueue({ kind: 'text', body, replyTo: mode.quote }, resetComposer);
+        enqueueMessage({ kind: 'text', body, replyTo: mode.quote }, resetComposer);
         break;
       case 'note':
         // The composer stays in note mode, so that a second note cannot reach the customer by mistake.
-        enqueue({ kind: 'note', body, mentionedUserIds: findMentionedUserIds(body, mentionableMembers) }, clearText);
+        enqueueMessage(
+          { kind: 'note', body, mentionedUserIds: findMentionedUserIds(body, mentionableMembers) },
+          clearText,
+        );
         break;
       case 'edit':
         runServerAction(async () => {
           if (body !== mode.message.body) {
             await dispatch(editMessage(mode.message.id, body));
           }
-          resetComposer();
+          // During a slow request the user can start a note, which must not turn into a reply.
+          if (currentModeRef.current === mode) {
+            resetComposer();
+          }
         });
         break;
     }

@@ -4,7 +4,8 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { hasErrorCode } from '../../api/api-error';
-import { selectListedContact, useGetContactQuery } from '../../store/contacts/contacts-api';
+import { selectListedContact } from '../../store/contacts/contact-cache';
+import { useGetContactQuery } from '../../store/contacts/contacts-api';
 import type { RootState } from '../../store/store-types';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { NavigationHeader } from '../../ui/layout/headers';
@@ -24,7 +25,7 @@ export function ContactLoader({ contactId, component: Content }: ContactLoaderPr
   const store = useStore<RootState>();
   const [listedContact] = useState(() => selectListedContact(store.getState(), contactId));
   const { currentData: contact = listedContact, error, isFetching, refetch } = useGetContactQuery(contactId);
-  const isMissing = hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_request');
+  const isMissing = contact === null || hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_request');
 
   if (contact && !isMissing) {
     return <Content contact={contact} />;

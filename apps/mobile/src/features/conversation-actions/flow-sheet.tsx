@@ -10,7 +10,7 @@ import { Sheet } from '../../ui/sheets/sheet';
 import { SheetDescription } from '../../ui/sheets/sheet-texts';
 import { ListQueryFallback } from '../requests/list-query-fallback';
 import { useServerAction } from '../requests/use-server-action';
-import { startFlowRun, useGetFlowsQuery } from './conversation-requests';
+import { startFlowRun, useGetFlowsQuery } from './flow-requests';
 import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
 
 export function FlowSheet({ isOpen, conversation, onClose }: ConversationSheetProps): ReactNode {

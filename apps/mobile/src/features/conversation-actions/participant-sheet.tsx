@@ -1,6 +1,5 @@
 import { spacing } from '@inbox/design-tokens';
 import type { Conversation } from '@inbox/domain';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,11 +12,12 @@ import { ActionRow } from '../../ui/sheets/action-row';
 import { Sheet } from '../../ui/sheets/sheet';
 import { SHEET_PADDING } from '../../ui/sheets/sheet-parts';
 import { NoMatchText, SheetDescription } from '../../ui/sheets/sheet-texts';
+import { openContact } from '../contacts/contact-navigation';
 import { CONTACT_AVATAR_SIZE, ContactRow } from '../contacts/list/contact-row';
 import { ListQueryFallback } from '../requests/list-query-fallback';
 import { useServerAction } from '../requests/use-server-action';
 import { useDebouncedSearch } from '../search/use-debounced-search';
-import { addParticipant, removeParticipant } from './conversation-requests';
+import { addParticipant, removeParticipant } from './participant-requests';
 import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
 
 export function ParticipantSheet({ isOpen, conversation, onClose }: ConversationSheetProps): ReactNode {
@@ -36,9 +36,9 @@ function ParticipantList({ conversation, onClose }: ConversationSheetContentProp
   const dispatch = useAppDispatch();
   const runServerAction = useServerAction();
 
-  function openContact(contactId: string): void {
+  function handlePress(contactId: string): void {
     onClose();
-    router.push(`/contacts/${contactId}`);
+    openContact(contactId);
   }
 
   return conversation.participants.map(({ id, name }) => (
@@ -46,7 +46,7 @@ function ParticipantList({ conversation, onClose }: ConversationSheetContentProp
       <ActionRow
         label={name || t('conversation:unnamedContact')}
         leading={<Avatar id={id} name={name} size={CONTACT_AVATAR_SIZE} />}
-        onPress={() => openContact(id)}
+        onPress={() => handlePress(id)}
         style={styles.participantRow}
       />
       <TextButton

@@ -1,15 +1,12 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http } from 'msw';
-import { IGNORE_BIDI_MARKS } from '../../../test/conversation-screen';
 import { createDeferred } from '../../../test/deferred';
-import { COLLEAGUE_ID, createMedia, getTimeInMinutes } from '../../../test/factories';
+import { getTimeInMinutes } from '../../../test/factories';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
-import { findRow, pullToRefresh, waitForRows } from '../../../test/inbox-screen';
+import { pullToRefresh, renderOneRow, waitForRows } from '../../../test/inbox-screen';
 import { renderApp } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
 import { selectInboxConversationIds } from '../../store/conversations/conversation-selectors';
-import { draftChanged } from '../../store/drafts/drafts-slice';
-import { enqueueMessage } from '../../store/outbox/outbox-thunks';
 import { syncWithServer } from '../../store/sync/sync-thunks';
 import { ConversationSummary } from './row/conversation-summary';
 
@@ -24,118 +21,6 @@ function overrideList(respond) {
   fakeApi.use(http.get(`${SERVER_URL}/conversations`, handler));
   return handler;
 }
-
-async function renderOneRow(overrides?) {
-  const { id } = fakeApi.addConversation(overrides);
-  const app = await renderApp(fakeApi);
-  return { ...app, id, row: await findRow() };
-}
-
-describe('a row', () => {
-  it.each([
-    ['Pending', () => ({ status: 'pending' })],
-    ['Bot', () => ({ botActive: true })],
-    ['Blocked', () => ({ contact: { blocked: true } })],
-    ['Not sent', () => ({ hasFailedMessage: true })],
-    ['+966 50 123 4567', () => ({ contact: { name: '' } })],
-    ['2 h to reply', () => ({ replyWindowExpiresAt: getTimeInMinutes(150) })],
-    ['Waiting 3 days', () => ({ needsReplySince: getTimeInMinutes(-3 * 24 * 60 - 5) })],
-  ])('shows "%s"', async (expectedText, createOverrides) => {
-    const { row } = await renderOneRow(createOverrides());
-
-    expect(row).toHaveTextContent(expectedText, { exact: false });
-  });
-
-  it.each([
-    ['WhatsApp', {}],
-    ['Unassigned', {}],
-    ['Assigned to Omar', { assigneeId: COLLEAGUE_ID }],
-    ['Tracked', { tracked: true }],
-    ['99+ unread', { unreadCount: 140 }],
-  ])('has an indicator labelled "%s"', async (label, overrides) => {
-    const { row } = await renderOneRow(overrides);
-
-    expect(await within(row).findByLabelText(label)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['Voice message · 0:24', { kind: 'voice', attachments: [createMedia({ kind: 'voice', durationSec: 24 })] }],
-    ['This message was unsent', { unsentAt: getTimeInMinutes(0) }],
-    ['Shared content', {}],
-  ])('previews a message without text as "%s"', async (expectedText, message) => {
-    const { id } = await renderOneRow();
-
-    await act(async () => fakeApi.addMessage(id, { ...message, body: null }));
-
-    await waitForRows(expectedText);
-  });
-
-  describe.each(['en', 'ar'])('with the %s interface', (language) => {
-    const orderText = 'طلبك SA-1042 مع Aramex، اتصل على +966 50 123 4567';
-
-    async function renderPreview(body) {
-      fakeApi.addMessage(fakeApi.addConversation().id, { body });
-      await renderApp(fakeApi, { language });
-      return screen.findByText(body, IGNORE_BIDI_MARKS);
-    }
-
-    it.each([orderText, 'iPhone 15 متوفر عندكم؟'])('previews "%s" right to left', async (body) => {
-      expect(await renderPreview(body)).toHaveStyle({ writingDirection: 'rtl' });
-    });
-
-    it('isolates a phone number inside an Arabic preview', async () => {
-      expect(await renderPreview(orderText)).toHaveTextContent('\u2066+966 50 123 4567\u2069', { exact: false });
-    });
-  });
-
-  it('previews a draft', async () => {
-    const { id, store } = await renderOneRow();
-
-    await act(async () => store.dispatch(draftChanged({ conversationId: id, mode: 'reply', text: 'Let me check' })));
-
-    await waitForRows('Draft:Let me check');
-  });
-
-  it('counts down by the server clock when the phone is 3 hours behind', async () => {
-    const { fetch } = globalThis;
-    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (...parameters) => {
-      const response = await fetch(...parameters);
-      response.headers.set('Date', new Date(getTimeInMinutes(180)).toUTCString());
-      return response;
-    });
-
-    const { row } = await renderOneRow({ replyWindowExpiresAt: getTimeInMinutes(180 + 90) });
-    fetchSpy.mockRestore();
-
-    expect(row).toHaveTextContent(/1 h to reply/);
-  });
-});
-
-describe('a message that the server refused', () => {
-  it('marks its row', async () => {
-    const { id, store } = await renderOneRow({ replyWindowExpiresAt: getTimeInMinutes(-5) });
-
-    await act(() => store.dispatch(enqueueMessage(id, { kind: 'text', body: 'On its way' })));
-
-    await waitForRows('Not sent');
-  });
-
-  it('can be copied after its conversation is deleted', async () => {
-    const { id, store, device } = await renderOneRow();
-    await act(async () => {
-      device.network.setOnline(false);
-      await store.dispatch(enqueueMessage(id, { kind: 'text', body: 'On its way' }));
-      fakeApi.removeConversation(id);
-      device.network.setOnline(true);
-    });
-
-    await pressButton('Review');
-    await pressButton(/On its way/);
-    await pressButton('Copy');
-
-    expect(device.clipboard.copyText).toHaveBeenCalledWith('On its way');
-  });
-});
 
 describe('the list', () => {
   it('shows a skeleton until the first response', async () => {
@@ -165,7 +50,7 @@ describe('the list', () => {
   });
 
   it('shows cached rows before any response after a restart', async () => {
-    const { device } = await renderOneRow();
+    const { device } = await renderOneRow(fakeApi);
     overrideList(() => createDeferred().promise);
 
     await renderApp(fakeApi, { device });
@@ -174,7 +59,7 @@ describe('the list', () => {
   });
 
   it('applies a missed change on pull to refresh', async () => {
-    const { id } = await renderOneRow();
+    const { id } = await renderOneRow(fakeApi);
     fakeApi.getSocket().isStalled = true;
     fakeApi.addMessage(id, { body: 'Missed message' });
 
@@ -184,7 +69,7 @@ describe('the list', () => {
   });
 
   it('keeps its rows under one banner after a pull to refresh while offline', async () => {
-    await renderOneRow();
+    await renderOneRow(fakeApi);
     fakeApi.isReachable = false;
 
     await pullToRefresh();
@@ -192,6 +77,25 @@ describe('the list', () => {
     await screen.findByText(/You’re offline/);
     expect(screen.queryByText('Retry')).toBeNull();
     await waitForRows('Layla Haddad');
+  });
+
+  it('shows the remaining row after it shrinks from 40 rows', async () => {
+    const removedConversations = Array.from({ length: 39 }, () => fakeApi.addConversation());
+    fakeApi.addConversation({ contact: { name: 'Daniel Okafor' }, lastMessageAt: getTimeInMinutes(-60) });
+    await renderApp(fakeApi);
+    await screen.findAllByTestId('conversation-row');
+
+    await act(async () => removedConversations.forEach(({ id }) => fakeApi.removeConversation(id)));
+
+    await waitForRows('Daniel Okafor');
+  });
+
+  it('mounts a bounded number of rows for 300 conversations', async () => {
+    await renderOneRow(fakeApi);
+
+    await act(async () => Array.from({ length: 299 }, () => fakeApi.addConversation()));
+
+    expect(screen.getAllByTestId('conversation-row').length).toBeLessThan(40);
   });
 
   it('loads the next page at its end', async () => {

@@ -10,7 +10,7 @@ import {
 } from './media-context';
 import { VoicePlayback } from './playback/voice-playback';
 
-/** Holds the state that outlives a recycled message row: the playing voice message and the full-screen content. */
+/** Holds the state that outlives an unmounted message row: the playing voice message and the full-screen content. */
 export function MediaProvider({ children }: PropsWithChildren): ReactNode {
   const { media } = useDevice();
   const pathname = usePathname();

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../test/deferred';
 import { SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { createFakeDevice } from '../../../test/fake-device';
-import { openMediaConversation } from '../../../test/media-conversation';
+import { holdRecordButton, openMediaConversation } from '../../../test/media-conversation';
 import { pressButton } from '../../../test/user-actions';
 
 const fakeApi = setUpFakeApi();
@@ -41,6 +42,19 @@ describe('an attachment', () => {
     await pressButton('Photo');
 
     expect(screen.queryByText('Tap to load')).toBeNull();
+  });
+
+  it('ignores the progress of a cancelled download', async () => {
+    const document = { kind: 'document', fileName: 'offer.pdf', sizeBytes: 188_000 };
+    const { files } = await openMediaConversation(fakeApi, { attachments: [document] });
+    files.downloadToCache.mockReturnValueOnce(createDeferred().promise);
+    await pressButton('offer.pdf');
+    await pressButton('offer.pdf');
+    const [, { onProgress }] = files.downloadToCache.mock.lastCall;
+
+    act(() => onProgress(1000));
+
+    expect(screen.getByText('PDF · 184 KB')).toBeOnTheScreen();
   });
 
   it('opens a document under its Arabic name', async () => {
@@ -124,6 +138,22 @@ describe('the voice player', () => {
     });
 
     expect(player.seekTo).toHaveBeenLastCalledWith(5);
+  });
+
+  it.each([
+    ['the user paused it', () => pressButton('Pause')],
+    ['a recording started', holdRecordButton],
+  ])('does not play a file whose download ends after %s', async (_description, interruptPlayback) => {
+    const { files, audioPlayers } = await openMediaConversation(fakeApi, { attachments: [{ kind: 'audio' }] });
+    const download = createDeferred();
+    const addToCache = files.downloadToCache.getMockImplementation();
+    files.downloadToCache.mockImplementationOnce((entry) => download.promise.then(() => addToCache(entry)));
+    await pressButton('Play');
+    await interruptPlayback();
+
+    await act(async () => download.resolve());
+
+    expect(audioPlayers.flatMap(({ play }) => play.mock.calls)).toEqual([]);
   });
 
   it('stops when the conversation closes', async () => {

@@ -19,6 +19,7 @@ import { useEnqueueMessage } from '../composer/use-enqueue-message';
 import { TemplateHeaderPicker } from '../media/composer/template-header-picker';
 import { getVariableLabels } from './template-labels';
 import { TemplatePreview } from './template-preview';
+import { getVariableHints } from './variable-hints';
 
 const CUSTOMER_NAME_VARIABLES = new Set(['name', 'first_name', 'customer_name']);
 
@@ -44,12 +45,13 @@ export function TemplateForm({
   onSent,
 }: TemplateFormProps): ReactNode {
   const { t } = useTranslation(['templates', 'common']);
-  const enqueue = useEnqueueMessage(conversation.id);
+  const enqueueMessage = useEnqueueMessage(conversation.id);
   const [values, setValues] = useState(savedValues ?? getDefaultValues(template, conversation.contact.name));
   const [editedIndexes, setEditedIndexes] = useState(new Set<number>());
   const [attachment, setAttachment] = useState<TemporaryAttachment | null>(null);
 
   const labels = getVariableLabels(template, t);
+  const hints = getVariableHints(template);
   const templateVars = values.map((value) => value.trim());
   const errors = validateTemplateValues(template, templateVars);
   const mediaFormat = template.header?.format === 'text' ? undefined : template.header?.format;
@@ -64,7 +66,7 @@ export function TemplateForm({
 
   function sendTemplate(): void {
     const rendered = renderTemplate(template, templateVars);
-    enqueue(
+    enqueueMessage(
       { kind: 'template', templateId: template.id, templateVars, rendered, attachment: attachment ?? undefined },
       onSent,
     );
@@ -87,6 +89,7 @@ export function TemplateForm({
           <TextField
             key={index}
             label={label}
+            hint={hints[index]}
             value={values[index]}
             error={error && t(`valueErrors.${error}`)}
             onChangeText={(value) => changeValue(index, value)}

@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { IGNORE_BIDI_MARKS, renderConversation, serveList } from '../../../test/conversation-screen';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { waitForStoredMessage } from '../../../test/composer-actions';
+import { IGNORE_BIDI_MARKS, renderConversation } from '../../../test/conversation-screen';
 import { getTimeInMinutes } from '../../../test/factories';
 import { setUpFakeApi } from '../../../test/fake-api';
+import { stubList } from '../../../test/stub-route';
 import { pressButton } from '../../../test/user-actions';
 
 const fakeApi = setUpFakeApi();
@@ -20,7 +22,7 @@ describe('template sheet', () => {
   };
 
   async function openTemplateList(templates) {
-    serveList(fakeApi, '/templates', templates);
+    stubList(fakeApi, '/templates', templates);
     await renderConversation(fakeApi, { conversation: { replyWindowExpiresAt: getTimeInMinutes(-60) } });
     await pressButton('Send template');
   }
@@ -48,6 +50,14 @@ describe('template sheet', () => {
     expect(screen.queryByText('Order shipped')).not.toBeOnTheScreen();
   });
 
+  it('shows the words around a positional variable with its field', async () => {
+    await openTemplateList([{ ...template, body: 'It arrives on {{1}}.' }]);
+
+    await pressButton(/Order shipped/);
+
+    expect(await screen.findByLabelText('Field 1')).toHaveProp('accessibilityHint', 'It arrives on ____.');
+  });
+
   it('previews the typed values', async () => {
     await fillTemplate({ deliveryDate: 'Monday' });
 
@@ -60,7 +70,7 @@ describe('template sheet', () => {
     await pressButton('Send');
 
     const expectedFields = { templateId: template.id, templateVars: ['48190', 'Monday', 'SA-1042'] };
-    await waitFor(() => expect(fakeApi.messages.at(-1)).toMatchObject(expectedFields));
+    await waitForStoredMessage(fakeApi, expectedFields);
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import type { AuthSession, SignInRequest, User, Workspace } from '@inbox/domain';
-import { selectPreferences } from '../preferences/preferences-slice';
+import { preferencesChanged, selectPreferences } from '../preferences/preferences-slice';
 import type { AppThunk } from '../store-types';
 import { workspacesReceived } from '../workspaces/workspaces-slice';
 import { selectCurrentUserId, signedIn, signedOut, userUpdated } from './auth-slice';
@@ -16,6 +16,11 @@ export function signIn(credentials: SignInRequest): AppThunk<Promise<void>> {
 
     // The first screen depends on the workspaces, so they are loaded before the status changes.
     const workspaces = await api.requestAllPages<Workspace>({ path: '/workspaces' });
+    // After an expired session, the preferences are still those of the previous user.
+    const previousUserId = selectCurrentUserId(getState());
+    if (previousUserId !== undefined && previousUserId !== user.id) {
+      dispatch(preferencesChanged({ locale: user.locale, theme: user.theme }));
+    }
     dispatch(signedIn(user));
     dispatch(workspacesReceived(workspaces));
     persistence.saveChanges();

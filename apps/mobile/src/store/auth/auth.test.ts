@@ -1,13 +1,13 @@
+import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { createDeferred } from '../../../test/deferred';
 import { COLLEAGUE_ID, createUser, createWorkspace, OTHER_WORKSPACE_ID, WORKSPACE_ID } from '../../../test/factories';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
-import { startSignedInStore, startStore, waitUntil } from '../../../test/test-store';
+import { startSignedInStore } from '../../../test/test-store';
 import { toRequestError } from '../../api/api-error';
 import { selectConversation } from '../conversations/conversation-selectors';
 import { fetchConversation } from '../conversations/conversation-thunks';
 import { draftChanged, selectDraft } from '../drafts/drafts-slice';
-import { preferencesChanged, selectPreferences } from '../preferences/preferences-slice';
 import { refreshWorkspaces } from '../workspaces/workspace-thunks';
 import { selectCurrentWorkspaceId, workspaceSelected } from '../workspaces/workspaces-slice';
 import { selectAuthStatus } from './auth-slice';
@@ -35,32 +35,6 @@ describe('sign-in', () => {
     await app.restart();
 
     expect(getStoredText(app.device)).not.toMatch(/access-|refresh-/);
-  });
-
-  it.each([
-    ['system', 'ar'],
-    ['en', 'en'],
-  ])('to an Arabic account changes locale=%s to %s', async (locale, expectedLocale) => {
-    fakeApi.user = createUser({ locale: 'ar' });
-    const app = await startStore(fakeApi);
-    app.dispatch(preferencesChanged({ locale }));
-
-    await app.signIn();
-
-    expect(app.select(selectPreferences).locale).toBe(expectedLocale);
-  });
-
-  it.each([
-    ['system', 'dark'],
-    ['light', 'light'],
-  ])('to an account with the dark theme changes theme=%s to %s', async (theme, expectedTheme) => {
-    fakeApi.user = createUser({ theme: 'dark' });
-    const app = await startStore(fakeApi);
-    app.dispatch(preferencesChanged({ theme }));
-
-    await app.signIn();
-
-    expect(app.select(selectPreferences).theme).toBe(expectedTheme);
   });
 
   it('selects the only workspace', async () => {
@@ -130,7 +104,7 @@ describe('session expiry', () => {
     const app = await startSignedInStore(fakeApi);
     app.dispatch(draftChanged({ conversationId: id, mode: 'reply', text: 'On its way' }));
     fakeApi.revokeSessions();
-    await waitUntil(() => expect(app.select(selectAuthStatus)).toBe('expired'));
+    await waitFor(() => expect(app.select(selectAuthStatus)).toBe('expired'));
     return { app, id };
   }
 
@@ -170,7 +144,7 @@ describe('sign-out', () => {
 
     await app.dispatch(signOut());
 
-    await waitUntil(() => expect(fakeApi.sessions).toEqual([]));
+    await waitFor(() => expect(fakeApi.sessions).toEqual([]));
   });
 
   it('revokes a session that was ended offline once the network returns', async () => {
@@ -181,7 +155,7 @@ describe('sign-out', () => {
 
     restartedApp.setOnline(true);
 
-    await waitUntil(() => expect(fakeApi.sessions).toEqual([]));
+    await waitFor(() => expect(fakeApi.sessions).toEqual([]));
   });
 
   it('leaves no personal data in storage', async () => {

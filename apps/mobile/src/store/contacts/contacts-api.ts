@@ -1,17 +1,15 @@
-import {
-  normalizeSearchText,
-  type Contact,
-  type ContactDeletionPlan,
-  type ContactListQuery,
-  type CreateContactRequest,
-  type CustomField,
-  type Page,
-  type Tag,
-  type UpdateContactRequest,
+import type {
+  Contact,
+  ContactDeletionPlan,
+  ContactListQuery,
+  CreateContactRequest,
+  CustomField,
+  Page,
+  Tag,
+  UpdateContactRequest,
 } from '@inbox/domain';
 import type { Dispatch } from '@reduxjs/toolkit';
 import { CURSOR_PAGINATION, serverApi } from '../server-api';
-import type { AppThunk, RootState } from '../store-types';
 
 export type ContactFilters = Pick<ContactListQuery, 'search' | 'tagId' | 'blocked'>;
 
@@ -24,9 +22,14 @@ export function createContactCacheTag(id: string): ContactCacheTag {
   return { type: 'contacts', id };
 }
 
-const LIST_CACHE_TAG = createContactCacheTag('list');
+/** Provided by each list that contains the contact. */
+export function createRowCacheTag(contactId: string): ContactCacheTag {
+  return createContactCacheTag(`row:${contactId}`);
+}
 
-const contactsApi = serverApi.injectEndpoints({
+export const LIST_CACHE_TAG = createContactCacheTag('list');
+
+export const contactsApi = serverApi.injectEndpoints({
   endpoints: (builder) => ({
     getTags: builder.query<Tag[], void>({
       query: () => ({ path: '/tags', allPages: true }),
@@ -41,10 +44,11 @@ const contactsApi = serverApi.injectEndpoints({
       query: ({ queryArg: filters, pageParam: cursor }) => ({ path: '/contacts', query: { ...filters, cursor } }),
       providesTags: (data) => {
         const contacts = data?.pages.flatMap(({ items }) => items) ?? [];
-        return [LIST_CACHE_TAG, ...contacts.map(({ id }) => createContactCacheTag(id))];
+        return [LIST_CACHE_TAG, ...contacts.map(({ id }) => createRowCacheTag(id))];
       },
     }),
-    getContact: builder.query<Contact, string>({
+    /** The data is null after `removeCachedContact`. */
+    getContact: builder.query<Contact | null, string>({
       query: (contactId) => ({ path: `/contacts/${contactId}` }),
       providesTags: (_contact, _error, contactId) => [createContactCacheTag(contactId)],
     }),
@@ -64,7 +68,6 @@ const contactsApi = serverApi.injectEndpoints({
     }),
     deleteContact: builder.mutation<void, string>({
       query: (contactId) => ({ method: 'DELETE', path: `/contacts/${contactId}` }),
-      invalidatesTags: (_response, _error, contactId) => [createContactCacheTag(contactId)],
     }),
   }),
 });
@@ -87,44 +90,4 @@ async function cacheSavedContact(dispatch: Dispatch, request: Promise<{ data: Co
     const { data: contact } = response;
     dispatch(contactsApi.util.upsertQueryEntries([{ endpointName: 'getContact', arg: contact.id, value: contact }]));
   }
-}
-
-interface CachedList {
-  isLoading: boolean;
-  data?: { pages: Page<Contact>[] };
-}
-
-function selectCachedLists(state: RootState): CachedList[] {
-  return contactsApi.util
-    .selectCachedArgsForQuery(state, 'listContacts')
-    .map((filters) => contactsApi.endpoints.listContacts.select(filters)(state));
-}
-
-export function selectListedContact(state: RootState, contactId: string): Contact | undefined {
-  return selectCachedLists(state)
-    .flatMap(({ data }) => data?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .find(({ id }) => id === contactId);
-}
-
-function isAfterLoadedPages(name: string, { isLoading, data }: CachedList): boolean {
-  const lastPage = data?.pages.at(-1);
-  const lastContact = lastPage?.items.at(-1);
-  if (isLoading || !lastPage?.nextCursor || !lastContact) {
-    return false;
-  }
-  // The server lists contacts without a name last.
-  return lastContact.name !== '' && (name === '' || normalizeSearchText(name) > normalizeSearchText(lastContact.name));
-}
-
-/**
- * Refetches the queries that a change to one contact can affect. A removed contact has no `name`. In a large workspace
- * most contacts sort after the loaded pages, so their events cause no request.
- */
-export function invalidateContact({ id, name }: { id: string; name?: string }): AppThunk {
-  return (dispatch, getState) => {
-    const canEnterList =
-      name !== undefined && !selectCachedLists(getState()).every((list) => isAfterLoadedPages(name, list));
-    dispatch(contactsApi.util.invalidateTags([createContactCacheTag(id), canEnterList ? LIST_CACHE_TAG : null]));
-  };
 }

@@ -40,7 +40,7 @@ export function fetchConversation(conversationId: string): AppThunk<Promise<Conv
   };
 }
 
-/** Shows `fields` until `saveChange` settles. Changes to a conversation are saved in order, so Undo always wins. */
+/** Shows `fields` until `saveChange` settles. Changes to a conversation are saved in order, so Undo is applied last. */
 function applyOptimistically(
   conversationId: string,
   fields: Partial<Conversation>,

@@ -4,7 +4,7 @@ import { conversationRemoved, conversationsEvicted, listRefreshed } from '../con
 import type { RootState, StartListening } from '../store-types';
 import { runInBackground } from '../sync/run-in-background';
 import { workspaceRemoved } from '../workspaces/workspaces-slice';
-import { refreshThread } from './message-thunks';
+import { refreshThread } from './thread-thunks';
 import { selectOpenConversationIds, threadsCleared } from './messages-slice';
 import { prefetchThreads } from './prefetch-threads';
 

@@ -1,17 +1,17 @@
+import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { createDeferred } from '../../../test/deferred';
-import { getTimeInMinutes } from '../../../test/factories';
 import { SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
-import { startSignedInStore, waitUntil } from '../../../test/test-store';
+import { startSignedInStore } from '../../../test/test-store';
 import { syncWithServer } from '../sync/sync-thunks';
+import { selectThread, threadClosed } from './messages-slice';
 import {
   loadLatestMessages,
   loadMessagesAround,
   loadNewerMessages,
   loadOlderMessages,
   refreshThread,
-} from './message-thunks';
-import { selectThread, threadClosed } from './messages-slice';
+} from './thread-thunks';
 
 const fakeApi = setUpFakeApi();
 
@@ -112,7 +112,7 @@ describe('events', () => {
 
     addMessages(1);
 
-    await waitUntil(() => expect(getSequences()).toEqual(createRange(1, 6)));
+    await waitFor(() => expect(getSequences()).toEqual(createRange(1, 6)));
   });
 
   it('discards the messages of a removed conversation', async () => {
@@ -130,7 +130,7 @@ describe('events', () => {
 
     fakeApi.addConversation(conversation);
 
-    await waitUntil(() => expect(getSequences()).toEqual([1, 2]));
+    await waitFor(() => expect(getSequences()).toEqual([1, 2]));
   });
 });
 
@@ -178,57 +178,5 @@ describe('refresh', () => {
     await app.dispatch(refreshThread(id));
 
     expect(getSequences()).toEqual(createRange(75, 124));
-  });
-});
-
-describe('prefetching', () => {
-  async function startWithPrefetchedThread() {
-    const { id } = fakeApi.addConversation();
-    fakeApi.addMessage(id);
-    const app = await startSignedInStore(fakeApi);
-    await waitUntil(() => expect(app.getMessages(id)).toHaveLength(1));
-    return { app, id };
-  }
-
-  async function addNewerConversations(app) {
-    createRange(1, 10).forEach(() => fakeApi.addConversation({ lastMessageAt: getTimeInMinutes(1) }));
-    await app.dispatch(syncWithServer());
-  }
-
-  it('makes a thread that was never opened readable offline', async () => {
-    const { app, id } = await startWithPrefetchedThread();
-    app.setOnline(false);
-
-    const restartedApp = await app.restart();
-
-    expect(restartedApp.getMessages(id)).toHaveLength(1);
-  });
-
-  it('loads the messages that were missed during a disconnect', async () => {
-    const { app, id } = await startWithPrefetchedThread();
-    app.setOnline(false);
-    fakeApi.addMessage(id);
-
-    app.setOnline(true);
-
-    await waitUntil(() => expect(app.getMessages(id)).toHaveLength(2));
-  });
-
-  it('evicts a thread that has left the first ten rows', async () => {
-    const { app, id } = await startWithPrefetchedThread();
-
-    await addNewerConversations(app);
-
-    expect(app.getMessages(id)).toEqual([]);
-  });
-
-  it('keeps a thread that the user has opened', async () => {
-    const { app, id } = await startWithPrefetchedThread();
-    await app.openThread(id);
-    app.dispatch(threadClosed(id));
-
-    await addNewerConversations(app);
-
-    expect(app.getMessages(id)).toHaveLength(1);
   });
 });

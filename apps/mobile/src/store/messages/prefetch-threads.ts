@@ -1,6 +1,6 @@
 import { selectConversation, selectInboxConversationIds } from '../conversations/conversation-selectors';
 import type { AppThunk, RootState } from '../store-types';
-import { refreshMessages } from './message-thunks';
+import { refreshMessages } from './thread-thunks';
 import { prefetchStarted, selectOpenConversationIds, selectThread } from './messages-slice';
 
 const PREFETCHED_THREAD_COUNT = 10;

@@ -1,7 +1,7 @@
 import type { Message } from '@inbox/domain';
 import { isRetryableError, toRequestError, type RequestErrorCode } from '../../api/api-error';
 import { selectAuthStatus } from '../auth/auth-slice';
-import { receiveMessage } from '../messages/message-thunks';
+import { receiveMessage } from '../messages/thread-thunks';
 import type { AppThunk, RootState } from '../store-types';
 import { createSendRequest, getAttachment, type OutboxEntry } from './outbox-entry';
 import {

@@ -5,7 +5,7 @@ import { selectClockOffsetMs } from '../connection/connection-slice';
 import { selectConversation } from '../conversations/conversation-selectors';
 import type { AppThunk } from '../store-types';
 import { flushOutbox } from './flush-outbox';
-import type { OutgoingMessage } from './outbox-entry';
+import type { OutboxEntry, OutgoingMessage } from './outbox-entry';
 import { entryCancelled, entryQueued, entryRequeued, selectOutboxEntries } from './outbox-slice';
 
 async function storeAttachment(
@@ -23,8 +23,8 @@ async function storeAttachment(
   }
 }
 
-/** Resolves once the message is on disk. If it rejects, nothing was queued and the composer must keep its content. */
-export function enqueueMessage(conversationId: string, message: OutgoingMessage): AppThunk<Promise<void>> {
+/** Resolves once `messages` are on disk. If it rejects, none was queued and the composer must keep its content. */
+export function enqueueMessages(conversationId: string, messages: OutgoingMessage[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device, persistence }) => {
     const userId = selectCurrentUserId(getState());
     const conversation = selectConversation(getState(), conversationId);
@@ -32,30 +32,33 @@ export function enqueueMessage(conversationId: string, message: OutgoingMessage)
       throw new ApiError('not_found');
     }
 
-    const clientId = device.createUuid();
-    dispatch(
-      entryQueued({
-        clientId,
-        userId,
-        workspaceId: conversation.workspaceId,
-        conversationId,
-        contact: conversation.contact,
-        createdAt: new Date(Date.now() + selectClockOffsetMs(getState())).toISOString(),
-        message: await storeAttachment(message, device.media.files),
-        mediaId: null,
-        status: 'queued',
-        errorCode: null,
-        retryCount: 0,
-      }),
-    );
+    const storedMessages = await Promise.all(messages.map((message) => storeAttachment(message, device.media.files)));
+    const entries = storedMessages.map((message): OutboxEntry => ({
+      clientId: device.createUuid(),
+      userId,
+      workspaceId: conversation.workspaceId,
+      conversationId,
+      contact: conversation.contact,
+      createdAt: new Date(Date.now() + selectClockOffsetMs(getState())).toISOString(),
+      message,
+      mediaId: null,
+      status: 'queued',
+      errorCode: null,
+      retryCount: 0,
+    }));
+    entries.forEach((entry) => dispatch(entryQueued(entry)));
     try {
       persistence.saveLocalData();
     } catch (error) {
-      dispatch(entryCancelled(clientId));
+      entries.forEach(({ clientId }) => dispatch(entryCancelled(clientId)));
       throw error;
     }
     void dispatch(flushOutbox());
   };
+}
+
+export function enqueueMessage(conversationId: string, message: OutgoingMessage): AppThunk<Promise<void>> {
+  return enqueueMessages(conversationId, [message]);
 }
 
 /** Has no effect while the entry is `sending`, because the server may already have stored it. */

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { createDeferred } from '../../../test/deferred';
 import {
@@ -10,7 +11,7 @@ import {
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { createAttachment } from '../../../test/fake-media-device';
 import { storeSentMessage } from '../../../test/fake-server/message-handlers';
-import { startSignedInStore, waitUntil } from '../../../test/test-store';
+import { startSignedInStore } from '../../../test/test-store';
 import { selectAuthStatus } from '../auth/auth-slice';
 import { resendMessage } from '../messages/message-thunks';
 import { refreshWorkspaces } from '../workspaces/workspace-thunks';
@@ -35,11 +36,11 @@ const getEntries = () => app.select(selectOutboxEntries);
 const overrideNextSend = (respond) => fakeApi.use(http.post(`${SERVER_URL}/messages`, respond, { once: true }));
 
 function waitUntilServerHas(expectedBodies) {
-  return waitUntil(() => expect(fakeApi.messages.map(({ body }) => body)).toEqual(expectedBodies));
+  return waitFor(() => expect(fakeApi.messages.map(({ body }) => body)).toEqual(expectedBodies));
 }
 
 function waitUntilFailed(errorCode) {
-  return waitUntil(() => expect(getEntries()).toMatchObject([{ status: 'failed', errorCode }]));
+  return waitFor(() => expect(getEntries()).toMatchObject([{ status: 'failed', errorCode }]));
 }
 
 /** Resolves to the request of the next upload, which stays in progress until it is aborted. */
@@ -102,7 +103,7 @@ describe('after the session expires', () => {
   beforeEach(async () => {
     fakeApi.sessions = [];
     await sendText('On its way');
-    await waitUntil(() => expect(app.select(selectAuthStatus)).toBe('expired'));
+    await waitFor(() => expect(app.select(selectAuthStatus)).toBe('expired'));
   });
 
   it('resumes when the same user signs in', async () => {
@@ -147,7 +148,7 @@ describe('retries', () => {
 
     await sendText('On its way');
 
-    await waitUntil(() => expect(getEntries()).toEqual([]));
+    await waitFor(() => expect(getEntries()).toEqual([]));
     expect(app.getMessages(conversationId)).toMatchObject([{ body: 'On its way' }]);
   });
 
@@ -157,7 +158,7 @@ describe('retries', () => {
 
     await sendText('On its way');
 
-    await waitUntil(() => expect(getEntries()).toEqual([]));
+    await waitFor(() => expect(getEntries()).toEqual([]));
     expect(app.getMessages(conversationId)).toMatchObject([{ body: 'Missed' }, { body: 'On its way' }]);
   });
 });
@@ -202,7 +203,7 @@ describe('refusals', () => {
     app.dispatch(resendOutboxEntry(clientId));
     app.dispatch(resendOutboxEntry(clientId));
 
-    await waitUntil(() => expect(fakeApi.messages).toMatchObject([{ clientId }]));
+    await waitFor(() => expect(fakeApi.messages).toMatchObject([{ clientId }]));
   });
 
   it('accepts a second Resend of a stored message', async () => {
@@ -248,7 +249,7 @@ describe('attachments', () => {
   it('deletes the stored copy after the message is stored', async () => {
     await sendPhoto('Photo');
 
-    await waitUntil(() => expect(app.device.media.files.storedFileKeys.size).toBe(0));
+    await waitFor(() => expect(app.device.media.files.storedFileKeys.size).toBe(0));
   });
 
   it('removes the entry from storage before it deletes the file', async () => {

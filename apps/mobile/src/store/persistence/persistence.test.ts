@@ -3,7 +3,7 @@ import { setUpFakeApi } from '../../../test/fake-api';
 import { setAppState, startSignedInStore, startStore, stopStores } from '../../../test/test-store';
 import { loadNextInboxPage } from '../conversations/inbox-thunks';
 import { draftChanged, selectDraft } from '../drafts/drafts-slice';
-import { loadOlderMessages } from '../messages/message-thunks';
+import { loadOlderMessages } from '../messages/thread-thunks';
 import { threadClosed } from '../messages/messages-slice';
 import { selectOutboxEntries } from '../outbox/outbox-slice';
 import { enqueueMessage } from '../outbox/outbox-thunks';

@@ -1,9 +1,10 @@
 import { conversationSchema, messageSchema, userSchema, workspaceSchema } from '@inbox/domain';
+import { waitFor } from '@testing-library/react-native';
 import { COLLEAGUE_ID, USER_ID, WORKSPACE_ID } from '../../../test/factories';
 import { setUpFakeApi } from '../../../test/fake-api';
 import { createFakeDevice } from '../../../test/fake-device';
 import storedData from '../../../test/stored-data-v1.json';
-import { startStore, waitUntil } from '../../../test/test-store';
+import { startStore } from '../../../test/test-store';
 import { selectAuthStatus, selectCurrentUser } from '../auth/auth-slice';
 import { selectInboxFilters } from '../conversations/inbox-filters-slice';
 import { selectDraft } from '../drafts/drafts-slice';
@@ -66,7 +67,7 @@ describe('local data of version 1', () => {
 
     app.setOnline(true);
 
-    await waitUntil(() =>
+    await waitFor(() =>
       expect(fakeApi.messages).toMatchObject([
         { kind: 'text', body: 'It ships today.', replyToId: QUOTED_MESSAGE_ID },
         { kind: 'note', content: { mentionedUserIds: [COLLEAGUE_ID] } },

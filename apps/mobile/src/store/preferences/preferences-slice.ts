@@ -1,6 +1,6 @@
 import type { LocalePreference, ThemePreference } from '@inbox/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedIn } from '../auth/auth-slice';
+import { signedIn, signedOut } from '../auth/auth-slice';
 import type { RootState } from '../store-types';
 
 export interface Preferences {
@@ -27,7 +27,7 @@ export const preferencesSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    // A choice that was made on this phone takes precedence over the account's.
+    // A choice from the sign-in screen, or from before the session expired, takes precedence over the account's.
     builder.addCase(signedIn, (state, { payload: user }) => {
       if (state.locale === 'system') {
         state.locale = user.locale;
@@ -35,6 +35,10 @@ export const preferencesSlice = createSlice({
       if (state.theme === 'system') {
         state.theme = user.theme;
       }
+    });
+    builder.addCase(signedOut, (state) => {
+      state.locale = 'system';
+      state.theme = 'system';
     });
   },
 });

@@ -3,7 +3,7 @@ import type { HttpRequest } from '../../api/http';
 import { connectionChanged, selectIsOffline } from '../connection/connection-slice';
 import type { AppThunk } from '../store-types';
 import { selectCurrentWorkspaceId } from '../workspaces/workspaces-slice';
-import { responseCached, responseEvicted, selectCachedResponse, selectResponseKey } from './response-cache-slice';
+import { responseCached, responsesEvicted, selectCachedResponse, selectResponseKey } from './response-cache-slice';
 
 export interface QueryRequest extends HttpRequest {
   /** Sends no access token. */
@@ -44,7 +44,7 @@ export function executeQuery(request: QueryRequest): AppThunk<Promise<unknown>> 
         return data;
       } catch (error) {
         if (hasErrorCode(error, 'not_found')) {
-          dispatch(responseEvicted(key));
+          dispatch(responsesEvicted({ keyPrefix: key }));
         }
         if (cachedData === undefined || !isConnectionError(error)) {
           throw error;

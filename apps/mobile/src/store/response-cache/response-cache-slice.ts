@@ -26,7 +26,8 @@ export const responseCacheSlice = createSlice({
       [payload, ...state.filter(({ key }) => key !== payload.key)]
         .sort((first, second) => second.receivedAtMs - first.receivedAtMs)
         .slice(0, MAX_CACHED_RESPONSE_COUNT),
-    responseEvicted: (state, { payload }: PayloadAction<string>) => state.filter(({ key }) => key !== payload),
+    responsesEvicted: (state, { payload }: PayloadAction<{ keyPrefix: string }>) =>
+      state.filter(({ key }) => !key.startsWith(payload.keyPrefix)),
   },
   extraReducers: (builder) => {
     builder
@@ -37,10 +38,15 @@ export const responseCacheSlice = createSlice({
   },
 });
 
-export const { responseCached, responseEvicted } = responseCacheSlice.actions;
+export const { responseCached, responsesEvicted } = responseCacheSlice.actions;
+
+/** Shared by the keys of `path` and of every path below it. */
+export function selectResponseKeyPrefix(state: RootState, path: string): string {
+  return `${selectCurrentWorkspaceId(state) ?? ''}${path}`;
+}
 
 export function selectResponseKey(state: RootState, { path, query = {} }: HttpRequest): string {
-  return `${selectCurrentWorkspaceId(state) ?? ''}${path}${JSON.stringify(query)}`;
+  return selectResponseKeyPrefix(state, path) + JSON.stringify(query);
 }
 
 export function selectCachedResponse(state: RootState, request: HttpRequest): unknown {

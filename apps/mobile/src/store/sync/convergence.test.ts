@@ -9,7 +9,7 @@ import { selectInboxList } from '../conversations/conversation-selectors';
 import { markConversationUnread, updateConversation } from '../conversations/conversation-thunks';
 import { inboxFiltersChanged, selectInboxFilters } from '../conversations/inbox-filters-slice';
 import { loadNextInboxPage, refreshInbox } from '../conversations/inbox-thunks';
-import { loadOlderMessages } from '../messages/message-thunks';
+import { loadOlderMessages } from '../messages/thread-thunks';
 import { selectThread } from '../messages/messages-slice';
 import { selectOutboxEntries } from '../outbox/outbox-slice';
 import { enqueueMessage } from '../outbox/outbox-thunks';
@@ -161,10 +161,7 @@ function listServerRows(inboxFilters) {
   return listConversations(fakeApi, WORKSPACE_ID, new URLSearchParams(parameters));
 }
 
-beforeEach(() =>
-  jest.useFakeTimers({ now: Date.UTC(2027, 0, 2), doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-);
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 2) }));
 
 it('equals a fresh fetch after any interleaving of events, stale responses and disconnects', async () => {
   const property = fc.asyncProperty(fc.array(step, { maxLength: 50, size: 'max' }), async (steps) => {

@@ -1,14 +1,14 @@
 import { socketCloseCodes, type ServerFrame, type WorkspaceResource } from '@inbox/domain';
 import { refreshAccessToken } from '../auth/auth-thunks';
 import { connectionChanged } from '../connection/connection-slice';
-import { invalidateContact } from '../contacts/contacts-api';
+import { invalidateContact, removeCachedContact } from '../contacts/contact-cache';
 import { fetchConversation } from '../conversations/conversation-thunks';
 import {
   conversationEventReceived,
   conversationRemoved,
   readStateReceived,
 } from '../conversations/conversations-slice';
-import { receiveMessage } from '../messages/message-thunks';
+import { receiveMessage } from '../messages/thread-thunks';
 import { presenceUpdated } from '../presence/presence-slice';
 import { serverApi } from '../server-api';
 import type { AppThunk } from '../store-types';
@@ -58,8 +58,10 @@ function handleFrame(frame: ServerFrame): AppThunk {
         }
         break;
       case 'contact.updated':
-      case 'contact.removed':
         dispatch(invalidateContact(frame.payload));
+        break;
+      case 'contact.removed':
+        dispatch(removeCachedContact(frame.payload.id));
         break;
       case 'resource.changed':
         dispatch(refetchResource(frame.payload.resource));

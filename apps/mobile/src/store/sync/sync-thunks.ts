@@ -2,7 +2,7 @@ import { selectAuthStatus } from '../auth/auth-slice';
 import { refreshCurrentUser } from '../auth/auth-thunks';
 import { syncStarted } from '../connection/connection-slice';
 import { refreshInbox } from '../conversations/inbox-thunks';
-import { refreshThread } from '../messages/message-thunks';
+import { refreshThread } from '../messages/thread-thunks';
 import { selectOpenConversationIds } from '../messages/messages-slice';
 import { flushOutbox } from '../outbox/flush-outbox';
 import { RESOURCE_TAGS, serverApi } from '../server-api';

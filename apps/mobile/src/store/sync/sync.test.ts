@@ -1,22 +1,16 @@
-import { PRESENCE_TIMEOUT_MS } from '@inbox/domain';
+import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { COLLEAGUE_ID, createChannel, WORKSPACE_ID } from '../../../test/factories';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
-import { setAppState, startSignedInStore, waitUntil } from '../../../test/test-store';
+import { setAppState, startSignedInStore } from '../../../test/test-store';
 import { refreshCurrentUser } from '../auth/auth-thunks';
 import { selectClockOffsetMs, selectIsOffline } from '../connection/connection-slice';
 import { selectConversation } from '../conversations/conversation-selectors';
-import { selectPresences } from '../presence/presence-slice';
 import { serverApi } from '../server-api';
 import { syncWithServer } from './sync-thunks';
 
 const fakeApi = setUpFakeApi();
 const HOUR_MS = 3_600_000;
-
-beforeEach(() =>
-  jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
-);
-afterEach(() => jest.useRealTimers());
 
 describe.each([
   [
@@ -47,7 +41,7 @@ describe.each([
 
     recover();
 
-    await waitUntil(() => expect(app.getInboxRows()).toEqual(fakeApi.conversations));
+    await waitFor(() => expect(app.getInboxRows()).toEqual(fakeApi.conversations));
   });
 
   it('shows the history without a gap', async () => {
@@ -55,7 +49,7 @@ describe.each([
 
     recover();
 
-    await waitUntil(() => expect(app.getMessages(id).length).toBe(121));
+    await waitFor(() => expect(app.getMessages(id).length).toBe(121));
   });
 });
 
@@ -67,7 +61,7 @@ describe('polling', () => {
 
     await jest.advanceTimersByTimeAsync(30_000);
 
-    await waitUntil(() => expect(app.getInboxRows()).toHaveLength(1));
+    await waitFor(() => expect(app.getInboxRows()).toHaveLength(1));
   });
 
   it('makes no request while the socket is connected', async () => {
@@ -89,7 +83,7 @@ describe('polling', () => {
 
     await jest.advanceTimersByTimeAsync(30_000);
 
-    await waitUntil(() => expect(app.getInboxRows()).toHaveLength(1));
+    await waitFor(() => expect(app.getInboxRows()).toHaveLength(1));
   });
 });
 
@@ -119,7 +113,7 @@ describe('connection state', () => {
 
     fakeApi.getSocket().closeFromServer();
 
-    await waitUntil(() => expect(fakeApi.getSocket()).toMatchObject({ isClosed: false, workspaceId: WORKSPACE_ID }));
+    await waitFor(() => expect(fakeApi.getSocket()).toMatchObject({ isClosed: false, workspaceId: WORKSPACE_ID }));
   });
 });
 
@@ -152,29 +146,5 @@ it('refetches a collection that an event reports as changed', async () => {
 
   fakeApi.publish({ type: 'resource.changed', payload: { resource: 'channels' } });
 
-  await waitUntil(() => expect(app.select(serverApi.endpoints.getChannels.select()).data).toEqual(fakeApi.channels));
-});
-
-describe('presence', () => {
-  const presence = { conversationId: 'conversation', userId: COLLEAGUE_ID, activity: 'typing' };
-
-  it('expires without a renewal', async () => {
-    const app = await startSignedInStore(fakeApi);
-    fakeApi.publish({ type: 'presence.updated', payload: presence });
-
-    await jest.advanceTimersByTimeAsync(PRESENCE_TIMEOUT_MS);
-
-    expect(app.select(selectPresences, 'conversation')).toEqual([]);
-  });
-
-  it('lasts while it is renewed', async () => {
-    const app = await startSignedInStore(fakeApi);
-
-    for (let renewalIndex = 0; renewalIndex < 4; renewalIndex += 1) {
-      fakeApi.publish({ type: 'presence.updated', payload: presence });
-      await jest.advanceTimersByTimeAsync(PRESENCE_TIMEOUT_MS / 3);
-    }
-
-    expect(app.select(selectPresences, 'conversation')).toEqual([presence]);
-  });
+  await waitFor(() => expect(app.select(serverApi.endpoints.getChannels.select()).data).toEqual(fakeApi.channels));
 });

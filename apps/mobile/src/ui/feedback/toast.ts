@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createContext, use, useEffect, type Dispatch, type SetStateAction } from 'react';
+import { createContext, useEffect, type Dispatch, type SetStateAction } from 'react';
+import { useRequiredContext } from '../../use-required-context';
 
 export interface LabeledAction {
   label: string;
@@ -16,15 +17,11 @@ export const ToastContext = createContext<Dispatch<SetStateAction<Toast | null>>
 
 /** Returns the function that shows a toast, replacing the current one. */
 export function useToast(): (toast: Toast) => void {
-  const showToast = use(ToastContext);
-  if (!showToast) {
-    throw new Error('useToast requires a ToastProvider');
-  }
-  return showToast;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 /** On mount, dismisses a toast that has an action, because it would intercept touches on the content below it. */
 export function useDismissActionToast(): void {
-  const setToast = use(ToastContext);
-  useEffect(() => setToast?.((toast) => (toast?.action ? null : toast)), [setToast]);
+  const setToast = useRequiredContext(ToastContext, 'ToastProvider');
+  useEffect(() => setToast((toast) => (toast?.action ? null : toast)), [setToast]);
 }

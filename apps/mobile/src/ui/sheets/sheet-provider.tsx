@@ -1,7 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createContext,
-  use,
   useEffect,
   useState,
   type Dispatch,
@@ -10,6 +9,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRequiredContext } from '../../use-required-context';
 import { useDismissActionToast } from '../feedback/toast';
 
 const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
@@ -30,11 +30,11 @@ export function SheetProvider({ children }: PropsWithChildren): ReactNode {
 
 /** Counts the calling component as an open sheet while it is mounted. */
 export function useOpenSheetRegistration(): void {
-  const setOpenSheetCount = use(SetOpenSheetCountContext);
+  const setOpenSheetCount = useRequiredContext(SetOpenSheetCountContext, 'SheetProvider');
   useDismissActionToast();
   useEffect(() => {
-    setOpenSheetCount?.((openSheetCount) => openSheetCount + 1);
-    return () => setOpenSheetCount?.((openSheetCount) => openSheetCount - 1);
+    setOpenSheetCount((openSheetCount) => openSheetCount + 1);
+    return () => setOpenSheetCount((openSheetCount) => openSheetCount - 1);
   }, [setOpenSheetCount]);
 }
 

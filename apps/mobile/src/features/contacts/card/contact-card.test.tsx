@@ -1,26 +1,12 @@
-import { randomUUID } from 'node:crypto';
-import { MAX_CONTACT_NOTE_LENGTH } from '@inbox/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { HttpResponse } from 'msw';
-import { CHANNEL_ID, COLLEAGUE_ID, createChannel, createWorkspace } from '../../../../test/factories';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { PHONE, setUpContactCard } from '../../../../test/contact-card';
 import { createErrorResponse, setUpFakeApi } from '../../../../test/fake-api';
-import { customFields, setUpFakeContacts, tags } from '../../../../test/fake-contacts';
-import { renderApp } from '../../../../test/render-app';
+import { customFields, tags } from '../../../../test/fake-contacts';
 import { stubRoute } from '../../../../test/stub-route';
-import { fillField, pressButton, pressControl, waitForPathname } from '../../../../test/user-actions';
-
-const PHONE = '+966550100142';
+import { pressButton, pressControl } from '../../../../test/user-actions';
 
 const fakeApi = setUpFakeApi();
-const fakeContacts = setUpFakeContacts(fakeApi);
-
-async function renderCard(overrides = {}) {
-  const contact = fakeContacts.addContact({ phone: PHONE, ...overrides });
-  const { device } = await renderApp(fakeApi, { path: `/contacts/${contact.id}` });
-  await screen.findByTestId('contact-card');
-  return { contact, device };
-}
+const { fakeContacts, renderCard } = setUpContactCard(fakeApi);
 
 describe('details', () => {
   it.each([
@@ -80,68 +66,6 @@ describe('tags', () => {
   });
 });
 
-describe('notes', () => {
-  async function writeNote(body: string) {
-    await renderCard();
-    await pressButton('Add note');
-    await fillField('Note', body);
-  }
-
-  async function renderNote(authorId?: string) {
-    const { contact } = await renderCard();
-    await screen.findByText(/No notes yet/);
-    await act(async () => fakeContacts.addNote(contact.id, 'Always gift-wrap.', authorId));
-    await screen.findByText('Always gift-wrap.');
-  }
-
-  it('shows a saved note', async () => {
-    await writeNote('Always gift-wrap.');
-
-    await pressButton('Save note');
-
-    expect(await screen.findByText('Always gift-wrap.')).toBeOnTheScreen();
-  });
-
-  it('refuses a note past the length limit', async () => {
-    await writeNote('a'.repeat(MAX_CONTACT_NOTE_LENGTH + 1));
-
-    await pressButton('Save note');
-
-    expect(screen.getByText('This note has 2001 characters. Shorten it to 2000.')).toBeOnTheScreen();
-    expect(fakeContacts.notes).toEqual([]);
-  });
-
-  it('asks before leaving the card with an unsaved note', async () => {
-    await writeNote('Always');
-    fireEvent(screen.getByLabelText('Note'), 'accessibilityEscape');
-
-    await pressButton('Back');
-
-    expect(await screen.findByText('Discard your note?', { includeHiddenElements: true })).toBeOnTheScreen();
-  });
-
-  it('deletes the user’s own note', async () => {
-    await renderNote();
-    await pressButton('Delete note');
-    await screen.findByText('Delete this note?');
-
-    await pressButton('Delete note');
-
-    await waitFor(() => expect(fakeContacts.notes).toEqual([]));
-  });
-
-  it.each([
-    ['agent', 0],
-    ['admin', 1],
-  ])('shows an %s %i delete buttons on a colleague’s note', async (role, expectedButtonCount) => {
-    fakeApi.workspaces = [createWorkspace({ role })];
-
-    await renderNote(COLLEAGUE_ID);
-
-    expect(screen.queryAllByLabelText('Delete note')).toHaveLength(expectedButtonCount);
-  });
-});
-
 describe('blocking', () => {
   it('blocks after a confirmation', async () => {
     await renderCard();
@@ -160,108 +84,5 @@ describe('blocking', () => {
     await pressButton('Undo');
 
     await waitFor(() => expect(fakeContacts.savedBodies).toEqual([{ blocked: false }, { blocked: true }]));
-  });
-});
-
-describe('deletion', () => {
-  const plan = { conversationCount: 2, messageCount: 48, mediaCount: 5, noteCount: 1 };
-
-  async function openConfirmation(respond = () => HttpResponse.json(plan)) {
-    stubRoute(fakeApi, 'get', '/contacts/:id/deletion-plan', respond);
-    await renderCard();
-    await pressButton('Delete contact');
-  }
-
-  it('shows how much is erased', async () => {
-    await openConfirmation();
-
-    expect(await screen.findByTestId('messageCount')).toHaveTextContent('Messages48');
-  });
-
-  it('returns to the tabs after deleting the contact', async () => {
-    await openConfirmation();
-    await screen.findByTestId('messageCount');
-
-    await pressButton('Delete contact');
-
-    await screen.findByText('Contact deleted');
-    expect(screen.getByTestId('tab-bar')).toBeOnTheScreen();
-    expect(fakeContacts.contactsById.size).toBe(0);
-  });
-
-  it('explains why an agent cannot delete the contact', async () => {
-    await openConfirmation(() => createErrorResponse(403, 'contact_not_deletable'));
-
-    expect(await screen.findByText(/Ask an administrator to delete it/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Delete contact' })).toBeDisabled();
-  });
-
-  it('replaces the card when a colleague deletes the contact', async () => {
-    const { contact } = await renderCard();
-
-    await act(async () => fakeContacts.removeContact(contact.id));
-
-    expect(await screen.findByText('This contact isn’t available')).toBeOnTheScreen();
-  });
-});
-
-describe('conversations', () => {
-  function stubConversationStart() {
-    return stubRoute(fakeApi, 'post', '/conversations', (body) => {
-      const emptyFields = { lastMessage: null, lastInboundAt: null, replyWindowExpiresAt: null };
-      return HttpResponse.json(fakeApi.addConversation({ ...body, ...emptyFields }));
-    });
-  }
-
-  it('opens the templates for a contact who never wrote', async () => {
-    stubConversationStart();
-    await renderCard();
-
-    await pressButton('Message');
-
-    expect(await screen.findByRole('heading', { name: 'Send template' })).toBeOnTheScreen();
-  });
-
-  it('starts the conversation on the chosen WhatsApp number', async () => {
-    const supportChannel = createChannel({ id: randomUUID(), name: 'Support' });
-    fakeApi.channels.push(supportChannel);
-    const requestBodies = stubConversationStart();
-    const { contact } = await renderCard();
-    await pressButton('Message');
-
-    await pressButton(/Support/);
-
-    await waitFor(() => expect(requestBodies).toEqual([{ contactId: contact.id, channelId: supportChannel.id }]));
-  });
-
-  it('returns to the conversation that opened the card', async () => {
-    const contact = fakeContacts.addContact({ phone: PHONE });
-    const { id } = fakeApi.addConversation({ contactId: contact.id, channelId: CHANNEL_ID });
-    await renderApp(fakeApi);
-    await pressButton(/Layla Haddad/);
-    await act(async () => router.push(`/contacts/${contact.id}`));
-    await pressButton('Message');
-    await waitForPathname(`/conversations/${id}`);
-
-    await pressButton('Back');
-
-    await waitForPathname('/');
-  });
-
-  it('explains that a first message needs a phone number', async () => {
-    await renderCard({ phone: null });
-
-    await pressButton('Message');
-
-    expect(await screen.findByText('Add a phone number to this contact first.')).toBeOnTheScreen();
-  });
-
-  it('lists an archived conversation to which the contact was added', async () => {
-    const id = randomUUID();
-    fakeApi.addConversation({ contact: { name: 'Mona' }, participants: [{ id, name: 'Layla' }], status: 'archived' });
-
-    await renderCard({ id });
-
-    expect(await screen.findByRole('button', { name: /Mona/ })).toHaveTextContent(/Added to this conversation/);
   });
 });

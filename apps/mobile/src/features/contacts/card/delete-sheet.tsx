@@ -4,7 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { removeCachedContact } from '../../../store/contacts/contact-cache';
 import { useDeleteContactMutation, useGetContactDeletionPlanQuery } from '../../../store/contacts/contacts-api';
+import { useAppDispatch } from '../../../store/hooks';
 import { useToast } from '../../../ui/feedback/toast';
 import { Confirmation } from '../../../ui/sheets/confirm-sheet';
 import { Sheet } from '../../../ui/sheets/sheet';
@@ -29,6 +31,7 @@ export function DeleteSheet({ isOpen, contact, onClose }: ContactSheetProps): Re
 
 function DeletionConfirmation({ contact, onClose }: Omit<ContactSheetProps, 'isOpen'>): ReactNode {
   const { t } = useTranslation('contacts');
+  const dispatch = useAppDispatch();
   const name = useContactName(contact);
   const planQuery = useGetContactDeletionPlanQuery(contact.id);
   const [deleteContact, { isLoading }] = useDeleteContactMutation();
@@ -37,6 +40,7 @@ function DeletionConfirmation({ contact, onClose }: Omit<ContactSheetProps, 'isO
 
   async function confirmDeletion(): Promise<void> {
     await deleteContact(contact.id).unwrap();
+    dispatch(removeCachedContact(contact.id));
     onClose();
     leaveDeletedContact();
     showToast({ icon: Trash, message: t('deletion.done') });

@@ -1,12 +1,10 @@
 import { spacing } from '@inbox/design-tokens';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useGetTagsQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
 import { Divider } from '../../../ui/display/divider';
 import { PullToRefresh } from '../../../ui/feedback/pull-to-refresh';
-import { ListCell } from '../../../ui/layout/list-cell';
+import { ScreenList } from '../../../ui/layout/screen-list';
 import { Text } from '../../../ui/text/text';
 import { NextPageFooter } from '../../requests/next-page-footer';
 import { RequestErrorState } from '../../requests/request-error-state';
@@ -28,12 +26,6 @@ export const ContactList = memo(function ContactList({ filters, onClearFilters }
   const { contacts, isLoading, error, hasNextPage, loadNextPage, refetch } = useContactList(filters);
   const items = useMemo(() => createListItems(contacts), [contacts]);
   const hasError = error !== undefined;
-  const listRef = useRef<FlashListRef<ContactListItem>>(null);
-  useScrollToTop(listRef);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters]);
 
   function renderItem({ item }: ListRenderItemInfo<ContactListItem>): ReactElement {
     if (item.type === 'header') {
@@ -59,21 +51,13 @@ export const ContactList = memo(function ContactList({ filters, onClearFilters }
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <ScreenList
+      // The key resets the scroll position when `filters` change.
+      key={JSON.stringify(filters)}
       testID="contact-list"
       data={items}
       renderItem={renderItem}
-      CellRendererComponent={ListCell}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      // With the default, the rows that a cleared search restores land above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={hasNextPage && !hasError ? loadNextPage : undefined}
-      onEndReachedThreshold={1}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={
         hasNextPage && items.length > 0 ? <NextPageFooter hasFailed={hasError} onRetry={loadNextPage} /> : null
@@ -84,6 +68,5 @@ export const ContactList = memo(function ContactList({ filters, onClearFilters }
 });
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   sectionHeader: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxs },
 });

@@ -3,10 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { http } from 'msw';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../../test/fake-api';
 import { setUpFakeContacts, tags } from '../../../../test/fake-contacts';
-import { renderApp } from '../../../../test/render-app';
+import { renderApp, waitForQueries } from '../../../../test/render-app';
 import { fillField, pressButton } from '../../../../test/user-actions';
-import { selectListedContact } from '../../../store/contacts/contacts-api';
-import { serverApi } from '../../../store/server-api';
+import { selectListedContact } from '../../../store/contacts/contact-cache';
 
 const SEARCH_LABEL = 'Search name, phone or email';
 
@@ -88,9 +87,8 @@ describe('a list of several pages', () => {
     );
     const { store } = await renderApp(fakeApi, { path: '/contacts' });
     await screen.findByText('Customer 100');
-    const waitForRequests = () => act(() => Promise.all(store.dispatch(serverApi.util.getRunningQueriesThunk())));
-    await waitForRequests();
-    return { store, contacts, waitForRequests };
+    await waitForQueries(store);
+    return { store, contacts };
   }
 
   it('loads the next page at the end of the list', async () => {
@@ -107,12 +105,12 @@ describe('a list of several pages', () => {
   ])(
     'sends $expectedRequestCount requests for a contact $position the loaded pages',
     async ({ name, expectedRequestCount }) => {
-      const { waitForRequests } = await renderLongList();
+      const { store } = await renderLongList();
       fakeContacts.listRequestCount = 0;
 
       await act(async () => fakeContacts.addContact({ name }));
 
-      await waitForRequests();
+      await waitForQueries(store);
       expect(fakeContacts.listRequestCount).toBe(expectedRequestCount);
     },
   );

@@ -31,7 +31,7 @@ export function splitByDirection(text: string): string[] {
   return paragraphs.map((lines) => lines.join('\n'));
 }
 
-/** Splits `text` into plain text, links and mentions. Of two overlapping matches, the earlier or longer one wins. */
+/** Splits `text` into plain text, links and mentions. Of two overlapping matches, the earlier or longer one is kept. */
 export function splitTextSpans(text: string, { country, mentionedNames }: SpanOptions): TextSpan[] {
   const matches = [...matchLinks(text), ...matchPhoneNumbers(text, country), ...matchMentions(text, mentionedNames)];
   matches.sort(

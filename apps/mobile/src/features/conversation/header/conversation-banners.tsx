@@ -9,7 +9,7 @@ import { useLanguage } from '../../../i18n/i18n';
 import { useAppDispatch } from '../../../store/hooks';
 import { useChannel } from '../../../store/server-api';
 import { Banner } from '../../../ui/feedback/banner';
-import { stopFlowRun } from '../../conversation-actions/conversation-requests';
+import { stopFlowRun } from '../../conversation-actions/flow-requests';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
 import { OfflineBanner } from '../../requests/offline-banner';
 import { useServerAction } from '../../requests/use-server-action';

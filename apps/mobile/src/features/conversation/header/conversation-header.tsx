@@ -1,5 +1,4 @@
 import { size, spacing } from '@inbox/design-tokens';
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Star from 'lucide-react-native/icons/star';
@@ -14,6 +13,7 @@ import { Icon } from '../../../ui/display/icon';
 import { BackButton } from '../../../ui/layout/headers';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
 import { useContactName } from '../../contacts/contact-name';
+import { openContact } from '../../contacts/contact-navigation';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
 import { useOfflineReason } from '../../requests/use-offline-reason';
 import { HeaderChips } from './header-chips';
@@ -34,7 +34,7 @@ export function ConversationHeader({ conversation, onOpenSheet }: HeaderProps): 
         <BackButton />
         <Pressable
           accessibilityHint={t('header.openContact')}
-          onPress={() => router.push(`/contacts/${contact.id}`)}
+          onPress={() => openContact(contact.id)}
           style={styles.contact}
         >
           <View aria-hidden>

@@ -12,7 +12,7 @@ import { ActionRow, type ActionRowProps } from '../../../ui/sheets/action-row';
 import { Sheet, type SheetVisibilityProps } from '../../../ui/sheets/sheet';
 import { useConversationActions } from '../../conversation-actions/use-conversation-actions';
 import { useOfflineReason } from '../../requests/use-offline-reason';
-import { useSendRestriction } from '../send-restriction';
+import { useThreadContext } from '../thread/thread-context';
 import type { HeaderProps } from './header-props';
 
 export function MenuSheet({
@@ -23,7 +23,7 @@ export function MenuSheet({
 }: HeaderProps & SheetVisibilityProps): ReactNode {
   const { t } = useTranslation(['conversation', 'errors']);
   const offlineReason = useOfflineReason();
-  const sendRestriction = useSendRestriction(conversation);
+  const { sendRestriction } = useThreadContext();
   const { setStatus, setTracked } = useConversationActions();
   const isArchived = conversation.status === 'archived';
 

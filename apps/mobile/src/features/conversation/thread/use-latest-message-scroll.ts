@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { loadLatestMessages } from '../../../store/messages/message-thunks';
+import { loadLatestMessages } from '../../../store/messages/thread-thunks';
 import { selectThread } from '../../../store/messages/messages-slice';
 import { selectConversationOutbox } from '../../../store/outbox/outbox-slice';
 import type { ThreadRow } from './thread-rows';

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { toRequestError, type RequestError } from '../../../api/api-error';
 import { useAppDispatch } from '../../../store/hooks';
-import { refreshThread } from '../../../store/messages/message-thunks';
+import { refreshThread } from '../../../store/messages/thread-thunks';
 import { threadClosed, threadOpened } from '../../../store/messages/messages-slice';
 
 export interface ThreadRequest {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactNode, type RefObject } from 'react';
 import { View, type FlatList } from 'react-native';
 import { useAppDispatch } from '../../../store/hooks';
-import { loadMessagesAround } from '../../../store/messages/message-thunks';
+import { loadMessagesAround } from '../../../store/messages/thread-thunks';
 import { useErrorToast } from '../../requests/use-error-toast';
 import { RowHighlight } from '../rows/message-row';
 import { findRowIndex, type ThreadRow } from './thread-rows';

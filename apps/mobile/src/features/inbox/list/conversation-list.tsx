@@ -1,9 +1,7 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { ListRenderItem } from 'react-native';
 import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { selectInboxConversationIds, selectInboxError } from '../../../store/conversations/conversation-selectors';
 import { refreshInbox } from '../../../store/conversations/inbox-thunks';
@@ -12,7 +10,7 @@ import { runInBackground } from '../../../store/sync/run-in-background';
 import { refreshWorkspaces } from '../../../store/workspaces/workspace-thunks';
 import { Banner } from '../../../ui/feedback/banner';
 import { PullToRefresh } from '../../../ui/feedback/pull-to-refresh';
-import { ListCell } from '../../../ui/layout/list-cell';
+import { ScreenList } from '../../../ui/layout/screen-list';
 import { NextPageFooter } from '../../requests/next-page-footer';
 import { ConversationRow } from '../row/conversation-row';
 import { ListHeader } from './list-header';
@@ -28,8 +26,6 @@ export function ConversationList(): ReactNode {
   const hasServerError = useAppSelector((state) => selectInboxError(state) !== undefined && !selectIsOffline(state));
   const { hasNextPage, hasFailed, requestMoreRows } = useNextPage(conversationIds.length);
   const hasRows = conversationIds.length > 0;
-  const listRef = useRef<FlashListRef<string>>(null);
-  useScrollToTop(listRef);
 
   function refreshList(): Promise<void> {
     return dispatch(runInBackground(refreshInbox(), refreshWorkspaces()));
@@ -45,20 +41,12 @@ export function ConversationList(): ReactNode {
           action={{ label: t('common:retry'), onPress: () => void refreshList() }}
         />
       )}
-      <FlashList
-        ref={listRef}
+      <ScreenList
         testID="conversation-list"
         data={conversationIds}
         renderItem={renderRow}
-        CellRendererComponent={ListCell}
         keyExtractor={(conversationId) => conversationId}
-        // With the default, a row that moves to the top lands above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={requestMoreRows}
-        onEndReachedThreshold={1}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
         ListHeaderComponent={hasRows ? <ListHeader /> : null}
         ListEmptyComponent={<ListPlaceholder onRetry={() => void refreshList()} />}
         ListFooterComponent={hasNextPage ? <NextPageFooter hasFailed={hasFailed} onRetry={requestMoreRows} /> : null}
@@ -67,7 +55,3 @@ export function ConversationList(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

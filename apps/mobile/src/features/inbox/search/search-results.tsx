@@ -1,15 +1,14 @@
 import { spacing } from '@inbox/design-tokens';
 import { truncateText, type MessageSearchResult } from '@inbox/domain';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ListRenderItem } from 'react-native';
 import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { useAppSelector } from '../../../store/hooks';
 import { TextButton } from '../../../ui/controls/text-button';
 import { EmptyState } from '../../../ui/feedback/empty-state';
-import { ListCell } from '../../../ui/layout/list-cell';
+import { ScreenList } from '../../../ui/layout/screen-list';
 import { Text } from '../../../ui/text/text';
 import { NextPageFooter } from '../../requests/next-page-footer';
 import { RequestErrorState } from '../../requests/request-error-state';
@@ -84,16 +83,10 @@ export function SearchResults({ search }: { search: string }): ReactNode {
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={items}
       renderItem={renderItem}
-      CellRendererComponent={ListCell}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={results.loadMoreMessages}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={hasFooter ? <NextPageFooter hasFailed={!isLoading} onRetry={retry} /> : null}
     />

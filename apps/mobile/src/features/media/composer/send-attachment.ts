@@ -1,6 +1,6 @@
 import { channelCapabilities, measureTextLength, type ChannelType } from '@inbox/domain';
 import type { TemporaryAttachment } from '../../../device/media/media-device';
-import { enqueueMessage } from '../../../store/outbox/outbox-thunks';
+import { enqueueMessage, enqueueMessages } from '../../../store/outbox/outbox-thunks';
 import type { AppThunk } from '../../../store/store-types';
 import type { MessageTarget } from '../media-context';
 
@@ -15,16 +15,13 @@ export function sendAttachment(
   attachment: TemporaryAttachment,
   caption = '',
 ): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const message = { kind: attachment.kind, attachment, replyTo };
-    const body = caption.trim();
-    if (body === '') {
-      await dispatch(enqueueMessage(conversation.id, message));
-    } else if (isSentAsCaption(conversation.channelType, body)) {
-      await dispatch(enqueueMessage(conversation.id, { ...message, body }));
-    } else {
-      await dispatch(enqueueMessage(conversation.id, message));
-      await dispatch(enqueueMessage(conversation.id, { kind: 'text', body }));
-    }
-  };
+  const message = { kind: attachment.kind, attachment, replyTo };
+  const body = caption.trim();
+  if (body === '') {
+    return enqueueMessage(conversation.id, message);
+  }
+  if (isSentAsCaption(conversation.channelType, body)) {
+    return enqueueMessage(conversation.id, { ...message, body });
+  }
+  return enqueueMessages(conversation.id, [message, { kind: 'text', body }]);
 }

@@ -52,7 +52,12 @@ export function useMediaFile(
       cancelDownload();
       controllerRef.current = new AbortController();
       const { signal } = controllerRef.current;
-      const onProgress = (receivedBytes: number): void => setProgress(Math.min(1, receivedBytes / media.sizeBytes));
+      const onProgress = (receivedBytes: number): void => {
+        // Native progress events continue until the transfer has stopped.
+        if (!signal.aborted) {
+          setProgress(Math.min(1, receivedBytes / media.sizeBytes));
+        }
+      };
       setHasFailed(false);
       setProgress(0);
       // Every kind of failure leaves the cache without the file, which is checked below.

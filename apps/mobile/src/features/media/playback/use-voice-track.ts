@@ -22,21 +22,18 @@ export function useVoiceTrack(source: VoiceSource): VoiceTrack {
   const { t } = useTranslation('media');
   const showToast = useToast();
   const { voicePlayback } = useMediaContext();
-  const { trackId } = source;
+  const { trackId, requestUri } = source;
   const state = useSyncExternalStore(voicePlayback.subscribe, () => voicePlayback.getTrackState(trackId));
   const durationSec = state && state.durationSec > 0 ? state.durationSec : (source.durationSec ?? 0);
 
-  async function startPlayback(startPositionSec: number): Promise<void> {
-    const uri = await source.requestUri();
-    if (uri !== null) {
-      const onError = (): void => showToast({ message: t('playback.failed') });
-      await voicePlayback.playTrack({ trackId, uri, startPositionSec, onError });
-    }
+  function startPlayback(startPositionSec: number): void {
+    const onError = (): void => showToast({ message: t('playback.failed') });
+    void voicePlayback.playTrack({ trackId, requestUri, startPositionSec, onError });
   }
 
   function togglePlayback(): void {
     if (state === null) {
-      void startPlayback(0);
+      startPlayback(0);
     } else {
       voicePlayback.setPlaying(!state.isPlaying);
     }
@@ -45,7 +42,7 @@ export function useVoiceTrack(source: VoiceSource): VoiceTrack {
   function seekTo(requestedPositionSec: number): void {
     const positionSec = Math.min(Math.max(requestedPositionSec, 0), durationSec);
     if (state === null) {
-      void startPlayback(positionSec);
+      startPlayback(positionSec);
     } else {
       voicePlayback.seekTo(positionSec);
     }

@@ -13,7 +13,8 @@ export interface TrackState {
 
 interface Track {
   trackId: string;
-  uri: string;
+  /** Resolves to null when the file is not available. */
+  requestUri: () => Promise<string | null>;
   startPositionSec: number;
   onError: () => void;
 }
@@ -40,32 +41,12 @@ export class VoicePlayback {
     return this.state?.trackId === trackId ? this.state : null;
   }
 
+  /** The track is current while its file downloads, so `stop` also cancels a playback that has not started. */
   async playTrack(track: Track): Promise<void> {
     this.stop();
     this.track = track;
     this.setState({ trackId: track.trackId, isPlaying: true, positionSec: track.startPositionSec, durationSec: 0 });
-
-    const onError = (): void => {
-      this.stop();
-      track.onError();
-    };
-    try {
-      const player = await this.mediaDevice.createAudioPlayer(track.uri, {
-        onProgress: (progress) => this.updateState(progress),
-        onFinish: () => this.stop(),
-        onError,
-      });
-      if (this.track !== track) {
-        player.release();
-        return;
-      }
-      this.player = player;
-      player.setRate(this.rate);
-      player.seekTo(track.startPositionSec);
-      player.play();
-    } catch {
-      onError();
-    }
+    await this.startPlayer(track).catch(() => this.handleError(track));
   }
 
   setPlaying(isPlaying: boolean): void {
@@ -94,6 +75,41 @@ export class VoicePlayback {
     this.player = null;
     this.track = null;
     this.setState(null);
+  }
+
+  private async startPlayer(track: Track): Promise<void> {
+    const uri = await track.requestUri();
+    if (this.track !== track) {
+      return;
+    }
+    if (uri === null) {
+      this.stop();
+      return;
+    }
+
+    const player = await this.mediaDevice.createAudioPlayer(uri, {
+      onProgress: (progress) => this.updateState(progress),
+      onFinish: () => this.stop(),
+      onError: () => this.handleError(track),
+    });
+    if (this.track !== track || this.state === null) {
+      player.release();
+      return;
+    }
+    const { positionSec, isPlaying } = this.state;
+    this.player = player;
+    player.setRate(this.rate);
+    player.seekTo(positionSec);
+    if (isPlaying) {
+      player.play();
+    }
+  }
+
+  private handleError(track: Track): void {
+    if (this.track === track) {
+      this.stop();
+      track.onError();
+    }
   }
 
   private updateState(changes: Partial<TrackState>): void {

@@ -3,8 +3,6 @@ import { requestConversation } from '../../store/conversations/conversation-thun
 import { serverApi } from '../../store/server-api';
 import type { AppThunk } from '../../store/store-types';
 
-type ConversationThunk = AppThunk<Promise<Conversation>>;
-
 export const { useGetFlowsQuery } = serverApi.injectEndpoints({
   endpoints: (builder) => ({
     getFlows: builder.query<Flow[], void>({
@@ -14,18 +12,10 @@ export const { useGetFlowsQuery } = serverApi.injectEndpoints({
   }),
 });
 
-export function startFlowRun(conversationId: string, flowId: string): ConversationThunk {
+export function startFlowRun(conversationId: string, flowId: string): AppThunk<Promise<Conversation>> {
   return requestConversation({ method: 'POST', path: `/conversations/${conversationId}/flow-run`, body: { flowId } });
 }
 
-export function stopFlowRun(conversationId: string): ConversationThunk {
+export function stopFlowRun(conversationId: string): AppThunk<Promise<Conversation>> {
   return requestConversation({ method: 'DELETE', path: `/conversations/${conversationId}/flow-run` });
-}
-
-export function addParticipant(conversationId: string, contactId: string): ConversationThunk {
-  return requestConversation({ method: 'PUT', path: `/conversations/${conversationId}/participants/${contactId}` });
-}
-
-export function removeParticipant(conversationId: string, contactId: string): ConversationThunk {
-  return requestConversation({ method: 'DELETE', path: `/conversations/${conversationId}/participants/${contactId}` });
 }
