@@ -12,6 +12,7 @@ import * as conversations from './migrations/0004-conversations';
 import * as media from './migrations/0005-media';
 import * as flows from './migrations/0006-flows';
 import * as webchat from './migrations/0007-webchat';
+import * as arabicContactOrder from './migrations/0008-arabic-contact-order';
 
 const migrations = {
   '0001-accounts': accounts,
@@ -21,6 +22,7 @@ const migrations = {
   '0005-media': media,
   '0006-flows': flows,
   '0007-webchat': webchat,
+  '0008-arabic-contact-order': arabicContactOrder,
 };
 
 const MIGRATION_LOCK_ID = 7_406_001;

@@ -12,6 +12,7 @@ import {
   versionSchema,
 } from './common';
 import { customValueSchema } from './contact-attributes';
+import { languageSchema } from './users';
 
 export const MAX_CONTACT_NOTE_LENGTH = 2000;
 
@@ -35,6 +36,7 @@ export const contactListQuerySchema = pageQuerySchema.extend({
   search: searchSchema.optional().describe('Name, phone number or email.'),
   tagId: createRepeatableSchema(idSchema).optional().describe('Contacts that have any of these tags.'),
   blocked: z.stringbool().optional(),
+  language: languageSchema.optional().describe('Names in this language’s script come first. Defaults to `en`.'),
 });
 export type ContactListQuery = z.infer<typeof contactListQuerySchema>;
 

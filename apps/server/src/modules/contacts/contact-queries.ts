@@ -1,5 +1,12 @@
-import { idSchema, storableTextSchema, type Contact, type ContactListQuery, type Page } from '@inbox/domain';
-import { sql, type AliasableExpression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import {
+  idSchema,
+  storableTextSchema,
+  type Contact,
+  type ContactListQuery,
+  type Language,
+  type Page,
+} from '@inbox/domain';
+import { sql, type AliasableExpression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Database, Tables } from '../../database/database';
 import { isAnyOf } from '../../database/key-lookup';
@@ -10,11 +17,20 @@ import { createContactSearchPredicate } from './contact-search';
 
 type ContactQuery = SelectQueryBuilder<Tables, 'contacts', ContactRow>;
 type ContactDetailsRow = ContactRow & Pick<Contact, 'tagIds' | 'channels'>;
+type SortedContactRow = ContactDetailsRow & { sortKey: string };
+
+interface PageOptions {
+  sortKey: RawBuilder<string>;
+  rowCount: number;
+}
 
 const SEARCH_SCAN_ROW_COUNT = 500;
 
 const sortKeySchema = z.tuple([storableTextSchema, idSchema]);
-const sortOrder = sql`contacts.sort_name, contacts.id`;
+const sortKeysByLanguage: Record<Language, RawBuilder<string>> = {
+  en: sql`contacts.sort_name`,
+  ar: sql`get_arabic_sort_name(contacts.sort_name)`,
+};
 
 const detailColumns = [
   sql<string[]>`array(select tag_id from contact_tags where contact_id = contacts.id order by tag_id)`.as('tagIds'),
@@ -43,8 +59,9 @@ export async function loadContacts(database: Database, contactIds: string[]): Pr
 export async function listContacts(
   database: Database,
   workspaceId: string,
-  { search, tagId, blocked, cursor, limit }: ContactListQuery,
+  { search, tagId, blocked, language = 'en', cursor, limit }: ContactListQuery,
 ): Promise<Page<Contact>> {
+  const sortKey = sortKeysByLanguage[language];
   let query = database.selectFrom('contacts').selectAll().where('workspaceId', '=', workspaceId);
   if (tagId !== undefined) {
     query = query.where('id', 'in', database.selectFrom('contactTags').select('contactId').where('tagId', 'in', tagId));
@@ -53,14 +70,15 @@ export async function listContacts(
     query = query.where('blocked', '=', blocked);
   }
   if (cursor !== undefined) {
-    const [sortName, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(sql<SqlBool>`(contacts.sort_name, contacts.id) > (${sortName}, ${id})`);
+    const [lastSortKey, lastId] = decodeCursor(cursor, sortKeySchema);
+    query = query.where(sql<SqlBool>`(${sortKey}, contacts.id) > (${lastSortKey}, ${lastId})`);
   }
 
+  const pageOptions = { sortKey, rowCount: limit + 1 };
   const rows = search
-    ? await searchContacts(database, query, search, limit + 1)
-    : await loadFirstContacts(database, query, limit + 1);
-  const { items, nextCursor } = createPage(rows, limit, (row) => [row.sortName, row.id]);
+    ? await searchContacts(database, query, search, pageOptions)
+    : await loadFirstContacts(database, query, pageOptions);
+  const { items, nextCursor } = createPage(rows, limit, (row) => [row.sortKey, row.id]);
   return { items: items.map(serializeContact), nextCursor };
 }
 
@@ -72,25 +90,29 @@ async function searchContacts(
   database: Database,
   candidates: ContactQuery,
   search: string,
-  rowCount: number,
-): Promise<ContactDetailsRow[]> {
+  options: PageOptions,
+): Promise<SortedContactRow[]> {
   const isMatch = createContactSearchPredicate(search);
-  const firstCandidates = candidates.orderBy(sortOrder).limit(SEARCH_SCAN_ROW_COUNT);
+  const firstCandidates = candidates.orderBy(options.sortKey).orderBy('id').limit(SEARCH_SCAN_ROW_COUNT);
   const firstMatches = database.selectFrom(firstCandidates.as('contacts')).selectAll().where(isMatch);
-  const rows = await loadFirstContacts(database, firstMatches, rowCount);
-  return rows.length === rowCount ? rows : loadFirstContacts(database, candidates.where(isMatch).offset(0), rowCount);
+  const rows = await loadFirstContacts(database, firstMatches, options);
+  if (rows.length === options.rowCount) {
+    return rows;
+  }
+  return loadFirstContacts(database, candidates.where(isMatch).offset(0), options);
 }
 
 async function loadFirstContacts(
   database: Database,
   contacts: AliasableExpression<ContactRow>,
-  rowCount: number,
-): Promise<ContactDetailsRow[]> {
+  { sortKey, rowCount }: PageOptions,
+): Promise<SortedContactRow[]> {
   return database
     .selectFrom(contacts.as('contacts'))
     .selectAll()
-    .select(detailColumns)
-    .orderBy(sortOrder)
+    .select([...detailColumns, sortKey.as('sortKey')])
+    .orderBy('sortKey')
+    .orderBy('id')
     .limit(rowCount)
     .execute();
 }
@@ -99,6 +121,22 @@ function selectContacts(database: Database): SelectQueryBuilder<Tables, 'contact
   return database.selectFrom('contacts').selectAll().select(detailColumns);
 }
 
-function serializeContact({ normalizedName, sortName, isNameEdited, ...row }: ContactDetailsRow): Contact {
-  return { ...row, createdAt: row.createdAt.toISOString(), updatedAt: row.updatedAt.toISOString() };
+function serializeContact(row: ContactDetailsRow): Contact {
+  const { id, workspaceId, name, phone, email, blocked, customValues, tagIds, channels, version } = row;
+  const createdAt = row.createdAt.toISOString();
+  const updatedAt = row.updatedAt.toISOString();
+  return {
+    id,
+    workspaceId,
+    name,
+    phone,
+    email,
+    blocked,
+    customValues,
+    tagIds,
+    channels,
+    createdAt,
+    updatedAt,
+    version,
+  };
 }

@@ -79,6 +79,20 @@ describe('GET /contacts', async () => {
     expect((await listNames(member, {})).at(-1)).toBe('');
   });
 
+  it('lists Arabic names first with language=ar', async () => {
+    expect(await listNames(agent, { language: 'ar', limit: 4 })).toEqual(['أحمد', 'فاطمة', 'مُحَمَّد', 'مصطفى']);
+  });
+
+  it('continues from Arabic to Latin names with language=ar', async () => {
+    const firstPage = await agent.get('/contacts?language=ar&limit=3');
+
+    expect(await listNames(agent, { language: 'ar', cursor: firstPage.body.nextCursor })).toEqual([
+      'مصطفى',
+      'layla Haddad',
+      'Omar Fahad',
+    ]);
+  });
+
   it('continues after the cursor', async () => {
     const firstPage = await agent.get('/contacts?limit=3');
 
