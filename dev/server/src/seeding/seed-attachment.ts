@@ -10,8 +10,8 @@ import type { AttachmentSeed } from './seeds';
 
 const SAMPLE_AUDIO_DURATION_SEC = 12;
 const SAMPLE_VIDEO_DURATION_SEC = 4;
-const sampleWaveform = Array.from({ length: 30 }, (_, noteIndex) =>
-  Math.round(58 + 42 * Math.sin(1.7 * noteIndex + 1)),
+const sampleWaveform = Array.from({ length: 30 }, (_, sampleIndex) =>
+  Math.round(58 + 42 * Math.sin(1.7 * sampleIndex + 1)),
 );
 
 /** Stores the file without ffmpeg, so that seeding gives the same result on every machine. */

@@ -25,6 +25,14 @@ it.each([
   },
 );
 
+it('sends from a Page that shares its token with a WhatsApp number', async () => {
+  const { token } = createCustomer({ type: 'whatsapp' }).account;
+
+  const response = await sendMessage(createCustomer({ type: 'messenger', token }));
+
+  expect(response.status).toBe(200);
+});
+
 it('measures Instagram text in bytes', async () => {
   const response = await sendMessage(createCustomer({ type: 'instagram' }), { message: { text: 'م'.repeat(501) } });
 

@@ -22,7 +22,7 @@ interface GraphRoute {
 export function registerGraphRoutes(app: FastifyInstance, state: SimulatorState): void {
   function authenticateAccount(request: FastifyRequest<GraphRoute>, operation: string): SimulatedAccount {
     const token = request.headers.authorization?.replace(/^Bearer /, '') ?? request.query.access_token;
-    const account = state.accounts.find((candidate) => candidate.token === token);
+    const account = findAccount(state, token, request.params.objectId);
     account?.calls.push({ operation, body: request.body });
     if (!account || account.isTokenRevoked || !request.url.startsWith(`/${account.instagramLogin}/`)) {
       throw createGraphError('invalidToken', 'The access token is not valid for this host');
@@ -84,6 +84,16 @@ export function registerGraphRoutes(app: FastifyInstance, state: SimulatorState)
     account.token = account.provider.generateToken(account.externalId);
     return { access_token: account.token, token_type: 'bearer', expires_in: INSTAGRAM_TOKEN_LIFETIME_SEC };
   });
+}
+
+/** One token can cover several accounts, so `objectId` selects among them. */
+function findAccount(state: SimulatorState, token: string | undefined, objectId: string): SimulatedAccount | undefined {
+  const accounts = state.accounts.filter((account) => account.token === token);
+  const owner = accounts.find(
+    (account) =>
+      isOwnObjectId(account, objectId) || objectId === account.businessAccountId || account.findCustomer(objectId),
+  );
+  return owner ?? accounts[0];
 }
 
 function isReceipt(body: unknown): boolean {

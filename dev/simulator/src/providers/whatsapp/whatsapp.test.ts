@@ -64,6 +64,15 @@ describe('sending', () => {
     expect(response.body.error.code).toBe(100);
   });
 
+  it('sends from the second of two numbers that share a token', async () => {
+    const { token } = createCustomer({ type: 'whatsapp' }).account;
+    const customer = createCustomer({ type: 'whatsapp', token });
+
+    await sendMessage(customer);
+
+    expect(customer.receivedTexts).toEqual(['Hello']);
+  });
+
   it('refuses a revoked token', async () => {
     const customer = createCustomer({ type: 'whatsapp' });
     customer.account.isTokenRevoked = true;
