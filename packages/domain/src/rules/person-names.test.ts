@@ -15,6 +15,7 @@ describe('getInitials', () => {
   it.each([
     ['layla bint haddad', 'LH'],
     ['خالد العتيبي', 'خ'],
+    ['هند صالح', 'هـ'],
     ['🌸 Noor', 'N'],
     ['+966 50 123 4567', ''],
   ])('maps "%s" to "%s"', (fullName, expectedInitials) => {

@@ -12,5 +12,7 @@ export function getInitials(fullName: string): string {
   const initials = fullName.split(/\s+/).flatMap((word) => /\p{Letter}/u.exec(word)?.[0] ?? []);
   const [firstInitial = '', ...otherInitials] = initials;
   const firstAndLastInitials = firstInitial + (otherInitials.at(-1) ?? '');
-  return (/\p{Script=Arabic}/u.test(firstAndLastInitials) ? firstInitial : firstAndLastInitials).toUpperCase();
+  const isArabic = /\p{Script=Arabic}/u.test(firstAndLastInitials);
+  // An isolated heh looks like the Arabic-Indic digit five, so as an initial it is written with a tatweel.
+  return (isArabic ? firstInitial.replace('ه', 'هـ') : firstAndLastInitials).toUpperCase();
 }
