@@ -29,3 +29,8 @@ export function chooseRowAction(page, rowText, actionName) {
 export function selectFile(page, name, content, mimeType = 'text/csv') {
   return page.locator('input[type="file"]').setInputFiles({ name, mimeType, buffer: Buffer.from(content) });
 }
+
+/** The console refetches its data when the network returns. */
+export function triggerRefetch(page) {
+  return page.evaluate(() => ['offline', 'online'].forEach((type) => window.dispatchEvent(new Event(type))));
+}

@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { createReferenceData } from '@inbox/dev-server/demo/reference-data';
 import { createDefaultFlow, createQuestionStep } from '@inbox/server/test/flow-fixtures';
 import { expect } from '../harness/fixtures';
 import { clickButton, selectFile } from '../harness/web-actions';
@@ -37,9 +38,10 @@ for (const variant of [
 
     test('on the pages of the console', async ({ workspace, openConsole, t }) => {
       test.slow();
-      await workspace.seedDemoData();
-      const [channel] = (await workspace.admin.get('/admin/channels')).body.items;
-      const detailPaths = [`/channels/${channel.id}`, `/flows/${channel.defaultFlowId}`];
+      const { referenceData, welcomeFlowId } = createReferenceData();
+      await workspace.seedReferenceData(referenceData);
+      const { channelId } = await workspace.seedConversation();
+      const detailPaths = [`/channels/${channelId}`, `/flows/${welcomeFlowId}`];
       const page = await openConsole(workspace.admin);
 
       for (const path of [...Object.keys(dialogLabelKeysByPath), ...detailPaths]) {

@@ -166,6 +166,14 @@ test('returns the focus to the launcher on Escape', async ({ visitor }) => {
   await expect(visitor.launcher).toBeFocused();
 });
 
+test('prefers data-language to the language of the page', async ({ workspace, website }) => {
+  const channel = await workspace.seedChannel({ type: 'webchat', settings: { allowedOrigins: [website.origin] } });
+
+  const { page } = await website.openAsVisitor(channel.embedSnippet.replace('<script', '<script data-language="ar"'));
+
+  await expect(page.getByRole('button', { name: 'تحدث معنا' })).toBeVisible();
+});
+
 test('tells the developer of a website that is not allowed', async ({ workspace, website }) => {
   const channel = await workspace.seedChannel({ type: 'webchat', settings: { allowedOrigins: [] } });
 

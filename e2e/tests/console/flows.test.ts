@@ -6,7 +6,15 @@ import {
 } from '@inbox/server/test/flow-fixtures';
 import { addMembership } from '../../harness/accounts';
 import { expect } from '../../harness/fixtures';
-import { chooseMenuItem, chooseOption, chooseRowAction, clickButton, getField } from '../../harness/web-actions';
+import {
+  chooseMenuItem,
+  chooseOption,
+  chooseRowAction,
+  clickButton,
+  getField,
+  getRow,
+  triggerRefetch,
+} from '../../harness/web-actions';
 import { webTest } from '../../harness/web-fixtures';
 
 const steps = [
@@ -54,6 +62,24 @@ test('asks before unsaved changes are lost', async ({ editor }) => {
   await editor.getByRole('link', { name: 'Team' }).click();
 
   await expect(editor.getByRole('dialog', { name: 'Leave this page?' })).toBeVisible();
+});
+
+test('saves a flow that a colleague deleted while it was open', async ({ editor, workspace }) => {
+  await getField(editor, 'Flow name').fill('Greeting');
+  const [flow] = (await workspace.admin.get('/flows')).body.items;
+  await workspace.admin.delete(`/admin/flows/${flow.id}`);
+  await triggerRefetch(editor);
+  await editor.getByRole('heading', { name: 'New flow' }).waitFor();
+
+  await clickButton(editor, 'Save flow');
+
+  await expect(getRow(editor, 'Greeting')).toBeVisible();
+});
+
+test('reports a flow that does not exist', async ({ workspace, openConsole }) => {
+  const page = await openConsole(workspace.admin, '/flows/unknown');
+
+  await expect(page.getByText('Page not found')).toBeVisible();
 });
 
 test.describe('switching workspace with unsaved changes', () => {

@@ -1,6 +1,6 @@
 import { revokeSessions } from '../../harness/accounts';
 import { expect } from '../../harness/fixtures';
-import { chooseMenuItem, clickButton, getField, getRow } from '../../harness/web-actions';
+import { chooseMenuItem, clickButton, getField, getRow, triggerRefetch } from '../../harness/web-actions';
 import { submitWebSignIn, webTest as test } from '../../harness/web-fixtures';
 
 test('refuses an agent', async ({ workspace, openConsole }) => {
@@ -40,11 +40,6 @@ test.describe('after the session is revoked', () => {
   async function typeFlow(page) {
     await getField(page, 'Flow name').fill('Greeting');
     await getField(page, 'Message').fill('Welcome to our shop!');
-  }
-
-  /** The console refetches its data when the network returns. */
-  function triggerRefetch(page) {
-    return page.evaluate(() => ['offline', 'online'].forEach((type) => window.dispatchEvent(new Event(type))));
   }
 
   test('signing in loads the requested page', async ({ workspace, stack, openConsole }) => {

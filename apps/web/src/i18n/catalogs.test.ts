@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { launcherTexts } from '../widget/loader/launcher-texts';
 import { panelTexts } from '../widget/panel/panel-texts';
 import { arabicCatalog } from './ar';
 import { englishCatalog } from './en';
@@ -15,7 +16,8 @@ function getPlaceholdersByKey(catalog) {
 
 describe.each([
   ['pages', { en: englishCatalog, ar: arabicCatalog }],
-  ['widget', panelTexts],
+  ['widget panel', panelTexts],
+  ['widget launcher', launcherTexts],
 ])('the Arabic catalog of the %s', (_name, { en, ar }) => {
   it('has every English key with the same placeholders', () => {
     expect(getPlaceholdersByKey(ar)).toEqual(getPlaceholdersByKey(en));

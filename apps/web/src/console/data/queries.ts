@@ -25,3 +25,8 @@ export function useList<Path extends keyof ListItemsByPath>(path: Path): UseQuer
 export function useServerFeatures(): UseQueryResult<ServerFeatures> {
   return useWorkspaceQuery('features', (api) => api.sendRequest<ServerFeatures>('/admin/features'));
 }
+
+/** True until the server has reported otherwise. */
+export function useIsMailEnabled(): boolean {
+  return useServerFeatures().data?.mail ?? true;
+}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useParams } from 'react-router';
 import { QueryContent } from '../../ui/query-content';
 import { useList, useWorkspaceQuery } from '../data/queries';
@@ -6,13 +6,18 @@ import { NotFoundPage } from '../layout/error-pages';
 import { FlowEditor } from './editor/flow-editor';
 import { fetchFlowReferences } from './flow-references';
 
+/** If a colleague deletes the flow while it is open, the editor stays, and saving creates the flow again. */
 export function FlowPage(): ReactElement {
   const { flowId } = useParams();
   const flows = useList('/flows');
   const references = useWorkspaceQuery('flow-references', fetchFlowReferences);
   const flow = flows.data?.find(({ id }) => id === flowId);
+  const [loadedFlowId, setLoadedFlowId] = useState(flow?.id);
 
-  if (flowId !== undefined && flow === undefined) {
+  if (flow !== undefined && flow.id !== loadedFlowId) {
+    setLoadedFlowId(flow.id);
+  }
+  if (flowId !== undefined && flowId !== loadedFlowId) {
     return <QueryContent query={flows}>{() => <NotFoundPage />}</QueryContent>;
   }
   return (

@@ -1,12 +1,11 @@
-import { isolateText, type AdminChannel, type Flow } from '@inbox/domain';
-import { Group, SimpleGrid } from '@mantine/core';
+import { isolateText, type Flow } from '@inbox/domain';
+import { Group } from '@mantine/core';
 import { Workflow } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate } from 'react-router';
 import { formatRelativeTime } from '../../i18n/formats';
 import { useLanguage } from '../../i18n/i18n';
-import { SectionCard } from '../../ui/card';
 import { Chip } from '../../ui/chip';
 import { useDialog } from '../../ui/dialogs/use-dialog';
 import { EmptyState } from '../../ui/empty-state';
@@ -16,11 +15,10 @@ import { DataTable } from '../../ui/table/data-table';
 import { EditDeleteMenu } from '../../ui/table/row-menu';
 import { RowTitle } from '../../ui/table/row-title';
 import { ToneIcon } from '../../ui/tone-icon';
-import { ChannelTitle } from '../channels/channel-title';
-import { DefaultFlowSelect } from '../channels/default-flow-select';
 import { DeleteDialog } from '../data/delete-dialog';
 import { useList } from '../data/queries';
 import { AddButton, Page } from '../layout/page';
+import { DefaultFlows } from './default-flows';
 
 export function FlowsPage(): ReactElement {
   const { t } = useTranslation();
@@ -96,19 +94,5 @@ function Keywords({ keywords }: { keywords: string[] }): ReactElement {
         <Chip key={keyword} tone="neutral" label={keyword} />
       ))}
     </Group>
-  );
-}
-
-function DefaultFlows({ channels }: { channels: AdminChannel[] }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <SectionCard title={t('flows.defaults')} description={t('flows.defaultsHint')}>
-      {channels.map((channel) => (
-        <SimpleGrid key={channel.id} cols={{ base: 1, xs: 2 }} spacing="xs">
-          <ChannelTitle channel={channel} isLink />
-          <DefaultFlowSelect channel={channel} aria-label={t('flows.defaultFlowOf', { name: channel.name })} />
-        </SimpleGrid>
-      ))}
-    </SectionCard>
   );
 }

@@ -9,13 +9,13 @@ import { validateWithSchema } from '../../ui/forms/form-validation';
 import { SecretInput } from '../../ui/forms/secret-input';
 import { showSuccessToast } from '../../ui/toasts';
 import { useWorkspaceMutation } from '../data/mutations';
-import { useServerFeatures } from '../data/queries';
+import { useIsMailEnabled } from '../data/queries';
 import { RoleChoice } from './role-choice';
 
 export function AddMemberDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const locale = useLanguage();
-  const isMailEnabled = useServerFeatures().data?.mail ?? true;
+  const isMailEnabled = useIsMailEnabled();
   const [prefersInvitation, setPrefersInvitation] = useState(true);
   const isInvitation = isMailEnabled && prefersInvitation;
 

@@ -14,7 +14,7 @@ import { RowTitle } from '../../ui/table/row-title';
 import { showErrorToast, showSuccessToast } from '../../ui/toasts';
 import { DeleteDialog } from '../data/delete-dialog';
 import { useWorkspaceMutation } from '../data/mutations';
-import { useList, useServerFeatures } from '../data/queries';
+import { useList, useIsMailEnabled } from '../data/queries';
 import { AddButton, Page } from '../layout/page';
 import { AddMemberDialog } from './add-member-dialog';
 import { ChangeRoleDialog } from './change-role-dialog';
@@ -25,7 +25,7 @@ export function TeamPage(): ReactElement {
   const { t } = useTranslation();
   const locale = useLanguage();
   const members = useList('/admin/users');
-  const isMailEnabled = useServerFeatures().data?.mail ?? true;
+  const isMailEnabled = useIsMailEnabled();
   const { dialog, openDialog, closeDialog } = useDialog();
   const resendInvitation = useWorkspaceMutation(
     (api, { email, displayName, role }: TeamMember) =>

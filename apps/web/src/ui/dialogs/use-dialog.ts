@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 
-interface DialogSlot {
+interface DialogState {
   /** Render it anywhere in the page. */
   dialog: ReactElement | null;
   openDialog: (dialog: ReactElement) => void;
@@ -8,7 +8,7 @@ interface DialogSlot {
 }
 
 /** Holds the one dialog that a page shows at a time, and returns the focus to the control that opened it. */
-export function useDialog(): DialogSlot {
+export function useDialog(): DialogState {
   const [dialog, setDialog] = useState<ReactElement | null>(null);
   const opener = useRef<Element | null>(null);
 
