@@ -56,7 +56,7 @@ export function setUpFakeContacts(fakeApi: FakeApi) {
     notes: [] as ContactNote[],
     /** The body of each request that created or changed a contact. */
     savedBodies: [] as unknown[],
-    listRequestCount: 0,
+    listQueries: [] as URLSearchParams[],
 
     addContact(overrides: Partial<Contact> = {}) {
       const contact = createContact(overrides);
@@ -95,7 +95,7 @@ export function setUpFakeContacts(fakeApi: FakeApi) {
     http.get(`${SERVER_URL}/tags`, ({ request }) => createPageResponse(request, Object.values(tags))),
     http.get(`${SERVER_URL}/custom-fields`, ({ request }) => createPageResponse(request, Object.values(customFields))),
     http.get(`${SERVER_URL}/contacts`, ({ request }) => {
-      server.listRequestCount += 1;
+      server.listQueries.push(getQuery(request));
       const contacts = [...server.contactsById.values()]
         .filter((contact) => matchesQuery(contact, getQuery(request)))
         .sort((first, second) => (first.name < second.name ? -1 : 1));
@@ -138,7 +138,7 @@ export function setUpFakeContacts(fakeApi: FakeApi) {
   ];
 
   beforeEach(() => {
-    Object.assign(server, { contactsById: new Map(), notes: [], savedBodies: [], listRequestCount: 0 });
+    Object.assign(server, { contactsById: new Map(), notes: [], savedBodies: [], listQueries: [] });
     fakeApi.use(
       http.all(`${SERVER_URL}/*`, () => (fakeApi.isReachable ? undefined : HttpResponse.error())),
       ...handlers,

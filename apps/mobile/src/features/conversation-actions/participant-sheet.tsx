@@ -3,6 +3,7 @@ import type { Conversation } from '@inbox/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../i18n/i18n';
 import { useListContactsInfiniteQuery } from '../../store/contacts/contacts-api';
 import { useAppDispatch } from '../../store/hooks';
 import { TextButton } from '../../ui/controls/text-button';
@@ -65,7 +66,8 @@ function CandidateList({ conversation, onClose }: ConversationSheetContentProps)
   const runServerAction = useServerAction();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText.trim()) || undefined;
-  const candidatesQuery = useListContactsInfiniteQuery({ search });
+  const language = useLanguage();
+  const candidatesQuery = useListContactsInfiniteQuery({ search, language });
   const candidates = candidatesQuery.currentData?.pages[0]?.items.filter(({ id }) => !isInThread(conversation, id));
 
   function handleSelect(contactId: string): void {

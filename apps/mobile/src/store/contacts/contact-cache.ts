@@ -1,9 +1,12 @@
-import { normalizeSearchText, type Contact, type Page } from '@inbox/domain';
+import { normalizeSearchText, type Contact, type Language, type Page } from '@inbox/domain';
 import { responsesEvicted, selectResponseKeyPrefix } from '../response-cache/response-cache-slice';
 import type { AppThunk, RootState } from '../store-types';
 import { contactsApi, createContactCacheTag, createRowCacheTag, LIST_CACHE_TAG } from './contacts-api';
 
+const ARABIC_INITIAL_PATTERN = /^[\u0600-\u06FF]/;
+
 interface CachedList {
+  language: Language;
   isLoading: boolean;
   data?: { pages: Page<Contact>[] };
 }
@@ -11,7 +14,7 @@ interface CachedList {
 function selectCachedLists(state: RootState): CachedList[] {
   return contactsApi.util
     .selectCachedArgsForQuery(state, 'listContacts')
-    .map((filters) => contactsApi.endpoints.listContacts.select(filters)(state));
+    .map((query) => ({ ...contactsApi.endpoints.listContacts.select(query)(state), language: query.language }));
 }
 
 export function selectListedContact(state: RootState, contactId: string): Contact | undefined {
@@ -21,14 +24,22 @@ export function selectListedContact(state: RootState, contactId: string): Contac
     .find(({ id }) => id === contactId);
 }
 
-function isAfterLoadedPages(name: string, { isLoading, data }: CachedList): boolean {
+/** Equals the sort key of `GET /contacts`, in which a leading space moves Arabic names before all others. */
+function getSortKey(name: string, language: Language): string {
+  const normalizedName = normalizeSearchText(name);
+  return language === 'ar' && ARABIC_INITIAL_PATTERN.test(normalizedName) ? ` ${normalizedName}` : normalizedName;
+}
+
+function isAfterLoadedPages(name: string, { language, isLoading, data }: CachedList): boolean {
   const lastPage = data?.pages.at(-1);
   const lastContact = lastPage?.items.at(-1);
   if (isLoading || !lastPage?.nextCursor || !lastContact) {
     return false;
   }
   // The server lists contacts without a name last.
-  return lastContact.name !== '' && (name === '' || normalizeSearchText(name) > normalizeSearchText(lastContact.name));
+  return (
+    lastContact.name !== '' && (name === '' || getSortKey(name, language) > getSortKey(lastContact.name, language))
+  );
 }
 
 /**

@@ -4,6 +4,7 @@ import type {
   ContactListQuery,
   CreateContactRequest,
   CustomField,
+  Language,
   Page,
   Tag,
   UpdateContactRequest,
@@ -12,6 +13,7 @@ import type { Dispatch } from '@reduxjs/toolkit';
 import { CURSOR_PAGINATION, serverApi } from '../server-api';
 
 export type ContactFilters = Pick<ContactListQuery, 'search' | 'tagId' | 'blocked'>;
+type ContactListArguments = ContactFilters & { language: Language };
 
 interface ContactCacheTag {
   type: 'contacts';
@@ -39,9 +41,9 @@ export const contactsApi = serverApi.injectEndpoints({
       query: () => ({ path: '/custom-fields', allPages: true }),
       providesTags: ['customFields'],
     }),
-    listContacts: builder.infiniteQuery<Page<Contact>, ContactFilters, string | undefined>({
+    listContacts: builder.infiniteQuery<Page<Contact>, ContactListArguments, string | undefined>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      query: ({ queryArg: filters, pageParam: cursor }) => ({ path: '/contacts', query: { ...filters, cursor } }),
+      query: ({ queryArg, pageParam: cursor }) => ({ path: '/contacts', query: { ...queryArg, cursor } }),
       providesTags: (data) => {
         const contacts = data?.pages.flatMap(({ items }) => items) ?? [];
         return [LIST_CACHE_TAG, ...contacts.map(({ id }) => createRowCacheTag(id))];

@@ -81,15 +81,21 @@ describe('placeholders', () => {
 });
 
 describe('a list of several pages', () => {
-  async function renderLongList() {
+  async function renderLongList(language = 'en') {
     const contacts = Array.from({ length: DEFAULT_PAGE_SIZE * 3 }, (_, index) =>
       fakeContacts.addContact({ name: `Customer ${100 + index}` }),
     );
-    const { store } = await renderApp(fakeApi, { path: '/contacts' });
+    const { store } = await renderApp(fakeApi, { path: '/contacts', language });
     await screen.findByText('Customer 100');
     await waitForQueries(store);
     return { store, contacts };
   }
+
+  it.each(['en', 'ar'])('requests the order of the %s interface', async (language) => {
+    await renderLongList(language);
+
+    expect(fakeContacts.listQueries.at(-1).get('language')).toBe(language);
+  });
 
   it('loads the next page at the end of the list', async () => {
     const { store, contacts } = await renderLongList();
@@ -100,18 +106,20 @@ describe('a list of several pages', () => {
   });
 
   it.each([
-    { name: 'Adam', position: 'within', expectedRequestCount: 1 },
-    { name: 'Zaid', position: 'after', expectedRequestCount: 0 },
+    { language: 'en', name: 'Adam', position: 'within', expectedRequestCount: 1 },
+    { language: 'en', name: 'أحمد', position: 'after', expectedRequestCount: 0 },
+    { language: 'ar', name: 'أحمد', position: 'within', expectedRequestCount: 1 },
+    { language: 'ar', name: 'Zaid', position: 'after', expectedRequestCount: 0 },
   ])(
-    'sends $expectedRequestCount requests for a contact $position the loaded pages',
-    async ({ name, expectedRequestCount }) => {
-      const { store } = await renderLongList();
-      fakeContacts.listRequestCount = 0;
+    'sends $expectedRequestCount requests for a contact $position the loaded pages in $language',
+    async ({ language, name, expectedRequestCount }) => {
+      const { store } = await renderLongList(language);
+      fakeContacts.listQueries = [];
 
       await act(async () => fakeContacts.addContact({ name }));
 
       await waitForQueries(store);
-      expect(fakeContacts.listRequestCount).toBe(expectedRequestCount);
+      expect(fakeContacts.listQueries).toHaveLength(expectedRequestCount);
     },
   );
 });

@@ -1,5 +1,6 @@
 import { normalizeSearchText, type Contact } from '@inbox/domain';
 import { useMemo } from 'react';
+import { useLanguage } from '../../../i18n/i18n';
 import { selectIsOffline } from '../../../store/connection/connection-slice';
 import { useListContactsInfiniteQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
 import { useAppSelector } from '../../../store/hooks';
@@ -28,7 +29,8 @@ function matchesFilters(contact: Contact, { search, tagId, blocked }: ContactFil
 /** The server applies `filters`. While offline, they apply to the cached pages of the unfiltered list instead. */
 export function useContactList(filters: ContactFilters): ContactListState {
   const isOffline = useAppSelector(selectIsOffline);
-  const query = useListContactsInfiniteQuery(isOffline ? {} : filters);
+  const language = useLanguage();
+  const query = useListContactsInfiniteQuery(isOffline ? { language } : { ...filters, language });
   const pages = query.isFetching ? query.data?.pages : query.currentData?.pages;
 
   const contacts = useMemo(() => {

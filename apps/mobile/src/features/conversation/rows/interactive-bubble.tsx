@@ -1,14 +1,13 @@
 import { useRef, type ReactNode } from 'react';
 import { Pressable, type View } from 'react-native';
 import { useDevice } from '../../../device/device';
+import { LONG_PRESS_DELAY_MS } from '../../../ui/controls/long-press';
 import { getBubbleAlignment, MessageBubble, type MessageBubbleProps } from '../bubble/message-bubble';
 import { useMenuAccessibility } from '../bubble/use-menu-accessibility';
 import { canQuoteMessage } from '../thread/message-permissions';
 import { BubbleLongPressContext, useThreadContext } from '../thread/thread-context';
 import { getMessageKey } from '../thread/thread-message';
 import { SwipeToReply } from './swipe-to-reply';
-
-const LONG_PRESS_DELAY_MS = 350;
 
 /** Adds the gestures to a bubble: long press for its menu, and swipe to reply. */
 export function InteractiveBubble({ message, hasSenderName }: MessageBubbleProps): ReactNode {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../device/device';
 import { selectConversation } from '../../../store/conversations/conversation-selectors';
 import { useAppSelector } from '../../../store/hooks';
+import { LONG_PRESS_DELAY_MS } from '../../../ui/controls/long-press';
 import { Pressable } from '../../../ui/controls/pressable';
 import { SwipeableRow } from '../../../ui/controls/swipeable-row';
 import { openConversation } from '../open-conversation';
@@ -13,7 +14,6 @@ import { useTriageActions } from './use-triage-actions';
 
 /** Keeps the pressed state from flashing at the start of a scroll or a swipe. */
 const PRESS_DELAY_MS = 60;
-const LONG_PRESS_DELAY_MS = 350;
 
 function InteractiveRow({ conversation, search }: { conversation: Conversation; search: string }): ReactNode {
   const { t } = useTranslation();
