@@ -3,13 +3,14 @@ import { registerApp } from '@inbox/mobile/src/root';
 import { createBrowserDevice } from './device/browser-device';
 import { enableDragScrolling, enableHorizontalWheelScrolling } from './mouse-scrolling';
 import { emulateBackWithEscape, polyfillReactNative, preventClickAfterLongPress } from './phone-behavior';
-import { isDesktopWindow, showPhoneFrame } from './phone-frame';
+import { emulateSafeArea, isDesktopWindow, showPhoneFrame } from './phone-frame';
 import './preview.css';
 
 if (isDesktopWindow()) {
   showPhoneFrame();
 } else {
   polyfillReactNative();
+  emulateSafeArea();
   emulateBackWithEscape();
   preventClickAfterLongPress();
   enableDragScrolling();

@@ -16,6 +16,13 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a text in a row shrinks only with `flexShrink`, and then also below the width of its longest word. */
+:where(div[dir]) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
+
 /* A multiline input grows with its content on a phone. */
 textarea {
   field-sizing: content;
@@ -37,28 +44,4 @@ div:has(> div > :is([data-testid='conversation-row'], [data-testid='message-bubb
   border-radius: 12px;
   background: none;
   font: 16px latin-400;
-}
-
-.desktop {
-  display: grid;
-  place-items: center;
-  background: #d9dce6;
-}
-
-.phone-frame {
-  width: 390px;
-  height: min(800px, 100vh - 64px);
-  border: 10px solid #12141c;
-  border-radius: 32px;
-  box-shadow: 0 24px 64px rgb(18 20 28 / 30%);
-}
-
-@media (prefers-color-scheme: dark) {
-  .desktop {
-    background: #2b2f3d;
-  }
-
-  .phone-frame {
-    border-color: #000;
-  }
 }
