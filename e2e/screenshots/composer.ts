@@ -13,6 +13,9 @@ scene('text', { tag: '@narrow' }, async ({ workspace, openConversation, capture,
   await page.getByRole('progressbar').waitFor({ state: 'detached' });
   await capture(page, 'saved-replies');
 
+  await input.fill('/sh');
+  await capture(page, 'saved-replies-match');
+
   await input.fill('/warranty');
   await capture(page, 'saved-replies-no-match');
 

@@ -1,3 +1,4 @@
+import { revokeSessions } from '../harness/accounts';
 import { expect } from '../harness/fixtures';
 import { suspendRequest } from '../harness/route-handlers';
 import { chooseRowAction, clickButton, selectFile } from '../harness/web-actions';
@@ -82,6 +83,17 @@ scene('workspace', { tag: '@narrow' }, async ({ workspace, openConsole, captureL
   await captureSection(page, 'workspace');
 });
 
+scene('menus', { tag: '@narrow' }, async ({ workspace, openConsole, captureLoaded, isNarrow, t }) => {
+  const page = await openConsole(workspace.admin, '/team');
+  if (isNarrow) {
+    await clickButton(page, t('navigation.menu'));
+  }
+
+  await page.getByRole('navigation').getByRole('button', { name: workspace.admin.displayName }).click();
+  await page.getByRole('menu').waitFor();
+  await captureLoaded(page, 'account-menu');
+});
+
 scene('import', { tag: '@narrow' }, async ({ workspace, openConsole, captureLoaded, t }) => {
   await workspace.admin.post('/admin/custom-fields', { key: 'birthday', label: 'Birthday', type: 'date' });
   const page = await openConsole(workspace.admin, '/contacts');
@@ -113,6 +125,15 @@ scene('states', async ({ workspace, openConsole, capture, captureSection, t }) =
   await page.route('**/tags?*', suspendRequest);
   await clickButton(page, t('common.retry'));
   await capture(page, 'loading');
+});
+
+scene('ended session', { tag: '@narrow' }, async ({ workspace, stack, openConsole, capture, t }) => {
+  const page = await openConsole(workspace.admin, '/tags');
+  await page.getByText(t('tags.empty')).waitFor();
+  await revokeSessions(stack, workspace.admin);
+  await page.reload();
+  await page.getByText(t('signIn.sessionExpired')).waitFor();
+  await capture(page, 'session-ended');
 });
 
 scene('sign-in', { tag: '@narrow' }, async ({ workspace, stack, createPage, captureLoaded, t }) => {

@@ -143,9 +143,9 @@ scene('loading', async ({ workspace, openApp, capture, texts, t }) => {
   await capture(page, 'error');
 
   await page.unroute(MESSAGES_URL);
+  await page.route(/messages\?.*before=/, suspendRequest);
   await page.reload();
   await page.getByTestId('message-bubble').first().waitFor();
-  await page.route(/messages\?.*before=/, suspendRequest);
   await scrollBackUntilVisible(page.getByRole('progressbar'));
   await capture(page, 'older-page-loading');
 

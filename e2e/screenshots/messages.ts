@@ -32,6 +32,15 @@ scene('outbound messages', { tag: '@narrow' }, async ({ workspace, openConversat
     ],
   });
   await capture(page, 'bot-and-template');
+
+  await openConversation({
+    messages: [
+      { from: 'customer', body: texts.question },
+      ...['image', 'video', 'audio'].map((kind) => ({ from: agent, attachments: [{ kind }] })),
+    ],
+  });
+  await page.getByTestId('message-list').locator('img').nth(1).waitFor();
+  await capture(page, 'outbound-attachments');
 });
 
 scene('inbound messages', { tag: '@narrow' }, async ({ openConversation, capture, texts }) => {
@@ -79,4 +88,23 @@ scene('inbound messages', { tag: '@narrow' }, async ({ openConversation, capture
     });
     await capture(page, stateName);
   }
+});
+
+scene('system messages', async ({ workspace, openConversation, capture, texts }) => {
+  const { agent, admin } = workspace;
+  const { page } = await openConversation({
+    messages: [
+      { from: 'customer', body: texts.question },
+      { from: agent, event: { type: 'flow_started', flowName: 'Welcome' } },
+      { from: 'bot', event: { type: 'flow_ended', flowName: 'Welcome', outcome: 'not_understood' } },
+      { from: admin, event: { type: 'assignee_changed', assigneeId: agent.userId } },
+      { from: agent, event: { type: 'bot_changed', botActive: false } },
+      { from: agent, event: { type: 'participant_added', contactName: 'Hana Saleh' } },
+      { from: agent, event: { type: 'snooze_changed', snoozedUntil: new Date().toISOString() } },
+      { from: 'bot', event: { type: 'customer_number_changed', phone: '+966550100118' } },
+      { from: agent, event: { type: 'block_changed', blocked: false } },
+      { from: agent, event: { type: 'status_changed', status: 'resolved' } },
+    ],
+  });
+  await capture(page, 'system-messages');
 });

@@ -2,7 +2,9 @@ import { scene } from '../harness/scene';
 import { closeSheet, openSheet } from '../harness/sheets';
 import { tapButton } from '../harness/tap-button';
 
-scene('settings', { tag: '@narrow' }, async ({ workspace, openApp, capture, t }) => {
+const confirmationWords = { en: 'DELETE', ar: 'حذف' };
+
+scene('settings', { tag: '@narrow' }, async ({ workspace, openApp, capture, language, t }) => {
   const page = await openApp(workspace.agent);
   await page.getByRole('tab', { name: t('tabs.settings') }).tap();
   await page.getByText(t('notifications:test.send')).waitFor();
@@ -22,7 +24,7 @@ scene('settings', { tag: '@narrow' }, async ({ workspace, openApp, capture, t })
   }
 
   await openSheet(page, t('settings:deletion.action'));
-  await page.getByLabel(t('settings:deletion.confirmationLabel')).fill('DELETE');
+  await page.getByLabel(t('settings:deletion.confirmationLabel')).fill(confirmationWords[language]);
   await capture(page, 'delete-account');
 });
 

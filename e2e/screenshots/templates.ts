@@ -11,7 +11,7 @@ scene('templates', { tag: '@narrow' }, async ({ openConversation, capture, stack
   await waitForSheet(page, t('templates:title'));
   await capture(page, 'list');
 
-  await page.getByPlaceholder(t('templates:search')).fill('shipped');
+  await page.getByRole('searchbox').fill('shipped');
   await waitForSheet(page, t('templates:title'));
   await capture(page, 'search');
 
