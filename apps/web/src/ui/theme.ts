@@ -1,6 +1,22 @@
 import { avatarPalettes, colorsByScheme, radius, textStyles, type ColorScheme } from '@inbox/design-tokens';
 import { tagColorSchema } from '@inbox/domain';
-import { colorsTuple, createTheme, rem, type CSSVariablesResolver } from '@mantine/core';
+import { colorsTuple, createTheme, rem, type CSSVariablesResolver, type MantineColorsTuple } from '@mantine/core';
+
+const { dark } = colorsByScheme;
+
+/** Mantine takes the dark scheme's menus and tooltips from these shades, which run from lightest to darkest. */
+const darkShades: MantineColorsTuple = [
+  dark.text,
+  dark.textSecondary,
+  dark.textTertiary,
+  dark.textTertiary,
+  dark.border,
+  dark.surfaceMuted,
+  dark.surface,
+  dark.background,
+  dark.background,
+  dark.background,
+];
 
 export const theme = createTheme({
   fontFamily: '"Inter Variable", "IBM Plex Sans Arabic", sans-serif',
@@ -12,7 +28,11 @@ export const theme = createTheme({
       h2: { fontSize: rem(textStyles.headline.size) },
     },
   },
-  colors: { accent: colorsTuple(colorsByScheme.light.accent), red: colorsTuple(colorsByScheme.light.danger) },
+  colors: {
+    accent: colorsTuple(colorsByScheme.light.accent),
+    red: colorsTuple(colorsByScheme.light.danger),
+    dark: darkShades,
+  },
   primaryColor: 'accent',
   radius: { sm: rem(radius.chip), md: rem(10), lg: rem(radius.card) },
   defaultRadius: 'md',
