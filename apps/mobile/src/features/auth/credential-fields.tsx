@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
 import { FormTextField, type FormTextFieldProps } from '../../ui/forms/form-text-field';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/text/text';
 
 type FieldProps<Values extends FieldValues> = Omit<FormTextFieldProps<Values, Values>, 'label'> & { label?: string };
 
@@ -74,9 +75,10 @@ export function CodeField<Values extends FieldValues>(props: FieldProps<Values>)
     <FormTextField
       label={t('fields.code')}
       invalidMessage={t('fields.codeInvalid', { length: EMAIL_CODE_LENGTH })}
-      placeholder={'•'.repeat(EMAIL_CODE_LENGTH)}
+      placeholder={'–'.repeat(EMAIL_CODE_LENGTH)}
       inputMode="numeric"
       autoComplete="one-time-code"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={styles.code}
       {...props}
     />

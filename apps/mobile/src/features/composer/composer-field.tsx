@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
 import { TextInput, type TextInputProps } from '../../ui/forms/text-input';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../../ui/text/text';
 import { createThemedStyles } from '../../ui/theme/theme';
 import type { ComposerMode } from './composer-mode';
 
@@ -23,9 +24,18 @@ export function ComposerField({ modeType, children, ...inputProps }: ComposerFie
   const { t } = useTranslation('composer');
   const styles = useStyles();
   const placeholder = t(`placeholders.${modeType}`);
+  // The placeholder has to fit on one line beside the buttons.
+  const maxFontScale = inputProps.value === '' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   return (
-    <View style={[styles.field, modeType === 'note' && styles.noteField]}>
-      <TextInput multiline aria-label={placeholder} placeholder={placeholder} {...inputProps} style={styles.input} />
+    <View style={[styles.field, modeType === 'reply' && styles.replyField, modeType === 'note' && styles.noteField]}>
+      <TextInput
+        multiline
+        aria-label={placeholder}
+        placeholder={placeholder}
+        maxFontSizeMultiplier={maxFontScale}
+        {...inputProps}
+        style={styles.input}
+      />
       {children}
     </View>
   );
@@ -42,11 +52,12 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     paddingStart: 14,
-    paddingEnd: spacing.xs,
+    paddingEnd: 14,
     borderRadius: size.touchTarget / 2,
     backgroundColor: colors.surfaceMuted,
   },
-  noteField: { paddingEnd: 14, backgroundColor: colors.surface },
+  replyField: { paddingEnd: spacing.xs },
+  noteField: { backgroundColor: colors.surface },
   input: {
     flex: 1,
 

@@ -3,7 +3,7 @@ import { channelCapabilities, MAX_MESSAGE_LENGTH, measureTextLength, type Channe
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../../ui/text/text';
 import type { ComposerMode } from './composer-mode';
 
 const MIN_VISIBLE_RATIO = 0.9;
@@ -31,11 +31,22 @@ export function LengthCounter({ length, maxLength }: TextLength): ReactNode {
   return (
     <View style={styles.row}>
       {isTooLong && (
-        <Text role="alert" variant="caption" color="danger" style={styles.message}>
+        <Text
+          role="alert"
+          variant="caption"
+          color="danger"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.message}
+        >
           {t('tooLong')}
         </Text>
       )}
-      <Text variant="caption" weight={600} color={isTooLong ? 'danger' : 'textSecondary'}>
+      <Text
+        variant="caption"
+        weight={600}
+        color={isTooLong ? 'danger' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+      >
         {`${length}/${maxLength}`}
       </Text>
     </View>

@@ -14,7 +14,7 @@ import { selectCurrentUserId } from '../../store/auth/auth-slice';
 import { useAppSelector } from '../../store/hooks';
 import { IconButton } from '../../ui/controls/icon-button';
 import { Icon } from '../../ui/display/icon';
-import { Text } from '../../ui/text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../../ui/text/text';
 import { IconLabel } from '../conversation/bubble/bubble-parts';
 import { MessageExcerpt } from '../conversation/bubble/message-quote';
 import { useSenderName } from '../conversation/bubble/use-sender-name';
@@ -45,7 +45,7 @@ export function ModeBar({ conversation, mode, onModeChange }: ComposerProps): Re
     case 'note':
       return (
         <ClosableBar icon={Lock} color="warning" title={t('note')} closeLabel={t('closeNote')} onClose={closeMode}>
-          <Text variant="caption" weight={400} color="warning">
+          <Text variant="caption" weight={400} color="warning" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {t('noteHint')}
           </Text>
         </ClosableBar>

@@ -8,14 +8,14 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Unplug from 'lucide-react-native/icons/unplug';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUpdateContactMutation } from '../../store/contacts/contacts-api';
 import { fetchConversation } from '../../store/conversations/conversation-thunks';
 import { selectDraft } from '../../store/drafts/drafts-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button } from '../../ui/controls/button';
 import { IconCircle } from '../../ui/display/icon-circle';
-import { Text } from '../../ui/text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../../ui/text/text';
 import type { Tone } from '../../ui/theme/tones';
 import { useContactFirstName } from '../contacts/contact-name';
 import type { SendRestriction } from '../conversation/send-restriction';
@@ -23,6 +23,9 @@ import { useThreadContext } from '../conversation/thread/thread-context';
 import { useServerAction } from '../requests/use-server-action';
 
 type NoticeName = SendRestriction | 'template_required' | 'first_message';
+
+/** Of the window's height. The rest keeps the messages readable at a large font size. */
+const MAX_HEIGHT_RATIO = 0.42;
 
 const NOTICE_ICONS: Record<NoticeName, { icon: LucideIcon; tone: Tone }> = {
   contact_blocked: { icon: Ban, tone: 'danger' },
@@ -44,21 +47,34 @@ export function RestrictionNotice({ conversation, restriction, onAddNote }: Rest
   const { openTemplates } = useThreadContext();
   const name = useContactFirstName(conversation.contact);
   const draft = useAppSelector((state) => selectDraft(state, conversation.id, 'reply'));
+  const { height: windowHeight } = useWindowDimensions();
   const noticeName = getNoticeName(conversation, restriction);
   const canSendTemplate = noticeName === 'template_required' || noticeName === 'first_message';
   const canUnblock = noticeName === 'contact_blocked';
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.notice}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
+      contentContainerStyle={styles.notice}
+    >
       <View style={styles.explanation}>
         <IconCircle {...NOTICE_ICONS[noticeName]} size={size.avatarHeader} />
         <View style={styles.texts}>
-          <Text variant="headline">{t(`restrictions.${noticeName}.title`)}</Text>
-          <Text variant="subhead" color="textSecondary">
+          <Text variant="headline" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {t(`restrictions.${noticeName}.title`)}
+          </Text>
+          <Text variant="subhead" color="textSecondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {t(`restrictions.${noticeName}.message`, { name })}
           </Text>
           {draft !== '' && (
-            <Text variant="subhead" weight={500} color="accentText" numberOfLines={1}>
+            <Text
+              variant="subhead"
+              weight={500}
+              color="accentText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {t('savedDraft', { draft })}
             </Text>
           )}

@@ -3,7 +3,7 @@ import { normalizeSearchText } from '@inbox/domain';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServerTime } from '../../store/connection/use-server-time';
 import { selectInboxListId } from '../../store/conversations/conversation-selectors';
 import { useAppSelector } from '../../store/hooks';
@@ -19,8 +19,6 @@ import { RowMenu } from './row/row-menu';
 import { SearchResults } from './search/search-results';
 import { UnsentMessagesBanner } from './unsent-messages-banner';
 
-const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 340;
-
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation(['inbox', 'common']);
   const listId = useAppSelector(selectInboxListId);
@@ -28,8 +26,6 @@ export function InboxScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [menuConversationId, setMenuConversationId] = useState<string | null>(null);
   const rowContext = useMemo(() => ({ now, openMenu: setMenuConversationId }), [now]);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
   const isSearching = normalizeSearchText(searchText) !== '';
 
   return (
@@ -38,7 +34,7 @@ export function InboxScreen(): ReactNode {
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
-        placeholder={t(isNarrow ? 'search.shortPlaceholder' : 'search.placeholder')}
+        placeholder={t('search.placeholder')}
         style={[styles.search, isSearching && styles.searchAboveResults]}
       />
       {!isSearching && <FilterBar />}

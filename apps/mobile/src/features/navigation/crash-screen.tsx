@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { OverflowScrollView } from '../../ui/layout/overflow-scroll-view';
 import { Screen } from '../../ui/layout/screen';
 import { UiProvider } from '../../ui/ui-provider';
 
@@ -15,13 +16,15 @@ export function CrashScreen({ retry }: { retry: () => unknown }): ReactNode {
     <SafeAreaProvider>
       <UiProvider colorScheme={colorScheme}>
         <Screen>
-          <EmptyState
-            icon={TriangleAlert}
-            tone="danger"
-            title={t('crash.title')}
-            message={t('crash.message')}
-            action={{ label: t('common:retry'), onPress: retry }}
-          />
+          <OverflowScrollView>
+            <EmptyState
+              icon={TriangleAlert}
+              tone="danger"
+              title={t('crash.title')}
+              message={t('crash.message')}
+              action={{ label: t('common:retry'), onPress: retry }}
+            />
+          </OverflowScrollView>
         </Screen>
       </UiProvider>
     </SafeAreaProvider>

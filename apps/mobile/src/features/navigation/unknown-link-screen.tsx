@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useAppSelector } from '../../store/hooks';
 import { selectCurrentWorkspaceId } from '../../store/workspaces/workspaces-slice';
 import { EmptyState } from '../../ui/feedback/empty-state';
+import { OverflowScrollView } from '../../ui/layout/overflow-scroll-view';
 import { Screen } from '../../ui/layout/screen';
 import { useIsSignedIn } from '../auth/use-is-signed-in';
 
@@ -16,12 +17,14 @@ export function UnknownLinkScreen(): ReactNode {
 
   return (
     <Screen>
-      <EmptyState
-        icon={Unlink}
-        title={t('unknownLink.title')}
-        message={t('unknownLink.message')}
-        action={{ label: t('unknownLink.action'), onPress: () => router.dismissTo(homePath) }}
-      />
+      <OverflowScrollView>
+        <EmptyState
+          icon={Unlink}
+          title={t('unknownLink.title')}
+          message={t('unknownLink.message')}
+          action={{ label: t('unknownLink.action'), onPress: () => router.dismissTo(homePath) }}
+        />
+      </OverflowScrollView>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { selectPreferences } from '../../store/preferences/preferences-slice';
 import { LargeHeader } from '../../ui/layout/headers';
 import { ListGroup } from '../../ui/layout/list-group';
 import { Screen } from '../../ui/layout/screen';
+import { ScrollEdge, useScrollEdge } from '../../ui/layout/scroll-edge';
 import { Text } from '../../ui/text/text';
 import { formatServerAddress } from '../auth/server-address';
 import { OfflineBanner } from '../requests/offline-banner';
@@ -21,11 +22,13 @@ import { NotificationSettings } from './notification-settings';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { serverUrl } = useAppSelector(selectPreferences);
+  const { isScrolled, scrollProps } = useScrollEdge();
   return (
     <Screen background="backgroundGrouped">
       <LargeHeader title={t('common:tabs.settings')} />
       <OfflineBanner message={t('offline')} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollEdge isVisible={isScrolled} />
+      <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
         <ListGroup>
           <ProfileRow />
         </ListGroup>

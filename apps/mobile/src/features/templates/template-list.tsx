@@ -84,6 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: radius.card,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  // The chips move below the title when both do not fit on one line.
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

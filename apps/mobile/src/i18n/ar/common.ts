@@ -19,6 +19,7 @@ export const common = {
   remove: 'إزالة',
   retry: 'إعادة المحاولة',
   save: 'حفظ',
+  search: 'بحث',
   send: 'إرسال',
   undo: 'تراجع',
 

@@ -30,7 +30,7 @@ export const composer = {
       message: 'يلزم إلغاء الحظر لمراسلة {{name, isolate}}. تبقى الرسائل الواردة محفوظة.',
     },
     channel_inactive: {
-      title: 'هذه القناة متوقفة',
+      title: 'هذه القناة معطّلة',
       message: 'ما زالت الرسائل تصل، ويمكن الرد بعد أن يفعّل المدير القناة.',
     },
     window_closed: {

@@ -152,9 +152,9 @@ export const conversation = {
   },
 
   presence: {
-    viewing: 'المحادثة معروضة الآن لدى {{name, isolate}}',
-    typing: 'رد قيد الكتابة من {{name, isolate}}…',
-    typing_note: 'ملاحظة قيد الكتابة من {{name, isolate}}…',
-    customerTyping: 'رسالة قيد الكتابة من {{name, isolate}}…',
+    viewing: '{{name, isolate}} في المحادثة الآن',
+    typing: '{{name, isolate}}: جارٍ كتابة رد…',
+    typing_note: '{{name, isolate}}: جارٍ كتابة ملاحظة…',
+    customerTyping: '{{name, isolate}}: جارٍ الكتابة…',
   },
 };

@@ -43,7 +43,7 @@ export const errors = {
     last_administrator: 'لا بد من مدير لمساحة العمل. يلزم تعيين مدير آخر أولًا.',
     successor_required: 'يلزم اختيار من يتولى الإدارة بعدك.',
     channel_exists: 'هذه القناة مربوطة بالفعل.',
-    channel_inactive: 'هذه القناة متوقفة. يُرجى التواصل مع المدير لتفعيلها.',
+    channel_inactive: 'هذه القناة معطّلة. يُرجى التواصل مع المدير لتفعيلها.',
     origin_not_allowed: 'هذا الموقع غير مصرّح له باستخدام الدردشة.',
     url_not_allowed: 'هذا العنوان غير مسموح به. يلزم استخدام عنوان عام.',
     provider_error: 'لم تقبل القناة الطلب. يُرجى المحاولة بعد قليل.',
@@ -77,7 +77,7 @@ export const errors = {
   delivery: {
     window_closed: 'انتهت مهلة الرد قبل إرسال الرسالة',
     contact_blocked: 'لم تُرسل لأن جهة الاتصال محظورة',
-    channel_inactive: 'القناة متوقفة. يُرجى إبلاغ المدير.',
+    channel_inactive: 'القناة معطّلة. يُرجى إبلاغ المدير.',
     channel_unauthorized: 'تحتاج القناة إلى إعادة ربط. يُرجى إبلاغ المدير.',
     channel_restricted: 'حساب القناة مقيّد. يُرجى إبلاغ المدير.',
     recipient_unreachable: 'تعذّر الوصول إلى العميل عبر هذه القناة',

@@ -83,7 +83,6 @@ export const inbox = {
 
   search: {
     placeholder: 'بحث بالاسم أو الهاتف أو الرسالة',
-    shortPlaceholder: 'بحث',
     conversations: 'المحادثات',
     messages: 'الرسائل',
     showMore: 'عرض المزيد من المحادثات',

@@ -55,7 +55,7 @@ export const media = {
     recipient: 'إلى {{name, isolate}}',
     caption: 'إضافة تعليق',
     separateCaption: 'يُرسل هذا النص في رسالة منفصلة.',
-    retake: 'إعادة',
+    retake: 'إعادة التصوير',
     sendMany: 'إرسال الملفات ({{fileCount}})',
     position: 'الملف {{position}} من {{fileCount}}',
     removeFile: 'إزالة هذا الملف',

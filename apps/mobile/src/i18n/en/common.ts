@@ -19,6 +19,7 @@ export const common = {
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',
+  search: 'Search',
   send: 'Send',
   undo: 'Undo',
 

@@ -70,7 +70,6 @@ export const inbox = {
 
   search: {
     placeholder: 'Search name, phone or message',
-    shortPlaceholder: 'Search',
     conversations: 'Conversations',
     messages: 'Messages',
     showMore: 'Show more conversations',

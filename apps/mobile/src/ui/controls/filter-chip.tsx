@@ -4,7 +4,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../display/icon';
-import { Text } from '../text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../text/text';
 import { useDirection } from '../theme/direction';
 import { useTheme } from '../theme/theme';
 import { TONE_COLORS, type Tone } from '../theme/tones';
@@ -43,7 +43,14 @@ export function FilterChip({
       <View style={[styles.chip, colorStyle]}>
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         {icon && <Icon icon={icon} size={16} color={contentColor} />}
-        <Text variant="subhead" weight={500} color={contentColor} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="subhead"
+          weight={500}
+          color={contentColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {hasMenu && <Icon icon={ChevronDown} size={15} color={contentColor} />}

@@ -1,4 +1,4 @@
-import { spacing } from '@inbox/design-tokens';
+import { colorsByScheme, spacing } from '@inbox/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,9 +21,10 @@ export interface SwipeAction {
   onTrigger: () => void;
 }
 
+/** Both schemes use the light colors, which contrast with a white label. */
 const EDGES = {
-  start: { sign: 1, alignItems: 'flex-start', background: 'accent', foreground: 'onAccent' },
-  end: { sign: -1, alignItems: 'flex-end', background: 'textSecondary', foreground: 'background' },
+  start: { sign: 1, alignItems: 'flex-start', backgroundColor: colorsByScheme.light.accent },
+  end: { sign: -1, alignItems: 'flex-end', backgroundColor: colorsByScheme.light.textSecondary },
 } as const;
 
 interface ActionPanelProps {
@@ -33,17 +34,13 @@ interface ActionPanelProps {
 }
 
 function ActionPanel({ action, edge, offset }: ActionPanelProps): ReactNode {
-  const { colors } = useTheme();
-  const { sign, alignItems, background, foreground } = EDGES[edge];
+  const { sign, ...edgeStyle } = EDGES[edge];
   const visibilityStyle = useAnimatedStyle(() => ({ opacity: offset.value * sign > 0 ? 1 : 0 }));
   return (
-    <Animated.View
-      aria-hidden
-      style={[StyleSheet.absoluteFill, { alignItems, backgroundColor: colors[background] }, visibilityStyle]}
-    >
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, edgeStyle, visibilityStyle]}>
       <View style={styles.action}>
-        <Icon icon={action.icon} color={foreground} />
-        <Text variant="caption" color={foreground} align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Icon icon={action.icon} color="onAccent" />
+        <Text variant="caption" color="onAccent" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {action.label}
         </Text>
       </View>

@@ -12,6 +12,7 @@ import { Initials } from './initials';
 const MIN_SIZE_FOR_TWO_INITIALS = 32;
 const PERSON_ICON_SIZE_RATIO = 0.55;
 const CHANNEL_ICON_SIZE_RATIO = 0.38;
+const MIN_CHANNEL_ICON_SIZE = 16;
 const CHANNEL_RING_WIDTH = 2;
 
 interface AvatarProps {
@@ -38,7 +39,7 @@ export function Avatar({
   const { background, foreground } = getAvatarColors(id, scheme);
   const initialCount = size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2;
   const initials = Array.from(getInitials(name)).slice(0, initialCount).join('');
-  const channelIconSize = Math.round(size * CHANNEL_ICON_SIZE_RATIO);
+  const channelIconSize = Math.max(Math.round(size * CHANNEL_ICON_SIZE_RATIO), MIN_CHANNEL_ICON_SIZE);
   const channelRingSize = channelIconSize + 2 * CHANNEL_RING_WIDTH;
 
   return (

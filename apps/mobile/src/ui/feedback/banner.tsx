@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../controls/text-button';
 import { Icon } from '../display/icon';
-import { Text } from '../text/text';
+import { MAX_FONT_SCALE, MAX_PINNED_FONT_SCALE, Text } from '../text/text';
 import { useTheme } from '../theme/theme';
 import { TONE_COLORS, type Tone } from '../theme/tones';
 import type { LabeledAction } from './toast';
@@ -23,16 +23,18 @@ interface BannerProps {
 export function Banner({ message, tone = 'warning', icon, action, isRounded = false }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const maxFontScale = isRounded ? MAX_FONT_SCALE : MAX_PINNED_FONT_SCALE;
+  const textProps = { variant: 'subhead', color: foreground, maxFontSizeMultiplier: maxFontScale } as const;
   useAnnouncement(message);
 
   return (
     <View role="alert" style={[styles.banner, isRounded && styles.rounded, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={18} color={foreground} />}
       <View style={styles.content}>
-        <Text variant="subhead" weight={500} color={foreground} style={styles.message}>
+        <Text {...textProps} weight={500} style={styles.message}>
           {message}
         </Text>
-        {action && <TextButton {...action} variant="subhead" weight={700} color={foreground} />}
+        {action && <TextButton {...action} {...textProps} weight={700} />}
       </View>
     </View>
   );
@@ -48,5 +50,5 @@ const styles = StyleSheet.create({
   rounded: { paddingHorizontal: 14, paddingVertical: 3, borderRadius: radius.field },
   // At a large font size, the action moves below the message.
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  message: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
+  message: { flexGrow: 1, flexBasis: '62%', paddingVertical: spacing.sm },
 });

@@ -15,7 +15,15 @@ const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
 /** Clears the tab bar and the composer. */
 const BOTTOM_OFFSET = 72;
-const BACKGROUND_COLORS = { light: colorsByScheme.light.text, dark: colorsByScheme.dark.border };
+const SURFACE_STYLES = {
+  light: { backgroundColor: colorsByScheme.light.text },
+  // The shadow is invisible on a dark screen, so a border separates the toast from cards and bubbles.
+  dark: {
+    backgroundColor: colorsByScheme.dark.border,
+    borderWidth: 1,
+    borderColor: colorsByScheme.light.textSecondary,
+  },
+};
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
@@ -59,7 +67,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
       pointerEvents={action ? 'auto' : 'none'}
       entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
       exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
-      style={[styles.toast, { backgroundColor: BACKGROUND_COLORS[scheme] }]}
+      style={[styles.toast, SURFACE_STYLES[scheme]]}
     >
       <ColorSchemeContext value="dark">
         {icon && <Icon icon={icon} size={19} />}

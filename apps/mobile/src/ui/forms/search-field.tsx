@@ -4,28 +4,34 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import { Icon } from '../display/icon';
 import { createThemedStyles } from '../theme/theme';
 import { TextInput, type TextInputProps } from './text-input';
 
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 340;
+
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (value: string) => void;
+  /** Replaced with "Search" in a narrow window or at a large font size. */
   placeholder: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ style, ...props }: SearchFieldProps): ReactNode {
+export function SearchField({ placeholder, style, ...props }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER;
   return (
     <View style={[styles.field, style]}>
       <Icon icon={Search} size={19} color="textTertiary" />
       <TextInput
         role="searchbox"
-        aria-label={props.placeholder}
+        aria-label={placeholder}
+        placeholder={isNarrow ? t('search') : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -54,5 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.surfaceMuted,
   },
-  input: { flex: 1, minHeight: size.touchTarget, paddingHorizontal: spacing.sm },
+  input: { flex: 1, minHeight: size.touchTarget, paddingHorizontal: spacing.sm, paddingVertical: 6 },
 }));

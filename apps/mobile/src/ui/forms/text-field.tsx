@@ -77,6 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
   border: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.field, pointerEvents: 'none' },
   focused: { borderWidth: 2, borderColor: colors.accent },
   invalid: { borderWidth: 2, borderColor: colors.danger },
-  input: { flex: 1, minHeight: 48, paddingHorizontal: 14 },
+  input: { flex: 1, minHeight: 48, paddingHorizontal: 14, paddingVertical: spacing.sm },
   multilineInput: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

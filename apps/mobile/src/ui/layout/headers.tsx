@@ -25,14 +25,14 @@ export function BackButton(props: ControlProps): ReactNode {
 
 /** Limits the font size, because the title leaves about a quarter of the header's width to each side. */
 export function HeaderTextButton(props: ComponentProps<typeof TextButton>): ReactNode {
-  return <TextButton {...props} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} />;
+  return <TextButton {...props} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.textButton} />;
 }
 
 /** The header of a tab. */
 export function LargeHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <Text role="heading" variant="display">
         {title}
       </Text>
       <View style={styles.largeTrailing}>{trailing}</View>
@@ -74,5 +74,7 @@ const styles = StyleSheet.create({
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: size.touchTarget },
   trailingSide: { justifyContent: 'flex-end' },
   title: { maxWidth: '56%' },
+  // Extends the touch target outwards, so that a short label stays aligned with the screen's margin.
+  textButton: { paddingHorizontal: spacing.md, marginHorizontal: -spacing.md },
   backButton: { marginStart: -14 },
 });

@@ -29,7 +29,7 @@ export function ListGroup({ title, action, footer, children }: ListGroupProps): 
             variant="subhead"
             weight={500}
             color="textSecondary"
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}
           >
             {title}

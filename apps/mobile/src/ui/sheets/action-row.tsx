@@ -36,7 +36,7 @@ export function ActionRow({
           {label}
         </Text>
         {description ? (
-          <Text variant="subhead" color="textSecondary" numberOfLines={2}>
+          <Text variant="subhead" color="textSecondary" numberOfLines={3}>
             {description}
           </Text>
         ) : null}

@@ -9,7 +9,9 @@ import { detectScript, getFontFamily, type FontWeight } from './fonts';
 import { detectContentDirection, extractText, getDirectionMark } from './text-content';
 
 export const MAX_FONT_SCALE = 2;
-/** For text in a container that cannot grow much, such as a badge or the tab bar. */
+/** For text that does not scroll with the content, such as a filter chip or a notice in the composer. */
+export const MAX_PINNED_FONT_SCALE = 1.5;
+/** For a screen's title, and for text in a container that cannot grow much, such as a badge or the tab bar. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 /** How far the dots of a final yeh extend below the line box, as a ratio of the font size. */
 const ARABIC_DESCENDER_OVERFLOW_RATIO = 0.2;
@@ -47,6 +49,7 @@ export function Text({
   const isEndAligned = align === 'end' || (align === 'content' && contentDirection !== interfaceDirection);
   const edge = isEndAligned ? 'end' : 'start';
   const { size, lineHeight, lineHeightArabic } = textStyles[variant];
+  const maxFontScale = variant === 'display' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
 
   const textStyle: TextStyle = {
     color: colors[color],
@@ -59,7 +62,7 @@ export function Text({
   };
 
   return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[textStyle, style]}>
+    <NativeText maxFontSizeMultiplier={maxFontScale} {...props} style={[textStyle, style]}>
       {getDirectionMark(content, contentDirection)}
       {script === 'arabic' ? Children.map(children, isolateNumbersInChild) : children}
     </NativeText>

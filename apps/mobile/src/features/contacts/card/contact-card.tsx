@@ -6,13 +6,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TextButton } from '../../../ui/controls/text-button';
 import { Avatar } from '../../../ui/display/avatar';
 import { Banner } from '../../../ui/feedback/banner';
-import { NavigationHeader } from '../../../ui/layout/headers';
+import { HeaderTextButton, NavigationHeader } from '../../../ui/layout/headers';
 import { ListGroup } from '../../../ui/layout/list-group';
 import { ListRow } from '../../../ui/layout/list-row';
 import { Screen } from '../../../ui/layout/screen';
+import { ScrollEdge, useScrollEdge } from '../../../ui/layout/scroll-edge';
 import { Text } from '../../../ui/text/text';
 import { OfflineBanner } from '../../requests/offline-banner';
 import { useOfflineReason } from '../../requests/use-offline-reason';
@@ -30,7 +30,6 @@ import { useCardActions } from './use-card-actions';
 
 /** The scroll offset at which the name is hidden beneath the header. */
 const NAME_HIDDEN_OFFSET = CARD_AVATAR_SIZE + spacing.xxxl;
-const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export function ContactCard({ contact }: { contact: Contact }): ReactNode {
   const { t } = useTranslation(['contacts', 'common']);
@@ -38,7 +37,7 @@ export function ContactCard({ contact }: { contact: Contact }): ReactNode {
   const name = useContactName(contact);
   const offlineReason = useOfflineReason();
   const [openSheet, setOpenSheet] = useState<'more' | 'block' | 'delete' | null>(null);
-  const [isNameHidden, setIsNameHidden] = useState(false);
+  const { isScrolled: isNameHidden, scrollProps } = useScrollEdge(NAME_HIDDEN_OFFSET);
   const { blockAction, deleteAction } = useCardActions(contact, setOpenSheet);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -47,7 +46,7 @@ export function ContactCard({ contact }: { contact: Contact }): ReactNode {
       <NavigationHeader
         title={isNameHidden ? name : undefined}
         trailing={
-          <TextButton
+          <HeaderTextButton
             weight={600}
             label={t('common:edit')}
             disabledReason={offlineReason}
@@ -56,10 +55,10 @@ export function ContactCard({ contact }: { contact: Contact }): ReactNode {
         }
       />
       <OfflineBanner message={t('card.offline')} />
+      <ScrollEdge isVisible={isNameHidden} />
       <ScrollView
         testID="contact-card"
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        onScroll={({ nativeEvent }) => setIsNameHidden(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)}
+        {...scrollProps}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View>

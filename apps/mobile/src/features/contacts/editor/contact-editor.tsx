@@ -12,6 +12,7 @@ import { FormTextField } from '../../../ui/forms/form-text-field';
 import { HeaderTextButton, NavigationHeader } from '../../../ui/layout/headers';
 import { navigateBack } from '../../../ui/layout/navigate-back';
 import { Screen } from '../../../ui/layout/screen';
+import { ScrollEdge, useScrollEdge } from '../../../ui/layout/scroll-edge';
 import { DiscardGuard } from '../../../ui/sheets/discard-guard';
 import { OfflineBanner } from '../../requests/offline-banner';
 import { useOfflineReason } from '../../requests/use-offline-reason';
@@ -29,6 +30,7 @@ export function ContactEditor({ contact }: { contact?: Contact }): ReactNode {
   const { t } = useTranslation(['contacts', 'common']);
   const insets = useSafeAreaInsets();
   const offlineReason = useOfflineReason();
+  const { isScrolled, scrollProps } = useScrollEdge();
   const form = useContactForm(contact);
   const { control, savedContactId } = form;
   const isNew = contact === undefined;
@@ -65,7 +67,9 @@ export function ContactEditor({ contact }: { contact?: Contact }): ReactNode {
       />
       <OfflineBanner message={t('card.offline')} />
       {form.saveError && <SaveFailure error={form.saveError} onDismiss={form.clearSaveError} />}
+      <ScrollEdge isVisible={isScrolled} />
       <KeyboardAwareScrollView
+        {...scrollProps}
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"

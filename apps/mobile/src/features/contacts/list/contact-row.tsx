@@ -3,11 +3,11 @@ import { formatPhone, isolateText, type Contact, type Tag } from '@inbox/domain'
 import Ban from 'lucide-react-native/icons/ban';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Avatar } from '../../../ui/display/avatar';
 import { Chip } from '../../../ui/display/chip';
-import { Text } from '../../../ui/text/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
 import { HighlightedText } from '../../search/highlighted-text';
 import { useContactName } from '../contact-name';
 import { TagChip } from '../tags/tag-chip';
@@ -34,26 +34,30 @@ export const ContactRow = memo(function ContactRow({
   const { t } = useTranslation('contacts');
   const name = useContactName(contact);
   const address = useContactAddress(contact);
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > MAX_COMPACT_FONT_SCALE;
 
   return (
     <Pressable feedback="highlight" onPress={() => onSelect(contact.id)} style={[styles.row, style]}>
       <View aria-hidden>
         <Avatar id={contact.id} name={contact.name} size={CONTACT_AVATAR_SIZE} />
       </View>
-      <View style={styles.texts}>
-        <HighlightedText text={name} search={search} weight={500} numberOfLines={1} />
-        {address !== undefined && (
-          <Text variant="subhead" color="textSecondary" numberOfLines={1}>
-            {isolateText(address)}
-          </Text>
-        )}
-      </View>
-      <View style={styles.chips}>
-        {contact.blocked ? (
-          <Chip tone="danger" icon={Ban} label={t('blocked')} />
-        ) : (
-          <TagSummary tags={tags.filter(({ id }) => contact.tagIds.includes(id))} />
-        )}
+      <View style={isStacked ? styles.stackedDetails : styles.details}>
+        <View style={styles.texts}>
+          <HighlightedText text={name} search={search} weight={500} numberOfLines={1} />
+          {address !== undefined && (
+            <Text variant="subhead" color="textSecondary" numberOfLines={1}>
+              {isolateText(address)}
+            </Text>
+          )}
+        </View>
+        <View style={[styles.chips, !isStacked && styles.trailingChips]}>
+          {contact.blocked ? (
+            <Chip tone="danger" icon={Ban} label={t('blocked')} />
+          ) : (
+            <TagSummary tags={tags.filter(({ id }) => contact.tagIds.includes(id))} />
+          )}
+        </View>
       </View>
     </Pressable>
   );
@@ -94,6 +98,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
-  chips: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '34%' },
+  details: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  stackedDetails: { flex: 1 },
+  texts: { flexShrink: 1 },
+  chips: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  trailingChips: { maxWidth: '34%' },
 });

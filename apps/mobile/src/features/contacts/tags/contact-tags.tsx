@@ -1,4 +1,4 @@
-import { size, spacing } from '@inbox/design-tokens';
+import { spacing } from '@inbox/design-tokens';
 import type { Contact } from '@inbox/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   // The negative margin keeps the touch target from increasing the line height.
-  addButton: { justifyContent: 'center', minHeight: size.touchTarget, marginVertical: -spacing.md },
+  addButton: { paddingVertical: spacing.md, marginVertical: -spacing.md },
   doneButton: { marginTop: spacing.lg },
 });

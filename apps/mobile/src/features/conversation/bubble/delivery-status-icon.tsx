@@ -7,9 +7,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '../../../ui/display/icon';
 import { LabeledGraphic } from '../../../ui/display/labeled-graphic';
+
+/** One width for every status keeps the adjacent text in position when the status changes. */
+const CONTAINER_WIDTH = 16;
+const MAX_ICON_SCALE = 1.5;
 
 const STATUS_ICONS: Record<MessageStatus, { icon: LucideIcon; color: ColorRole; size: number }> = {
   pending: { icon: Clock, color: 'textTertiary', size: 13 },
@@ -21,14 +25,19 @@ const STATUS_ICONS: Record<MessageStatus, { icon: LucideIcon; color: ColorRole; 
 
 export function DeliveryStatusIcon({ status }: { status: MessageStatus }): ReactNode {
   const { t } = useTranslation('conversation');
+  const { icon, color, size } = STATUS_ICONS[status];
+  // No text repeats the status, so the icon follows the font size.
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_ICON_SCALE);
   return (
-    <LabeledGraphic label={t(`message.statuses.${status}`)} style={styles.container}>
-      <Icon {...STATUS_ICONS[status]} />
+    <LabeledGraphic
+      label={t(`message.statuses.${status}`)}
+      style={[styles.container, { width: CONTAINER_WIDTH * scale }]}
+    >
+      <Icon icon={icon} color={color} size={size * scale} />
     </LabeledGraphic>
   );
 }
 
 const styles = StyleSheet.create({
-  // A fixed width keeps the adjacent text in position when the status changes.
-  container: { width: 16, alignItems: 'center' },
+  container: { alignItems: 'center' },
 });

@@ -91,5 +91,5 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: 'hidden',
   },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, minHeight: 48, paddingHorizontal: spacing.lg },
-  itemLabel: { flexGrow: 1, flexShrink: 1 },
+  itemLabel: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 }));

@@ -71,8 +71,15 @@ function ActionButton({ icon, label, onPress }: { icon: LucideIcon; label: strin
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  reason: { flex: 1, paddingVertical: spacing.xs },
+  // At a large font size, the button moves below the reason.
+  failure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  reason: { flexGrow: 1, flexBasis: '55%', paddingVertical: spacing.xs },
   touchTarget: { paddingVertical: 6 },
   button: {
     flexDirection: 'row',

@@ -58,6 +58,7 @@ export function MessageList({ conversation, rows, scrollRequest }: MessageListPr
         }}
         ListHeaderComponent={<HistoryPageStatus page={newerPage} />}
         ListFooterComponent={<HistoryPageStatus page={olderPage} />}
+        ListFooterComponentStyle={hasOlder && styles.olderPageArea}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listRef.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
         }
@@ -93,5 +94,7 @@ function HistoryPageStatus({ page }: { page: HistoryPage }): ReactNode {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   pageStatus: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  // Without the reserved height, the spinner would appear above the viewport of a list that is scrolled to its end.
+  olderPageArea: { minHeight: size.touchTarget + 2 * spacing.xs },
   spinner: { height: size.touchTarget },
 });

@@ -2,6 +2,7 @@ import { radius, spacing } from '@inbox/design-tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Skeleton, SkeletonGroup } from '../../../ui/feedback/skeleton';
+import { OverflowScrollView } from '../../../ui/layout/overflow-scroll-view';
 import { RequestErrorState } from '../../requests/request-error-state';
 import type { ThreadRequest } from './use-open-thread';
 
@@ -16,7 +17,11 @@ const SKELETON_BUBBLES = [
 /** Replaces a thread that has not loaded: a skeleton, or the error with Retry. */
 export function ThreadFallback({ request }: { request: ThreadRequest }): ReactNode {
   if (request.error) {
-    return <RequestErrorState error={request.error} onRetry={request.retry} />;
+    return (
+      <OverflowScrollView>
+        <RequestErrorState error={request.error} onRetry={request.retry} />
+      </OverflowScrollView>
+    );
   }
   return (
     <SkeletonGroup style={styles.skeleton}>

@@ -5,6 +5,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectThread } from '../../../store/messages/messages-slice';
 import { Banner } from '../../../ui/feedback/banner';
 import { EmptyState } from '../../../ui/feedback/empty-state';
+import { OverflowScrollView } from '../../../ui/layout/overflow-scroll-view';
 import { useContactFirstName } from '../../contacts/contact-name';
 import { MessageList, type MessageListProps } from './message-list';
 import { ThreadFallback } from './thread-fallback';
@@ -27,7 +28,9 @@ export function Thread({ request, ...listProps }: ThreadProps): ReactNode {
   }
   if (rows.length === 0) {
     return (
-      <EmptyState icon={MessageCircle} title={t('thread.emptyTitle')} message={t('thread.emptyMessage', { name })} />
+      <OverflowScrollView>
+        <EmptyState icon={MessageCircle} title={t('thread.emptyTitle')} message={t('thread.emptyMessage', { name })} />
+      </OverflowScrollView>
     );
   }
 

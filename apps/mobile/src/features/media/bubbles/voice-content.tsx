@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../../i18n/date-formats';
 import { Text } from '../../../ui/text/text';
+import { useDirection } from '../../../ui/theme/direction';
 import { LeftToRightRow } from '../playback/left-to-right-row';
 import { RateButton } from '../playback/playback-buttons';
 import { SeekBar } from '../playback/seek-bar';
@@ -19,6 +20,7 @@ interface VoiceContentProps {
 }
 
 export function VoiceContent({ track, waveform, control, title, footer }: VoiceContentProps): ReactNode {
+  const direction = useDirection();
   return (
     <View style={styles.content}>
       {title ? (
@@ -31,15 +33,12 @@ export function VoiceContent({ track, waveform, control, title, footer }: VoiceC
         <SeekBar track={track} waveform={waveform} />
         <RateButton />
       </LeftToRightRow>
-      <LeftToRightRow style={styles.details}>
-        <LeftToRightRow>
-          <View style={styles.controlSpacer} />
-          <Text variant="caption" weight={400} color="textSecondary" style={styles.duration}>
-            {track.durationSec > 0 ? formatDuration(track.positionSec ?? track.durationSec) : ''}
-          </Text>
-        </LeftToRightRow>
+      <View style={[styles.details, direction === 'ltr' && styles.detailsAfterControl]}>
+        <Text variant="caption" weight={400} color="textSecondary" style={styles.duration}>
+          {track.durationSec > 0 ? formatDuration(track.positionSec ?? track.durationSec) : ''}
+        </Text>
         {footer}
-      </LeftToRightRow>
+      </View>
     </View>
   );
 }
@@ -48,7 +47,14 @@ const styles = StyleSheet.create({
   content: { width: CONTENT_WIDTH, maxWidth: '100%', paddingHorizontal: spacing.xxs, paddingBottom: 3 },
   title: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
   controls: { gap: spacing.xxs },
-  details: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
-  controlSpacer: { width: size.touchTarget },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -spacing.xs,
+    paddingHorizontal: 7,
+  },
+  detailsAfterControl: { paddingStart: size.touchTarget + spacing.xs },
   duration: { fontVariant: ['tabular-nums'] },
 });

@@ -35,7 +35,12 @@ export function HeldBar({ progress, isCancelling }: { progress: RecordingProgres
       <RecordingMeter progress={progress} />
       <View style={styles.hint}>
         {!isCancelling && <Icon icon={ChevronLeft} size={16} color="textSecondary" />}
-        <Text variant="subhead" weight={isCancelling ? 600 : 400} color={isCancelling ? 'danger' : 'textSecondary'}>
+        <Text
+          variant="subhead"
+          weight={isCancelling ? 600 : 400}
+          color={isCancelling ? 'danger' : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t(isCancelling ? 'recorder.releaseToCancel' : 'recorder.slideToCancel')}
         </Text>
       </View>

@@ -55,7 +55,7 @@ export function AttachmentPreview({
               variant="secondary"
               disabled={isSending}
               onPress={() => onRetake(selectedDraft.caption)}
-              style={styles.fill}
+              style={styles.button}
             />
           )}
           <Button
@@ -63,7 +63,7 @@ export function AttachmentPreview({
             icon={ArrowUp}
             isLoading={isSending}
             onPress={() => void sendDrafts()}
-            style={styles.fill}
+            style={styles.button}
           />
         </View>
       </View>
@@ -80,5 +80,6 @@ export function AttachmentPreview({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   form: { gap: 14, padding: spacing.lg },
-  buttons: { flexDirection: 'row', gap: 10 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  button: { flexGrow: 1 },
 });

@@ -42,6 +42,7 @@ function PriceRow({ label, price, weight }: { label: string; price: string | nul
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-  label: { flexShrink: 1 },
+  // The price moves below the label when both do not fit on one line.
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
 });
