@@ -8,6 +8,7 @@ import getPort from 'get-port';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createEmptyDatabase } from '../test/empty-database';
+import { DISABLED_SERVICE_VARIABLES, isServerHealthy } from '../test/production-server';
 
 const ADMIN_SHUTDOWN_ERROR_CODE = '57P01';
 
@@ -24,7 +25,7 @@ async function spawnServer(overrides = {}) {
     HOST: '127.0.0.1',
     PORT: String(port),
     LOG_LEVEL: 'info',
-    SMTP_URL: '',
+    ...DISABLED_SERVICE_VARIABLES,
     META_GRAPH_URL: url,
     INSTAGRAM_GRAPH_URL: url,
     TELEGRAM_API_URL: url,
@@ -38,11 +39,7 @@ async function spawnServer(overrides = {}) {
     await rm(mediaDirectory, { recursive: true });
   });
 
-  const isHealthy = () =>
-    fetch(`${url}/health`).then(
-      (response) => response.ok,
-      () => false,
-    );
+  const isHealthy = () => isServerHealthy(url);
   return { url, databaseUrl: env.DATABASE_URL, serverProcess, isHealthy, getOutput: () => output };
 }
 

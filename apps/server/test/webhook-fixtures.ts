@@ -58,3 +58,7 @@ export function createTelegramMessage(fields) {
   const chat = { id: 5001, type: 'private', first_name: 'Omar', last_name: 'Nasser', username: 'omar_n' };
   return { message_id: 7, date: TIMESTAMP_SEC, chat, ...fields };
 }
+
+export function postWebhook(url, body, headers = {}) {
+  return fetch(url, { method: 'POST', headers: { 'Content-Type': 'application/json', ...headers }, body });
+}

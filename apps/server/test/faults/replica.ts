@@ -1,5 +1,6 @@
 import { execaNode } from 'execa';
 import getPort from 'get-port';
+import { isServerHealthy } from '../production-server';
 
 /** Runs the production bundle on a free loopback port. */
 export async function startReplica(environment) {
@@ -14,10 +15,9 @@ export async function startReplica(environment) {
     }
   }
 
-  async function isHealthy() {
+  function isHealthy() {
     assertRunning();
-    const response = await fetch(`${url}/health`).catch(() => null);
-    return response?.ok;
+    return isServerHealthy(url);
   }
 
   function spawnProcess() {

@@ -5,6 +5,8 @@ import { providerIdSchema, providerTextSchema, providerUrlSchema } from '../prov
 
 const MAX_EVENT_COUNT = 1000;
 const MAX_ATTACHMENT_COUNT = 30;
+/** Some languages write an unset time as the year 1. With an offset that is the year 0, which PostgreSQL refuses. */
+const MIN_TIMESTAMP = new Date(0);
 
 /** Many JSON serializers write null for a field that is not set. */
 function allowAbsent<Value>(schema: z.ZodType<Value>): z.ZodOptional<z.ZodType<Value | undefined>> {
@@ -14,7 +16,12 @@ function allowAbsent<Value>(schema: z.ZodType<Value>): z.ZodOptional<z.ZodType<V
     .optional();
 }
 
-const timestampSchema = allowAbsent(z.iso.datetime({ offset: true }).transform((time) => new Date(time)));
+const timestampSchema = allowAbsent(
+  z.iso
+    .datetime({ offset: true })
+    .transform((time) => new Date(time))
+    .refine((time) => time >= MIN_TIMESTAMP, 'Expected a time in 1970 or later'),
+);
 
 const attachmentSchema = z
   .object({

@@ -21,7 +21,7 @@ export async function applyContactChanges(
     .updateTable('contacts')
     .set({
       ...changes,
-      normalizedName: normalizeSearchText(changes.name ?? contact.name),
+      normalizedName: changes.name === undefined ? undefined : normalizeSearchText(changes.name),
       updatedAt: now,
       version: sql`version + 1`,
     })

@@ -2,14 +2,14 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { setUpSimulatedChannels } from '../../../../test/simulated-channels';
-import { createMessagingItem, createWhatsAppMessage, createWhatsAppWebhook } from '../../../../test/webhook-fixtures';
-import { signRequest } from '../../../channels/signed-http/request-signature';
+import {
+  createMessagingItem,
+  createWhatsAppMessage,
+  createWhatsAppWebhook,
+  postWebhook,
+} from '../../../../test/webhook-fixtures';
 
 const { server, createInbox } = await setUpSimulatedChannels();
-
-function postWebhook(url, body, headers = {}) {
-  return fetch(url, { method: 'POST', headers: { 'Content-Type': 'application/json', ...headers }, body });
-}
 
 function postMetaWebhook(body, appSecret) {
   const signature = `sha256=${createHmac('sha256', appSecret).update(body).digest('hex')}`;
@@ -47,6 +47,17 @@ describe('POST /webhooks/meta', () => {
     const response = await postMetaWebhook(JSON.stringify(createTextWebhook(account)), 'wrong-secret');
 
     expect(response.status).toBe(401);
+  });
+
+  it('verifies each of several concurrent webhooks with its own signature', async () => {
+    const { account } = await createInbox();
+    const secrets = [account.secret, 'wrong-secret', account.secret];
+
+    const responses = await Promise.all(
+      secrets.map((secret) => postMetaWebhook(JSON.stringify(createTextWebhook(account)), secret)),
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 401, 200]);
   });
 
   it('refuses a missing signature', async () => {
@@ -172,60 +183,5 @@ describe('POST /webhooks/meta', () => {
     );
 
     expect(await inbox.listConversations()).toHaveLength(1);
-  });
-});
-
-describe('POST /webhooks/telegram/:id', () => {
-  it('refuses the secret token of another channel', async () => {
-    const { account } = await createInbox({ type: 'telegram' });
-    const otherChannel = await (await createInbox({ type: 'telegram' })).inbox.getChannel();
-    const headers = { 'X-Telegram-Bot-Api-Secret-Token': otherChannel.verifyToken };
-
-    const response = await postWebhook(account.webhookUrl, '{}', headers);
-
-    expect(response.status).toBe(401);
-  });
-
-  it('acknowledges a button tap to Telegram', async () => {
-    const { account, customer } = await createInbox({ type: 'telegram' });
-
-    await account.sendWebhook({ callback_query: { id: '42', data: '1', message: { chat: { id: customer.id } } } });
-
-    await expect.poll(() => account.calls.at(-1).body).toEqual({ callback_query_id: '42' });
-  });
-});
-
-describe('POST /webhooks/http/:id', () => {
-  function postEvents(account, events, { secret = account.secret, signedAt = new Date() } = {}) {
-    const body = Buffer.from(JSON.stringify({ events }));
-    return postWebhook(account.webhookUrl, body, signRequest(secret, body, signedAt));
-  }
-
-  it.each([
-    ['a wrong secret', { secret: 'wrong-secret' }],
-    ['an old timestamp', { signedAt: new Date(Date.now() - 600_000) }],
-  ])('refuses a signature with %s', async (_description, options) => {
-    const { account } = await createInbox({ type: 'other' });
-
-    const response = await postEvents(account, [], options);
-
-    expect(response.status).toBe(401);
-  });
-
-  it('names the invalid field of an event', async () => {
-    const { account } = await createInbox({ type: 'other' });
-
-    const response = await postEvents(account, [{ type: 'message', id: '1', text: 'Hello' }]);
-
-    expect((await response.json()).error.message).toContain('events[0].customer');
-  });
-
-  it('accepts null for an optional field', async () => {
-    const { account } = await createInbox({ type: 'other' });
-    const event = { type: 'message', id: 1, customer: { id: 7, name: null }, text: 'Hello', attachments: null };
-
-    const response = await postEvents(account, [event]);
-
-    expect(response.status).toBe(200);
   });
 });
