@@ -90,7 +90,7 @@ describe('the production server', () => {
     expect(await isHealthy()).toBe(true);
   });
 
-  it('answers a request that was in progress at SIGTERM', async () => {
+  it('completes a request that was in progress at SIGTERM', async () => {
     const { url, serverProcess, isHealthy } = await startHealthyServer();
     const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
     const request = createRequest(`${url}/auth/sign-out`, { method: 'POST', headers });

@@ -7,6 +7,7 @@ import {
   newPasswordSchema,
 } from '@inbox/domain';
 import promptPassword from '@inquirer/password';
+import { kebabCase } from 'es-toolkit/string';
 import { z } from 'zod';
 import { parseDatabaseUrl } from '../configuration';
 import { createDatabase, type Transaction } from '../database/database';
@@ -47,10 +48,7 @@ export async function runCreateWorkspace(rawOptions: unknown, environment: NodeJ
 function parseOptions(rawOptions: unknown): Options {
   const result = optionsSchema.safeParse(rawOptions);
   if (!result.success) {
-    const problems = result.error.issues.map(({ path, message }) => {
-      const optionName = path.join('').replace(/[A-Z]/g, '-$&').toLowerCase();
-      return `--${optionName}: ${message}`;
-    });
+    const problems = result.error.issues.map(({ path, message }) => `--${kebabCase(path.join(''))}: ${message}`);
     throw new StartupError(`Invalid options. ${problems.join('; ')}`);
   }
   return result.data;

@@ -16,8 +16,8 @@ const server = await setUpTestServer({
 const { admin } = await createTestWorkspace(server);
 let clientCount = 0;
 
-/** Sends only the headers, so a response proves that the server did not wait for the body. */
-async function announceBody(path, headers, sizeBytes) {
+/** A response proves that the server did not wait for the body. */
+async function sendHeadersOnly(path, headers, sizeBytes) {
   const request = createRequest(`${server.url}${path}`, {
     method: 'POST',
     headers: { ...headers, 'Content-Type': 'application/json', 'Content-Length': sizeBytes },
@@ -48,11 +48,11 @@ describe('a request body', () => {
     ['/admin/contacts/parse-csv', 20],
     ['/admin/contacts/import', 20],
   ])('for %s is refused unread above %i MB', async (path, maxMegabytes) => {
-    expect(await announceBody(path, admin.headers, maxMegabytes * BYTES_PER_MEGABYTE + 1)).toBe(413);
+    expect(await sendHeadersOnly(path, admin.headers, maxMegabytes * BYTES_PER_MEGABYTE + 1)).toBe(413);
   });
 
   it.each(['/media', '/admin/contacts/import'])('for %s is refused unread without a token', async (path) => {
-    expect(await announceBody(path, {}, BYTES_PER_MEGABYTE)).toBe(401);
+    expect(await sendHeadersOnly(path, {}, BYTES_PER_MEGABYTE)).toBe(401);
   });
 });
 

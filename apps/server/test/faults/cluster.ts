@@ -48,7 +48,7 @@ export async function startCluster(environment) {
     return backOff(() => attemptRequest(path, init), { ...REQUEST_RETRY_OPTIONS, retry: shouldRetry });
   }
 
-  /** A replica answers requests before its job workers listen. */
+  /** A replica serves requests before its job workers listen. */
   async function isClusterReady() {
     const healthResults = await Promise.all(replicas.map((replica) => replica.isHealthy()));
     const { rows: jobListeners } = await sql`

@@ -9,7 +9,7 @@ const WEBHOOK_FAULT_COUNT = 1000;
 /** The delay exceeds the server's 30-second timeout for a text. */
 const TIMEOUT_FAULT = { type: 'delay_response', delayMs: 35_000 };
 const DROPPED_RESPONSE_FAULT = { type: 'drop_response' };
-/** The providers answer these with 429 and with 503. */
+/** The providers respond to these with 429 and with 503. */
 const REJECTION_FAULTS = [
   { type: 'reject', reason: 'rate_limited' },
   { type: 'reject', reason: 'server_error' },

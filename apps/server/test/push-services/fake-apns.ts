@@ -19,7 +19,7 @@ const { cert, private: key } = await generateCertificate([{ name: 'commonName', 
 const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 const providerToken = { key: privateKey.export({ type: 'pkcs8', format: 'pem' }), keyId: 'KEY123', teamId: 'TEAM123' };
 
-/** Starts a fake of APNs for one test. It answers with `queuedErrors` first. */
+/** Starts a fake of APNs for one test. It responds with `queuedErrors` first. */
 export async function startFakeApns() {
   const acceptedRequests = [];
   const queuedErrors = [];

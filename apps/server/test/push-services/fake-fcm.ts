@@ -21,7 +21,7 @@ export function createFcmError(status, errorCode, headers = {}) {
   return { status, headers, body: { error: { code: status, details } } };
 }
 
-/** Starts a fake of Google's token endpoint and of FCM for one test. It answers with `queuedResponses` first. */
+/** Starts a fake of Google's token endpoint and of FCM for one test. It responds with `queuedResponses` first. */
 export async function startFakeFcm() {
   const accessTokens = new Set();
   const acceptedMessages = [];

@@ -1,4 +1,5 @@
 import type { ChannelType } from '@inbox/domain';
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import { PayloadTooLargeError } from '../../http/api-errors';
 import type { InboundEvent } from '../inbound-event';
@@ -57,7 +58,7 @@ export function splitMetaWebhook(body: unknown): WebhookSection[] {
 function parseEntries(rawEntries: unknown[]): Entry[] {
   checkSectionCount(rawEntries.length);
   const entries = entriesSchema.parse(rawEntries);
-  checkSectionCount(entries.reduce((changeCount, { changes }) => changeCount + changes.length, 0));
+  checkSectionCount(sumBy(entries, ({ changes }) => changes.length));
   return entries;
 }
 

@@ -39,7 +39,7 @@ export async function consumeAttempt(context: ServerContext, limits: RateLimit[]
   }
 }
 
-/** Counts the attempt before `runAttempt` starts, so that parallel guesses count too, and refunds it on success. */
+/** Counts the attempt before `runAttempt` starts, so that parallel attempts count too, and subtracts it on success. */
 export async function limitFailedAttempts<Result>(
   context: ServerContext,
   limits: RateLimit[],

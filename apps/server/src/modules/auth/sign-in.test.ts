@@ -44,7 +44,7 @@ describe('POST /auth/sign-in', () => {
     expect(await findTablesContaining(server, session[tokenName])).toEqual([]);
   });
 
-  it('answers an unknown email exactly like a wrong password', async () => {
+  it('responds to an unknown email exactly as to a wrong password', async () => {
     const { agent } = await createTestWorkspace(server);
     const wrongPasswordResponse = await signIn(server, agent.email, 'wrong-password');
 
@@ -86,7 +86,7 @@ describe('POST /auth/sign-in', () => {
 });
 
 describe('sign-in limits', () => {
-  it('check only 10 of 30 parallel guesses', async () => {
+  it('check only 10 of 30 parallel attempts', async () => {
     const { agent } = await createTestWorkspace(server);
 
     const responses = await failSignIns(agent.email, 30);

@@ -1,5 +1,6 @@
 import type { ChannelCredentials, ChannelSettings, ChannelType } from '@inbox/domain';
 import { addDays } from 'date-fns/addDays';
+import { uniq } from 'es-toolkit/array';
 import type { Configuration } from '../../configuration';
 import type { ServerContext } from '../../context';
 import type { ChannelRow } from '../../database/tables/channels';
@@ -36,7 +37,7 @@ export function normalizeSettings(configuration: Configuration, settings: Channe
   if (allowedOrigins === undefined) {
     return settings;
   }
-  return { ...settings, allowedOrigins: [...new Set(allowedOrigins.map((url) => new URL(url).origin))] };
+  return { ...settings, allowedOrigins: uniq(allowedOrigins.map((url) => new URL(url).origin)) };
 }
 
 /** A Telegram bot token starts with the ID of its bot. */

@@ -9,7 +9,8 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/database';
 import type { ChannelRow } from '../../database/tables/channels';
-import { InvalidRequestError, NotFoundError } from '../../http/api-errors';
+import { InvalidRequestError } from '../../http/api-errors';
+import { lockAuthorizedFlow } from '../flows/flow-access';
 import { publishChanges } from '../realtime/publish-changes';
 import { getBotId, normalizeSettings, toCredentialColumns } from './channel-configuration';
 import { publishChannelsChange } from './channel-health';
@@ -32,7 +33,7 @@ export async function updateChannel(
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => createChannelNotFoundError(channelId));
     if (typeof columns.defaultFlowId === 'string') {
-      await lockWorkspaceFlow(transaction, workspaceId, columns.defaultFlowId);
+      await lockAuthorizedFlow(transaction, workspaceId, columns.defaultFlowId);
     }
 
     const isConnectionChanged = credentials !== undefined || settings !== undefined;
@@ -67,16 +68,6 @@ function getConnectionColumns(
   }
   const credentials = { ...decryptCredentials(context.configuration, row.encryptedCredentials), ...changedCredentials };
   return { ...toCredentialColumns(context, row.type, credentials), errorCode: null };
-}
-
-async function lockWorkspaceFlow(transaction: Transaction, workspaceId: string, flowId: string): Promise<void> {
-  await transaction
-    .selectFrom('flows')
-    .select('id')
-    .where('id', '=', flowId)
-    .where('workspaceId', '=', workspaceId)
-    .forKeyShare()
-    .executeTakeFirstOrThrow(() => new NotFoundError('not_found', `Flow not found: defaultFlowId=${flowId}`));
 }
 
 /** `replyWindowExpiresAt` depends on `humanAgent`, so conversations whose window can be open need a new version. */

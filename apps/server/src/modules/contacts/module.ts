@@ -1,7 +1,9 @@
 import type { ServerModule } from '../server-module';
-import { registerCustomFieldRoutes, registerTagRoutes } from './attributes/routes';
+import { registerCustomFieldRoutes } from './attributes/custom-field-routes';
+import { registerTagRoutes } from './attributes/tag-routes';
 import { registerCsvRoutes } from './csv/routes';
-import { registerContactNoteRoutes, registerContactRoutes } from './routes';
+import { registerContactNoteRoutes } from './note-routes';
+import { registerContactRoutes } from './routes';
 
 export const contactsModule: ServerModule = {
   registerRoutes(app, context) {

@@ -1,19 +1,14 @@
 import {
   contactDeletionPlanSchema,
   contactListQuerySchema,
-  contactNoteSchema,
   contactSchema,
-  createContactNoteSchema,
   createContactSchema,
   createPageSchema,
   idParamsSchema,
-  idSchema,
-  pageQuerySchema,
   updateContactSchema,
 } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import type { ApiServer } from '../../http/api-server';
-import { createContactNote, deleteContactNote, listContactNotes } from './contact-notes';
 import { getContact, listContacts } from './contact-queries';
 import { deleteContact, getContactDeletionPlan } from './delete-contact';
 import { createContact, updateContact } from './save-contact';
@@ -61,37 +56,6 @@ export function registerContactRoutes(app: ApiServer, context: ServerContext): v
     schema: { summary: 'Delete a contact with its conversations, notes and media', params: idParamsSchema },
     handler: async ({ member, params }, reply) => {
       await deleteContact(context.database, member, params.id);
-      return reply.status(204).send();
-    },
-  });
-}
-
-export function registerContactNoteRoutes(app: ApiServer, context: ServerContext): void {
-  app.get('/contacts/:id/notes', {
-    schema: {
-      summary: 'List a contact’s notes, newest first',
-      params: idParamsSchema,
-      querystring: pageQuerySchema,
-      response: { 200: createPageSchema(contactNoteSchema) },
-    },
-    handler: ({ member, params, query }) => listContactNotes(context.database, member.workspaceId, params.id, query),
-  });
-
-  app.post('/contacts/:id/notes', {
-    schema: {
-      summary: 'Add a note to a contact',
-      params: idParamsSchema,
-      body: createContactNoteSchema,
-      response: { 201: contactNoteSchema },
-    },
-    handler: async ({ member, params, body }, reply) =>
-      reply.status(201).send(await createContactNote(context, member, params.id, body.body)),
-  });
-
-  app.delete('/contacts/:id/notes/:noteId', {
-    schema: { summary: 'Delete a note', params: idParamsSchema.extend({ noteId: idSchema }) },
-    handler: async ({ member, params }, reply) => {
-      await deleteContactNote(context, member, params.id, params.noteId);
       return reply.status(204).send();
     },
   });

@@ -4,8 +4,8 @@ import { lockAuthorizedConversation, type WorkspaceViewer } from '../conversatio
 import { getChangedConversation } from '../conversations/conversation-details';
 import { assertSendable, getDeliveryTarget } from '../delivery/delivery-target';
 import { botMessageType } from './engine/bot-messages';
+import { lockAuthorizedFlow } from './flow-access';
 import { startFlowRun } from './flow-triggers';
-import { createFlowNotFoundError } from './flows';
 import { endFlowRun, stopBot } from './stop-bot';
 
 /** Replaces the running flow, if any, because a conversation has one run at a time. */
@@ -17,13 +17,7 @@ export async function startFlowManually(
 ): Promise<Conversation> {
   return database.transaction().execute(async (transaction) => {
     const conversation = await lockAuthorizedConversation(transaction, viewer, conversationId);
-    const flow = await transaction
-      .selectFrom('flows')
-      .selectAll()
-      .where('id', '=', flowId)
-      .where('workspaceId', '=', viewer.workspaceId)
-      .forKeyShare()
-      .executeTakeFirstOrThrow(() => createFlowNotFoundError(flowId));
+    const flow = await lockAuthorizedFlow(transaction, viewer.workspaceId, flowId);
     const now = clock.now();
     assertSendable(await getDeliveryTarget(transaction, conversation), botMessageType, now);
 

@@ -1,35 +1,26 @@
-import {
-  storableTextSchema,
-  validateFlowSteps,
-  type Flow,
-  type FlowInput,
-  type Page,
-  type PageQuery,
-} from '@inbox/domain';
-import { z } from 'zod';
+import { validateFlowSteps, type Flow, type FlowInput, type Page, type PageQuery } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../database/database';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { isAfterUniqueNameCursor } from '../../database/name-cursors';
+import { createPage } from '../../database/pagination';
 import type { FlowRow } from '../../database/tables/flows';
-import { NotFoundError } from '../../http/api-errors';
 import { publishChannelsChange } from '../channels/channel-health';
 import { changeResource, type NamedResource } from '../realtime/change-resource';
+import { createFlowNotFoundError } from './flow-access';
 import { assertStepReferences, createInvalidFlowError } from './flow-references';
 
 const flowResource: NamedResource = { resource: 'flows', nameField: 'name', nameConstraint: 'flows_name_key' };
-const sortKeySchema = z.tuple([storableTextSchema]);
 
 export async function listFlows(
   database: Database,
   workspaceId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Flow>> {
-  const [afterName] = cursor === undefined ? [''] : decodeCursor(cursor, sortKeySchema);
   const rows = await database
     .selectFrom('flows')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
-    .where('name', '>', afterName)
+    .where(isAfterUniqueNameCursor('name', cursor))
     .orderBy('name')
     .limit(limit + 1)
     .execute();
@@ -82,10 +73,6 @@ export async function deleteFlow(database: Database, workspaceId: string, flowId
       .returningAll()
       .executeTakeFirstOrThrow(() => createFlowNotFoundError(flowId));
   });
-}
-
-export function createFlowNotFoundError(flowId: string): NotFoundError {
-  return new NotFoundError('not_found', `Flow not found: flowId=${flowId}`);
 }
 
 async function assertValidFlow(database: Database, workspaceId: string, { steps }: FlowInput): Promise<void> {

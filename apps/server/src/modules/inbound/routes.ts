@@ -37,7 +37,7 @@ export function registerWebhookRoutes(app: ApiServer, context: ServerContext): v
   );
 
   app.get(META_WEBHOOK_PATH, {
-    schema: { summary: 'Answer Meta’s webhook handshake', querystring: handshakeQuerySchema },
+    schema: { summary: 'Respond to Meta’s webhook handshake', querystring: handshakeQuerySchema },
     handler: ({ query }) => {
       const channelId = getVerifiedChannelId(context.configuration, query['hub.verify_token']);
       if (query['hub.mode'] !== 'subscribe' || channelId === null) {

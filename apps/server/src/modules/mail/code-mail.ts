@@ -1,5 +1,6 @@
 import { colorsByScheme } from '@inbox/design-tokens';
 import type { Language } from '@inbox/domain';
+import { escape as escapeHtml } from 'es-toolkit/string';
 import type { Mail } from './mailer';
 
 export interface CodeRecipient {
@@ -40,8 +41,4 @@ export function renderCodeMail(
 </html>`;
 
   return { to, subject, text: [introduction, code, ...footnotes].join('\n\n'), html };
-}
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }

@@ -17,13 +17,13 @@ export async function getAuthorizedMedia(database: Database, userId: string, med
     .where('media.state', '=', 'ready')
     .where('memberships.userId', '=', userId)
     .where('memberships.removedAt', 'is', null)
-    .executeTakeFirstOrThrow(() => createNotFoundError(mediaId));
+    .executeTakeFirstOrThrow(() => createMediaNotFoundError(mediaId));
 
   const isOwnUpload = media.attachmentIndex === null && media.uploaderUserId === userId;
   const isVisibleAttachment =
     media.messageId !== null && canViewConversation({ userId, role, agentVisibility }, { assigneeId });
   if (!isOwnUpload && !isVisibleAttachment) {
-    throw createNotFoundError(mediaId);
+    throw createMediaNotFoundError(mediaId);
   }
   return media;
 }
@@ -36,9 +36,9 @@ export async function getAttachedMedia(database: Database, mediaId: string): Pro
     .where('id', '=', mediaId)
     .where('state', '=', 'ready')
     .where('messageId', 'is not', null)
-    .executeTakeFirstOrThrow(() => createNotFoundError(mediaId));
+    .executeTakeFirstOrThrow(() => createMediaNotFoundError(mediaId));
 }
 
-function createNotFoundError(mediaId: string): NotFoundError {
+function createMediaNotFoundError(mediaId: string): NotFoundError {
   return new NotFoundError('not_found', `Media not found: mediaId=${mediaId}`);
 }

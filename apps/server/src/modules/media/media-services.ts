@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { Configuration } from '../../configuration';
 import type { Logger } from '../../logger';
@@ -12,12 +11,9 @@ export interface MediaServices {
 }
 
 export async function createMediaServices(configuration: Configuration, logger: Logger): Promise<MediaServices> {
-  const rootDirectory = resolve(configuration.MEDIA_DIRECTORY);
-  await mkdir(rootDirectory, { recursive: true });
-
   const mediaConverter = await createFfmpegConverter();
   if (mediaConverter === null) {
     logger.warn('ffmpeg or ffprobe is not on PATH. Voice messages and videos are stored and sent unconverted.');
   }
-  return { mediaStorage: new MediaStorage(rootDirectory), mediaConverter };
+  return { mediaStorage: new MediaStorage(resolve(configuration.MEDIA_DIRECTORY)), mediaConverter };
 }

@@ -10,7 +10,7 @@ const healthSchema = z.object({ status: z.literal('ok') });
 export function registerOperationsRoutes(app: ApiServer, context: ServerContext): void {
   app.get('/health', {
     config: { access: 'public' },
-    schema: { summary: 'Check that the database answers', response: { 200: healthSchema } },
+    schema: { summary: 'Check that the database is reachable', response: { 200: healthSchema } },
     handler: () => checkHealth(context),
   });
 
@@ -26,7 +26,7 @@ async function checkHealth({ database, logger }: ServerContext): Promise<z.infer
     return { status: 'ok' };
   } catch (error) {
     logger.error({ error }, 'Health check failed');
-    throw new ServiceUnavailableError('service_unavailable', 'The database does not answer');
+    throw new ServiceUnavailableError('service_unavailable', 'The database in DATABASE_URL is unreachable');
   }
 }
 

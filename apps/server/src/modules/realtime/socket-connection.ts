@@ -25,7 +25,7 @@ interface FrameHandlers<Frame> {
   onClose: () => Promise<void>;
 }
 
-/** Parses the frames of `socket`. Closes it when its peer is silent, unreachable or exceeds the frame rate. */
+/** Parses the frames of `socket`. Closes it when its peer sends no first frame, is unreachable or exceeds the frame rate. */
 export function receiveFrames<Frame>(
   socket: WebSocket,
   logger: Logger,

@@ -1,7 +1,7 @@
-import { storableTextSchema, type Page, type PageQuery, type SavedReply, type SavedReplyInput } from '@inbox/domain';
-import { z } from 'zod';
+import { type Page, type PageQuery, type SavedReply, type SavedReplyInput } from '@inbox/domain';
 import type { Database } from '../../database/database';
-import { createPage, decodeCursor } from '../../database/pagination';
+import { isAfterUniqueNameCursor } from '../../database/name-cursors';
+import { createPage } from '../../database/pagination';
 import { NotFoundError } from '../../http/api-errors';
 import { changeResource, type NamedResource } from '../realtime/change-resource';
 
@@ -11,19 +11,17 @@ const savedReplyResource: NamedResource = {
   nameConstraint: 'saved_replies_shortcut_key',
 };
 const savedReplyColumns = ['id', 'shortcut', 'body'] as const;
-const sortKeySchema = z.tuple([storableTextSchema]);
 
 export async function listSavedReplies(
   database: Database,
   workspaceId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<SavedReply>> {
-  let query = database.selectFrom('savedReplies').select(savedReplyColumns).where('workspaceId', '=', workspaceId);
-  if (cursor !== undefined) {
-    const [shortcut] = decodeCursor(cursor, sortKeySchema);
-    query = query.where('shortcut', '>', shortcut);
-  }
-  const rows = await query
+  const rows = await database
+    .selectFrom('savedReplies')
+    .select(savedReplyColumns)
+    .where('workspaceId', '=', workspaceId)
+    .where(isAfterUniqueNameCursor('shortcut', cursor))
     .orderBy('shortcut')
     .limit(limit + 1)
     .execute();
@@ -57,7 +55,7 @@ export async function updateSavedReply(
       .where('id', '=', savedReplyId)
       .where('workspaceId', '=', workspaceId)
       .returning(savedReplyColumns)
-      .executeTakeFirstOrThrow(() => createNotFoundError(savedReplyId)),
+      .executeTakeFirstOrThrow(() => createSavedReplyNotFoundError(savedReplyId)),
   );
 }
 
@@ -68,10 +66,10 @@ export async function deleteSavedReply(database: Database, workspaceId: string, 
       .where('id', '=', savedReplyId)
       .where('workspaceId', '=', workspaceId)
       .returning(savedReplyColumns)
-      .executeTakeFirstOrThrow(() => createNotFoundError(savedReplyId)),
+      .executeTakeFirstOrThrow(() => createSavedReplyNotFoundError(savedReplyId)),
   );
 }
 
-function createNotFoundError(savedReplyId: string): NotFoundError {
+function createSavedReplyNotFoundError(savedReplyId: string): NotFoundError {
   return new NotFoundError('not_found', `Saved reply not found: savedReplyId=${savedReplyId}`);
 }

@@ -45,7 +45,7 @@ describe('an invitation', () => {
   it('escapes markup in the workspace name', async () => {
     await createInvitation({ workspaceName: '<b>Shop' });
 
-    expect(server.mailer.sentMails.at(-1).html).toContain('&#60;b&#62;Shop');
+    expect(server.mailer.sentMails.at(-1).html).toContain('&lt;b&gt;Shop');
   });
 
   it('names its workspace to the holder of the code', async () => {

@@ -2,6 +2,7 @@ import type { CreateTeamMemberRequest, Page, PageQuery, Role, TeamMember } from 
 import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../../context';
 import type { Database, Tables, Transaction } from '../../database/database';
+import { isAfterNameCursor } from '../../database/name-cursors';
 import { createPage } from '../../database/pagination';
 import { ConflictError, NotFoundError } from '../../http/api-errors';
 import { hashPassword } from '../auth/passwords';
@@ -14,7 +15,6 @@ import {
   selectActiveMemberships,
   type MembershipKey,
 } from '../workspaces/memberships';
-import { isAfterNameCursor } from '../workspaces/name-cursor';
 import { sendInvitation } from './invitations';
 
 type TeamMemberRow = Omit<TeamMember, 'createdAt'> & { createdAt: Date };

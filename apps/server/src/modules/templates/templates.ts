@@ -1,9 +1,9 @@
 import { getTemplateVariables, type Page, type Template, type TemplateListQuery } from '@inbox/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../database/database';
+import { isAfterNameCursor } from '../../database/name-cursors';
 import { createPage } from '../../database/pagination';
 import type { TemplateRow } from '../../database/tables/channels';
-import { isAfterNameCursor } from '../workspaces/name-cursor';
 
 const sortColumns = sql`name, id`;
 

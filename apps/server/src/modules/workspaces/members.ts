@@ -1,8 +1,8 @@
 import { MAX_REPORTED_COUNT, type Member, type Page, type PageQuery } from '@inbox/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { isAfterNameCursor } from '../../database/name-cursors';
 import { createPage } from '../../database/pagination';
-import { isAfterNameCursor } from './name-cursor';
 
 const sortColumns = sql`coalesce(display_name, ''), user_id`;
 

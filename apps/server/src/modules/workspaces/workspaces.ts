@@ -1,12 +1,12 @@
 import type { Page, PageQuery, UpdateMembershipRequest, UpdateWorkspaceRequest, Workspace } from '@inbox/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../database/database';
+import { isAfterNameCursor } from '../../database/name-cursors';
 import { createPage } from '../../database/pagination';
 import { NotFoundError } from '../../http/api-errors';
 import { countUnreadConversations } from '../conversations/unread';
 import { publishChanges } from '../realtime/publish-changes';
 import { selectActiveMemberships, updateMembership, type MembershipKey } from './memberships';
-import { isAfterNameCursor } from './name-cursor';
 
 type WorkspaceRow = Omit<Workspace, 'unreadCount' | 'createdAt'> & MembershipKey & { createdAt: Date };
 

@@ -7,6 +7,7 @@ import type {
   PageQuery,
   UpdateCustomFieldRequest,
 } from '@inbox/domain';
+import { uniq } from 'es-toolkit/array';
 import { sql, type SqlBool } from 'kysely';
 import { loadPageInCreationOrder } from '../../../database/creation-order';
 import type { Database, Transaction } from '../../../database/database';
@@ -127,5 +128,5 @@ function validateOptions(type: CustomFieldType, options: string[] | null): strin
   if ((type === 'select') !== (options !== null)) {
     throw new InvalidRequestError('invalid_request', `options must be given for type=select only, got type=${type}`);
   }
-  return options === null ? null : [...new Set(options)];
+  return options === null ? null : uniq(options);
 }

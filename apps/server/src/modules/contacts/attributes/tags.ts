@@ -1,15 +1,8 @@
-import {
-  storableTextSchema,
-  type AttributeUsage,
-  type Page,
-  type PageQuery,
-  type Tag,
-  type TagInput,
-} from '@inbox/domain';
+import { type AttributeUsage, type Page, type PageQuery, type Tag, type TagInput } from '@inbox/domain';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../../../database/database';
-import { createPage, decodeCursor } from '../../../database/pagination';
+import { isAfterUniqueNameCursor } from '../../../database/name-cursors';
+import { createPage } from '../../../database/pagination';
 import { NotFoundError } from '../../../http/api-errors';
 import { changeResource, type NamedResource } from '../../realtime/change-resource';
 import { publishChanges } from '../../realtime/publish-changes';
@@ -17,19 +10,17 @@ import { findFlowNamesByStep } from './attribute-usage';
 
 const tagResource: NamedResource = { resource: 'tags', nameField: 'label', nameConstraint: 'tags_label_key' };
 const tagColumns = ['id', 'label', 'color'] as const;
-const sortKeySchema = z.tuple([storableTextSchema]);
 
 export async function listTags(
   database: Database,
   workspaceId: string,
   { limit, cursor }: PageQuery,
 ): Promise<Page<Tag>> {
-  const [previousLabel] = cursor === undefined ? [''] : decodeCursor(cursor, sortKeySchema);
   const rows = await database
     .selectFrom('tags')
     .select(tagColumns)
     .where('workspaceId', '=', workspaceId)
-    .where('label', '>', previousLabel)
+    .where(isAfterUniqueNameCursor('label', cursor))
     .orderBy('label')
     .limit(limit + 1)
     .execute();

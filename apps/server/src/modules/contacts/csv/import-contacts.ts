@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportColumn, ImportResult, ImportRow, ImportRowError, ParsedCsv } from '@inbox/domain';
+import { sortBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../../context';
 import type { Database } from '../../../database/database';
@@ -101,8 +102,7 @@ function mergeBatch(
       result.errors.push(describeRowError(error, row, batch.columns));
     }
   }
-  result.errors.sort((first, second) => first.rowNumber - second.rowNumber);
-  return { changedContacts, result };
+  return { changedContacts, result: { ...result, errors: sortBy(result.errors, ['rowNumber']) } };
 }
 
 function describeRowError(error: unknown, row: ImportRow, columns: ImportColumn[]): ImportRowError {

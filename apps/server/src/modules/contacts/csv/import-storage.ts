@@ -1,4 +1,5 @@
 import { normalizeSearchText, tagColorSchema } from '@inbox/domain';
+import { uniq } from 'es-toolkit/array';
 import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../../database/database';
 import { applyContactBlock, refreshContactConversations } from '../../conversations/contact-conversations';
@@ -46,8 +47,8 @@ export async function createMissingTags(
   const colors = tagColorSchema.options;
   const { numAffectedRows = 0n } = await sql`
     insert into tags (workspace_id, label, color)
-    select ${workspaceId}, label, (${colors}::text[])[position % ${colors.length} + 1]
-    from unnest(${[...new Set(labels)]}::text[]) with ordinality as labels (label, position)
+    select ${workspaceId}, label, (${colors}::text[])[label_index % ${colors.length} + 1]
+    from unnest(${uniq(labels)}::text[]) with ordinality as labels (label, label_index)
     on conflict do nothing
   `.execute(transaction);
   if (numAffectedRows > 0) {

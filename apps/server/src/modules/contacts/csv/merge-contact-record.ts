@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { normalizeSearchText } from '@inbox/domain';
+import { union } from 'es-toolkit/array';
 import type { ContactRow } from '../../../database/tables/contacts';
 import { RowError, type ContactRecord } from './parse-contact-row';
 
@@ -57,6 +58,6 @@ export function mergeContactRecord(
     email: record.email ?? contact?.email ?? null,
     blocked: record.blocked ?? contact?.blocked ?? false,
     customValues: { ...contact?.customValues, ...record.customValues },
-    tagIds: [...new Set([...(contact?.tagIds ?? []), ...tagIds])],
+    tagIds: union(contact?.tagIds ?? [], tagIds),
   };
 }

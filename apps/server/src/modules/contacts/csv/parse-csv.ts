@@ -6,6 +6,7 @@ import {
   type ImportRow,
   type ParsedCsv,
 } from '@inbox/domain';
+import { orderBy } from 'es-toolkit/array';
 import papa from 'papaparse';
 import { InvalidRequestError } from '../../../http/api-errors';
 import { suggestColumnTargets } from './column-targets';
@@ -47,14 +48,14 @@ export function parseCsv(file: Buffer, customFields: CustomField[]): ParsedCsv {
   return { columns, rows };
 }
 
-/** Takes the delimiter that splits the most rows. Papa Parse's own guess assumes that the file has no title rows. */
+/** Takes the delimiter that splits the most rows. Papa Parse's detection assumes that the file has no title rows. */
 function chooseDelimiter(text: string): string {
   const candidates = DELIMITERS.map((delimiter) => {
     const { data } = papa.parse<string[]>(text, { delimiter, preview: LEADING_ROW_COUNT });
     return { delimiter, splitRowCount: data.filter((cells) => cells.length > 1).length, cellCount: data.flat().length };
   });
-  candidates.sort((first, second) => second.splitRowCount - first.splitRowCount || second.cellCount - first.cellCount);
-  return candidates[0]?.delimiter ?? ',';
+  const [bestCandidate] = orderBy(candidates, ['splitRowCount', 'cellCount'], ['desc', 'desc']);
+  return bestCandidate?.delimiter ?? ',';
 }
 
 function readRows(text: string, delimiter: string): ImportRow[] {
@@ -84,8 +85,7 @@ function findHeaderIndex(rows: ImportRow[], customFields: CustomField[]): number
     cellCount: cells.filter((cell) => cell !== '').length,
     isContact: hasEmailOrPhone(cells),
   }));
-  candidates.sort((first, second) => second.targetCount - first.targetCount || second.cellCount - first.cellCount);
-  const [header] = candidates;
+  const [header] = orderBy(candidates, ['targetCount', 'cellCount'], ['desc', 'desc']);
   return header === undefined || header.isContact ? -1 : header.rowIndex;
 }
 

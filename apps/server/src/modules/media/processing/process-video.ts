@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import type { MediaRow } from '../../../database/tables/media';
 import type { MediaStorage } from '../media-storage';
 import { VIDEO_AUDIO_BITS_PER_SEC, type MediaConverter, type MediaProbe } from './ffmpeg-converter';
@@ -8,7 +9,7 @@ import { createThumbnail } from './thumbnails';
 const BITS_PER_BYTE = 8;
 const MIN_VIDEO_BITS_PER_SEC = 50_000;
 const MAX_VIDEO_BITS_PER_SEC = 3_000_000;
-/** Leaves room for the container and for the encoder's overshoot. */
+/** Allows for the container's overhead, and for an encoder that exceeds its target bit rate. */
 const TARGET_SIZE_RATIO = 0.9;
 
 export async function processVideo(
@@ -41,5 +42,5 @@ function hasAcceptedCodecs({ videoCodec, audioCodec, hasBFrames }: MediaProbe): 
 function getMaxBitsPerSec({ durationSec }: MediaProbe, maxBytes: number): number {
   const totalBitsPerSec = (maxBytes * BITS_PER_BYTE * TARGET_SIZE_RATIO) / (durationSec ?? 1);
   const videoBitsPerSec = Math.floor(totalBitsPerSec - VIDEO_AUDIO_BITS_PER_SEC);
-  return Math.max(MIN_VIDEO_BITS_PER_SEC, Math.min(videoBitsPerSec, MAX_VIDEO_BITS_PER_SEC));
+  return clamp(videoBitsPerSec, MIN_VIDEO_BITS_PER_SEC, MAX_VIDEO_BITS_PER_SEC);
 }

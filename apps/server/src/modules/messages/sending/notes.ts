@@ -1,4 +1,5 @@
 import { canViewConversation } from '@inbox/domain';
+import { uniq } from 'es-toolkit/array';
 import type { Transaction } from '../../../database/database';
 import type { ConversationRow } from '../../../database/tables/conversations';
 import { InvalidRequestError } from '../../../http/api-errors';
@@ -16,7 +17,7 @@ export async function appendNote(
   conversation: ConversationRow,
   { mentionedUserIds: requestedUserIds = [], ...columns }: NewNote,
 ): Promise<string> {
-  const mentionedUserIds = [...new Set(requestedUserIds)];
+  const mentionedUserIds = uniq(requestedUserIds);
   const { messageId } = await appendMessage(transaction, conversation, {
     ...columns,
     senderType: 'user',
