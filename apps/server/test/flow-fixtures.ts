@@ -23,6 +23,9 @@ export function createFlowInput(steps, fields = {}) {
 /** Resolves to the ID of the flow. */
 export async function createTestFlow(admin, steps, fields) {
   const response = await admin.post('/admin/flows', createFlowInput(steps, fields));
+  if (response.status !== 201) {
+    throw new Error(`Flow was refused: body=${JSON.stringify(response.body)}`);
+  }
   return response.body.id;
 }
 

@@ -23,12 +23,15 @@ export async function createJpegFile({ width = 1600, height = 1200, orientation 
   };
 }
 
-export async function uploadFile(server, member, { bytes, fileName, mime }, query = {}) {
+export async function postFile(url, headers, { bytes, fileName, mime }) {
   const body = new FormData();
   body.append('file', new Blob([bytes], { type: mime }), fileName);
-  const url = `${server.url}/media?${new URLSearchParams(query)}`;
-  const response = await fetch(url, { method: 'POST', headers: member.headers, body });
+  const response = await fetch(url, { method: 'POST', headers, body });
   return { status: response.status, body: await response.json() };
+}
+
+export function uploadFile(server, member, file, query = {}) {
+  return postFile(`${server.url}/media?${new URLSearchParams(query)}`, member.headers, file);
 }
 
 /** Sends the access token of `member`, if given, but no workspace header. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { startSimulator } from '@inbox/simulator';
-import { afterAll, onTestFinished, vi } from 'vitest';
-import { setUpTestServer } from './test-server';
+import { onTestFinished, vi } from 'vitest';
+import { registerTestDevice } from './account-fixtures';
+import { setUpSimulatedChannels } from './simulated-channels';
 import { createTestMember, createTestWorkspace } from './test-workspace';
 
 export const MINUTE_MS = 60_000;
@@ -9,10 +9,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 
 /** Starts a test server whose channel adapters call a provider simulator. */
 export async function setUpMessagingServer() {
-  const simulator = await startSimulator();
-  afterAll(() => simulator.stop());
-  const server = await setUpTestServer({ environment: simulator.environment });
-  simulator.clock = server.clock;
+  const { server, simulator } = await setUpSimulatedChannels();
 
   /** Creates a workspace with `admin`, `agent` and `colleague`, one channel, and a customer who has not written. */
   async function createInbox({ agentVisibility = 'all', type = 'whatsapp', ...accountOptions } = {}) {
@@ -56,12 +53,10 @@ export async function setUpMessagingServer() {
 
   /** Registers a device for `member`. The returned function lists the types of the pushes that it has received. */
   async function recordPushes(member) {
-    const token = randomUUID();
-    await member.post('/devices', { token, platform: 'android', locale: 'en' });
+    const device = await registerTestDevice(server, member);
     return async () => {
       await server.waitForJobs();
-      const pushes = server.pushSender.sentPushes.filter((push) => push.token === token);
-      return pushes.map(({ notification }) => notification.data.type);
+      return device.getNotifications().map(({ data }) => data.type);
     };
   }
 
@@ -85,7 +80,17 @@ export async function setUpMessagingServer() {
   }
 
   const createThread = async (options) => openThread(await createInbox(options));
-  return { server, createInbox, openThread, createThread, recordPushes, holdSendResult };
+
+  /** The customer sends `texts` after their first message. */
+  async function createThreadWithTexts(texts) {
+    const thread = await createThread();
+    for (const text of texts) {
+      await thread.customer.sendText(text);
+    }
+    return thread;
+  }
+
+  return { server, createInbox, openThread, createThread, createThreadWithTexts, recordPushes, holdSendResult };
 }
 
 /** For `toMatchObject` on a response. */

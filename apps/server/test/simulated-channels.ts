@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createSampleFile, startSimulator } from '@inbox/simulator';
 import { afterAll, expect } from 'vitest';
+import { registerTestDevice } from './account-fixtures';
+import { createDefaultFlow } from './flow-fixtures';
+import { uploadFile } from './media-fixtures';
 import { setUpTestServer } from './test-server';
 import { createTestWorkspace } from './test-workspace';
 
@@ -52,31 +55,16 @@ function createInboxClient(server, { admin, agent }, channelId) {
 
   async function uploadSampleFile(kind, fileName) {
     const file = await createSampleFile(kind === 'voice' ? 'audio' : kind);
-    const body = new FormData();
-    body.set('file', new File([file.bytes], fileName ?? file.fileName, { type: file.mime }));
-    const response = await fetch(`${server.url}/media?kind=${kind}`, { method: 'POST', headers: agent.headers, body });
-    return (await response.json()).id;
-  }
-
-  async function setDefaultFlow(steps) {
-    const flowInput = {
-      name: 'Welcome',
-      keywords: [],
-      steps: steps.map((step, index) => ({ id: `${index}`, ...step })),
-    };
-    const { body: flow } = await admin.post('/admin/flows', flowInput);
-    expect(await admin.patch(`/admin/channels/${channelId}`, { defaultFlowId: flow.id })).toMatchObject({
-      status: 200,
-    });
+    const { body: media } = await uploadFile(server, agent, { ...file, fileName: fileName ?? file.fileName }, { kind });
+    return media.id;
   }
 
   /** Registers a phone for the agent, and returns a function that counts the notifications sent to it. */
   async function registerDevice() {
-    const token = randomUUID();
-    await agent.post('/devices', { token, platform: 'android', locale: 'en' });
+    const device = await registerTestDevice(server, agent);
     return async function countPushes() {
       await server.waitForJobs();
-      return server.pushSender.sentPushes.filter((push) => push.token === token).length;
+      return device.getNotifications().length;
     };
   }
 
@@ -87,8 +75,8 @@ function createInboxClient(server, { admin, agent }, channelId) {
     postMessage,
     sendMessage,
     uploadSampleFile,
-    setDefaultFlow,
     registerDevice,
+    setDefaultFlow: (steps) => createDefaultFlow({ admin, channel: { id: channelId } }, steps),
     listContacts: async () => (await agent.get('/contacts')).body.items,
     listTemplates: async () => (await agent.get('/templates')).body.items,
     getChannel: async () => (await admin.get('/admin/channels')).body.items.find(({ id }) => id === channelId),

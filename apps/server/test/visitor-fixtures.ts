@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from './api-client';
 import { createTestChannel } from './channel-fixtures';
+import { postFile } from './media-fixtures';
 import { openSocket } from './socket-client';
 import { createTestWorkspace } from './test-workspace';
 
@@ -35,14 +36,7 @@ export async function createTestVisitor(server, channel) {
   const { visitorToken } = (await createApiClient(server.url, { Origin: SHOP_ORIGIN }).post(sessionPath)).body;
   const client = createApiClient(server.url, { Origin: SHOP_ORIGIN, Authorization: `Bearer ${visitorToken}` });
   const sendMessage = (fields) => client.post('/webchat/messages', { clientId: randomUUID(), ...fields });
-
-  async function uploadFile(kind, { bytes, fileName, mime }) {
-    const body = new FormData();
-    body.append('file', new Blob([bytes], { type: mime }), fileName);
-    const url = `${server.url}/webchat/media?kind=${kind}`;
-    const response = await fetch(url, { method: 'POST', headers: client.headers, body });
-    return { status: response.status, body: await response.json() };
-  }
+  const uploadFile = (kind, file) => postFile(`${server.url}/webchat/media?kind=${kind}`, client.headers, file);
 
   async function subscribeSocket() {
     const socket = await openSocket(server, '/webchat/ws', { origin: SHOP_ORIGIN });

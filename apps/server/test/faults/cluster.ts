@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { range } from 'es-toolkit/math';
 import { backOff } from 'exponential-backoff';
 import { sql } from 'kysely';
 import { vi } from 'vitest';
@@ -9,7 +10,7 @@ import { createDatabase } from '../../src/database/database';
 import { createLogger } from '../../src/logger';
 import { createLocalDatabase, dropLocalDatabase } from '../local-databases';
 import { DISABLED_SERVICE_VARIABLES } from '../production-server';
-import { createRange, REPLICA_COUNT } from './fault-plan';
+import { REPLICA_COUNT } from './fault-plan';
 import { startReplica } from './replica';
 
 const REQUEST_RETRY_OPTIONS = { numOfAttempts: 100, startingDelay: 10, maxDelay: 500 };
@@ -26,7 +27,7 @@ export async function startCluster(environment) {
     SECRET_KEY: randomBytes(32).toString('hex'),
   };
   const database = createDatabase(replicaEnvironment.DATABASE_URL, createLogger('silent'));
-  const replicas = await Promise.all(createRange(REPLICA_COUNT).map(() => startReplica(replicaEnvironment)));
+  const replicas = await Promise.all(range(REPLICA_COUNT).map(() => startReplica(replicaEnvironment)));
   let requestCount = 0;
   let isStopped = false;
 

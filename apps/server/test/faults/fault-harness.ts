@@ -1,8 +1,9 @@
 import { startSimulator } from '@inbox/simulator';
+import { range, sumBy } from 'es-toolkit/math';
 import { afterAll, vi } from 'vitest';
 import { createTestMember, createTestWorkspace } from '../test-workspace';
 import { startCluster } from './cluster';
-import { createRange, PROVIDER_TYPES } from './fault-plan';
+import { PROVIDER_TYPES } from './fault-plan';
 import { startLiveClient } from './live-client';
 import { Thread } from './thread';
 import { startWebhookProxy } from './webhook-proxy';
@@ -26,14 +27,14 @@ export async function setUpFaultHarness({ webhookFaults, customerCount }) {
   const { workspaceId, admin, agent } = await createTestWorkspace(server, { agentVisibility: 'own_and_unassigned' });
   const agents = [agent, await createTestMember(server, workspaceId)];
   const accounts = await Promise.all(PROVIDER_TYPES.map((type) => simulator.connectAccount(admin, { type })));
-  const threads = createRange(customerCount).map((index) => {
+  const threads = range(customerCount).map((index) => {
     const customer = accounts[index % accounts.length].createCustomer({ name: `Customer ${index}` });
     return new Thread(cluster, customer, agents[index % agents.length]);
   });
   const clients = [admin, ...agents].map((member) => startLiveClient(cluster, member));
   afterAll(() => clients.forEach((client) => client.stop()));
 
-  const countMessages = () => threads.reduce((total, thread) => total + thread.messageCount, 0);
+  const countMessages = () => sumBy(threads, ({ messageCount }) => messageCount);
 
   /** Connections are terminated first, because a replica that loses one during start-up exits by design. */
   async function injectServerFaults({ messagesBeforeTermination, messagesBeforeKill, replicaIndex }) {

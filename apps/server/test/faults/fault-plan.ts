@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import fc from 'fast-check';
 
 export const PROVIDER_TYPES = ['whatsapp', 'messenger', 'instagram', 'telegram', 'other'];
@@ -19,8 +20,8 @@ const REJECTION_FAULTS = [
 export function createFaultPlan({ seed, roundCount, customerCount, customersPerRound }) {
   const messagesPerRound = customersPerRound * EXCHANGE_LENGTH * 2;
   const roundArbitrary = fc.record({
-    customerIndexes: createSelectionArbitrary(createRange(customerCount), customersPerRound),
-    webhookOrder: createSelectionArbitrary(createRange(EXCHANGE_LENGTH)),
+    customerIndexes: createSelectionArbitrary(range(customerCount), customersPerRound),
+    webhookOrder: createSelectionArbitrary(range(EXCHANGE_LENGTH)),
     statusOrder: createSelectionArbitrary(['sent', 'delivered', 'read']),
     replicaIndex: fc.nat(REPLICA_COUNT - 1),
     messagesBeforeKill: fc.nat(messagesPerRound / 2),
@@ -52,8 +53,4 @@ function listSendFaults(roundIndex) {
 
 function createSelectionArbitrary(items, length = items.length) {
   return fc.shuffledSubarray(items, { minLength: length, maxLength: length });
-}
-
-export function createRange(length) {
-  return Array.from({ length }, (_, index) => index);
 }

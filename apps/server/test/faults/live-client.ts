@@ -1,3 +1,4 @@
+import { keyBy } from 'es-toolkit/array';
 import { expect } from 'vitest';
 import { WebSocket } from 'ws';
 
@@ -78,5 +79,5 @@ function keepNewerVersion(recordsById, record) {
 }
 
 function indexById(records) {
-  return Object.fromEntries(records.map((record) => [record.id, record]));
+  return keyBy(records, ({ id }) => id);
 }

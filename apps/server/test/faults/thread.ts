@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
-import { createRange, EXCHANGE_LENGTH } from './fault-plan';
+import { range } from 'es-toolkit/math';
+import { EXCHANGE_LENGTH } from './fault-plan';
 
 /** One customer and the agent who answers them, with a record of everything that the server has acknowledged. */
 export class Thread {
@@ -55,9 +56,7 @@ export class Thread {
   async sendReplies() {
     const { conversationId, replyTexts } = this;
     const headers = { ...this.agent.headers, 'Content-Type': 'application/json' };
-    const texts = createRange(EXCHANGE_LENGTH).map(
-      (offset) => `Reply ${replyTexts.length + offset} to ${this.customer.id}`,
-    );
+    const texts = range(EXCHANGE_LENGTH).map((offset) => `Reply ${replyTexts.length + offset} to ${this.customer.id}`);
     for (const text of texts) {
       const body = JSON.stringify({ conversationId, clientId: randomUUID(), kind: 'text', body: text });
       await this.cluster.sendRequest('/messages', { method: 'POST', headers, body });

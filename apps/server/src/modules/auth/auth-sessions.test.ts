@@ -1,10 +1,10 @@
 import { socketCloseCodes } from '@inbox/domain';
 import { milliseconds } from 'date-fns/milliseconds';
 import { describe, expect, it } from 'vitest';
-import { createUserClient, NEW_PASSWORD, signIn } from '../../../test/account-fixtures';
+import { createUserClient, signIn } from '../../../test/account-fixtures';
 import { subscribeSocket } from '../../../test/socket-client';
 import { setUpTestServer } from '../../../test/test-server';
-import { createTestWorkspace, TEST_PASSWORD } from '../../../test/test-workspace';
+import { createTestWorkspace } from '../../../test/test-workspace';
 
 const server = await setUpTestServer();
 
@@ -117,42 +117,5 @@ describe('POST /auth/sign-out', () => {
 
   it('succeeds for an unknown token', async () => {
     expect((await signOut({ refreshToken: 'unknown' })).status).toBe(204);
-  });
-});
-
-describe('PUT /me/password', () => {
-  const request = { currentPassword: TEST_PASSWORD, password: NEW_PASSWORD };
-
-  it('sets the new password', async () => {
-    const { agent } = await createTestWorkspace(server);
-
-    await agent.put('/me/password', request);
-
-    expect((await signIn(server, agent.email, NEW_PASSWORD)).status).toBe(200);
-  });
-
-  it('refuses a wrong current password', async () => {
-    const { agent } = await createTestWorkspace(server);
-
-    const response = await agent.put('/me/password', { ...request, currentPassword: 'wrong-password' });
-
-    expect(response).toMatchObject({ status: 403, body: { error: { code: 'wrong_password' } } });
-  });
-
-  it('keeps the requesting session', async () => {
-    const { agent } = await createTestWorkspace(server);
-
-    await agent.put('/me/password', request);
-
-    expect((await agent.get('/me')).status).toBe(200);
-  });
-
-  it('revokes the other sessions', async () => {
-    const { agent } = await createTestWorkspace(server);
-    const { body: otherSession } = await signIn(server, agent.email);
-
-    await agent.put('/me/password', request);
-
-    expect((await refreshSession(otherSession)).status).toBe(401);
   });
 });

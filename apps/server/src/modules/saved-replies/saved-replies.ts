@@ -1,4 +1,4 @@
-import { type Page, type PageQuery, type SavedReply, type SavedReplyInput } from '@inbox/domain';
+import type { Page, PageQuery, SavedReply, SavedReplyInput } from '@inbox/domain';
 import type { Database } from '../../database/database';
 import { isAfterUniqueNameCursor } from '../../database/name-cursors';
 import { createPage } from '../../database/pagination';

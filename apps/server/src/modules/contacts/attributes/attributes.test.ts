@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createTestFlow } from '../../../../test/flow-fixtures';
 import { setUpTestServer } from '../../../../test/test-server';
 import { createTestWorkspace } from '../../../../test/test-workspace';
 
@@ -21,10 +22,6 @@ async function createAttributeFixture() {
   return { admin, tag, field, contactPath: `/contacts/${contact.id}` };
 }
 
-function createFlow(admin, step) {
-  return admin.post('/admin/flows', { name: 'Welcome', keywords: [], steps: [{ id: 'first', ...step }] });
-}
-
 describe('tags', () => {
   it('refuses a duplicate label', async () => {
     const { admin } = await createAttributeFixture();
@@ -44,7 +41,7 @@ describe('tags', () => {
 
   it('reports what uses a tag', async () => {
     const { admin, tag } = await createAttributeFixture();
-    await createFlow(admin, { type: 'add_tag', tagId: tag.id });
+    await createTestFlow(admin, [{ type: 'add_tag', tagId: tag.id }]);
 
     const response = await admin.get(`/admin/tags/${tag.id}/usage`);
 
@@ -108,12 +105,14 @@ describe('custom fields', () => {
 
   it('reports what uses a field', async () => {
     const { admin, field } = await createAttributeFixture();
-    await createFlow(admin, {
-      type: 'question',
-      text: 'Tier?',
-      choices: [],
-      saveTo: { type: 'custom_field', customFieldId: field.id },
-    });
+    await createTestFlow(admin, [
+      {
+        type: 'question',
+        text: 'Tier?',
+        choices: [],
+        saveTo: { type: 'custom_field', customFieldId: field.id },
+      },
+    ]);
 
     const response = await admin.get(`/admin/custom-fields/${field.id}/usage`);
 

@@ -1,4 +1,4 @@
-import { type AttributeUsage, type Page, type PageQuery, type Tag, type TagInput } from '@inbox/domain';
+import type { AttributeUsage, Page, PageQuery, Tag, TagInput } from '@inbox/domain';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database';
 import { isAfterUniqueNameCursor } from '../../../database/name-cursors';

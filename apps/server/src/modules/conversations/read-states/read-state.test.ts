@@ -3,12 +3,10 @@ import { createTestConversation } from '../../../../test/conversation-fixtures';
 import { HOUR_MS, setUpMessagingServer } from '../../../../test/messaging-server';
 import { refreshUnreadSnapshot } from './unread-snapshots';
 
-const { server, createInbox, createThread } = await setUpMessagingServer();
+const { server, createInbox, createThread, createThreadWithTexts } = await setUpMessagingServer();
 
 async function createUnreadThread() {
-  const thread = await createThread();
-  await thread.customer.sendText('Second');
-  await thread.customer.sendText('Third');
+  const thread = await createThreadWithTexts(['Second', 'Third']);
   const putReadState = (body, member = thread.agent) => member.put(`${thread.path}/read-state`, body);
   const getUnreadCount = async (member = thread.agent) => (await thread.getConversation(member)).unreadCount;
   return { ...thread, putReadState, getUnreadCount };

@@ -1,5 +1,5 @@
-import { createSampleFile, startSimulator } from '@inbox/simulator';
-import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { createSampleFile } from '@inbox/simulator';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   ARABIC_FILE_NAME,
   createPdfFile,
@@ -10,13 +10,11 @@ import {
   skipWithoutFfmpeg,
   uploadFile,
 } from '../../../../test/media-fixtures';
-import { setUpTestServer } from '../../../../test/test-server';
+import { setUpSimulatedChannels } from '../../../../test/simulated-channels';
 import { createTestWorkspace } from '../../../../test/test-workspace';
 import { createMediaServices } from '../media-services';
 
-const simulator = await startSimulator();
-afterAll(() => simulator.stop());
-const server = await setUpTestServer({ environment: simulator.environment });
+const { server, simulator } = await setUpSimulatedChannels();
 const recording = await createSampleFile('audio');
 
 /** A customer starts a conversation by sending `content`. */
