@@ -29,6 +29,15 @@ describe('batchCalls', () => {
     expect(runBatch).toHaveBeenCalledTimes(2);
   });
 
+  it('separates the calls of different partitions', async () => {
+    const { runBatch, context } = createDoubler();
+    const doubleByParity = batchCalls(runBatch, (number) => String(number % 2));
+
+    await Promise.all([1, 2, 3].map((number) => doubleByParity(context, number)));
+
+    expect(runBatch.mock.calls.map(([, numbers]) => numbers)).toEqual([[1, 3], [2]]);
+  });
+
   it('does not cache an output', async () => {
     const { runBatch, doubleNumber, context } = createDoubler();
     await doubleNumber(context, 1);

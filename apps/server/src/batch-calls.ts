@@ -10,14 +10,18 @@ type BatchFunction<Context, Input, Output> = (context: Context, inputs: readonly
 /**
  * Returns a function whose concurrent calls share one call of `runBatch`, which returns an output for each input.
  * Calls collect while the previous batch runs, so batches grow with the load and a single call is not delayed.
+ * Only inputs with the same `getPartitionKey` share a batch. The number of distinct keys must be bounded.
  */
 export function batchCalls<Context extends object, Input, Output>(
   runBatch: BatchFunction<Context, Input, Output>,
+  getPartitionKey: (input: Input) => string = () => '',
 ): (context: Context, input: Input) => Promise<Output> {
-  const loadersByContext = new WeakMap<Context, DataLoader<Input, Output>>();
+  const loadersByContext = new WeakMap<Context, Map<string, DataLoader<Input, Output>>>();
   return (context, input) => {
-    const loader = loadersByContext.get(context) ?? createLoader(context, runBatch);
-    loadersByContext.set(context, loader);
+    const partitionKey = getPartitionKey(input);
+    const loadersByKey = loadersByContext.get(context) ?? new Map<string, DataLoader<Input, Output>>();
+    const loader = loadersByKey.get(partitionKey) ?? createLoader(context, runBatch);
+    loadersByContext.set(context, loadersByKey.set(partitionKey, loader));
     return loader.load(input);
   };
 }

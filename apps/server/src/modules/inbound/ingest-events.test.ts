@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { setUpSimulatedChannels } from '../../../test/simulated-channels';
 import { createWhatsAppMessage, createWhatsAppWebhook, CUSTOMER_BSUID } from '../../../test/webhook-fixtures';
 import { getConnectedChannel } from '../channels/connected-channels';
@@ -104,6 +104,29 @@ describe('a webhook with several messages', () => {
     await sendMessages(account, [createText('First'), createText('Second', { from: '966500000002' })]);
 
     expect(await countPushes()).toBe(2);
+  });
+
+  it('retries every unsent notification after a push failure', async () => {
+    const { account, inbox } = await createInbox();
+    const countPushes = await inbox.registerDevice();
+    vi.spyOn(server.pushSender, 'send').mockResolvedValueOnce({ outcome: 'retryable', retryDelayMs: 0 });
+
+    await sendMessages(account, [createText('First'), createText('Second')]);
+
+    expect(await countPushes()).toBe(2);
+  });
+
+  it('separates a customer from the next owner of their previous number', async () => {
+    const { account, inbox } = await createInbox();
+    await sendMessages(account, [createText('Hello', { from: '966500000001', from_user_id: 'SA.1' })]);
+
+    await sendMessages(account, [
+      createText('My new number', { from: '966500000002', from_user_id: 'SA.1' }),
+      createText('Next owner', { from: '966500000001', from_user_id: 'SA.2' }),
+    ]);
+
+    const previews = (await inbox.listConversations()).map(({ lastPreview }) => lastPreview);
+    expect(previews.sort()).toEqual(['My new number', 'Next owner']);
   });
 
   it.each([

@@ -1,16 +1,16 @@
 import { chunk } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
 import { sql } from 'kysely';
 import { batchCalls } from '../../batch-calls';
 import type { ConnectedChannel } from '../../channels/channel-adapter';
 import type { InboundEvent } from '../../channels/inbound-event';
 import type { ServerContext } from '../../context';
+import { isUniqueViolation } from '../../database/database';
 import { applyEvents } from './apply-events';
 import { orderEvents } from './event-order';
-import { runIngestAttempt, runIngestTransaction } from './ingest-transaction';
+import { runIngestTransaction } from './ingest-transaction';
 
-/** Bounds the time for which one webhook keeps conversations locked. */
-const MAX_EVENTS_PER_SUBMISSION = 100;
+/** Bounds the time for which a transaction keeps conversations locked, and blocks the event loop. */
+const MAX_EVENTS_PER_TRANSACTION = 100;
 /** Below PostgreSQL's `deadlock_timeout`, so that in a deadlock the shared transaction is the one to roll back. */
 const SHARED_LOCK_TIMEOUT_MS = 250;
 
@@ -20,7 +20,7 @@ interface Submission {
   events: InboundEvent[];
 }
 
-const trySharedCommit = batchCalls(commitSubmissions);
+const trySharedCommit = batchCalls(commitTogether, ({ channel }) => channel.id);
 
 /**
  * Resolves when every event is committed. A repeated event has no effect.
@@ -32,7 +32,7 @@ export async function ingestEvents(
   channel: ConnectedChannel,
   webhookEvents: InboundEvent[],
 ): Promise<void> {
-  for (const events of chunk(orderEvents(webhookEvents), MAX_EVENTS_PER_SUBMISSION)) {
+  for (const events of chunk(orderEvents(webhookEvents), MAX_EVENTS_PER_TRANSACTION)) {
     const isCommitted = await trySharedCommit(context, { channel, events });
     if (!isCommitted) {
       await commitSeparately(context, { channel, events });
@@ -40,34 +40,36 @@ export async function ingestEvents(
   }
 }
 
-/** Returns, for each submission, whether it was committed. */
-async function commitSubmissions(context: ServerContext, submissions: readonly Submission[]): Promise<boolean[]> {
-  const commitOnce = memoize((channel: ConnectedChannel) => tryCommitChannel(context, channel, submissions), {
-    getCacheKey: (channel) => channel.id,
-  });
-  return Promise.all(submissions.map(({ channel }) => commitOnce(channel)));
-}
-
-async function tryCommitChannel(
-  context: ServerContext,
-  channel: ConnectedChannel,
-  submissions: readonly Submission[],
-): Promise<boolean> {
-  const events = submissions.flatMap((submission) => (submission.channel.id === channel.id ? submission.events : []));
+/** `submissions` are of one channel. Returns, for each, whether its events are certain to be committed. */
+async function commitTogether(context: ServerContext, submissions: readonly Submission[]): Promise<boolean[]> {
+  const { channel, events } = submissions.reduce(mergeSubmissions);
   try {
-    await runIngestAttempt(context, channel, async (scope) => {
-      await sql`set local lock_timeout = ${sql.lit(SHARED_LOCK_TIMEOUT_MS)}`.execute(scope.transaction);
-      await applyEvents(scope, orderEvents(events));
-    });
-    return true;
+    for (const transactionEvents of chunk(orderEvents(events), MAX_EVENTS_PER_TRANSACTION)) {
+      await runIngestTransaction(context, channel, async (scope) => {
+        await sql`set local lock_timeout = ${sql.lit(SHARED_LOCK_TIMEOUT_MS)}`.execute(scope.transaction);
+        await applyEvents(scope, transactionEvents);
+      });
+    }
+    return submissions.map(() => true);
   } catch (error) {
     context.logger.info({ error, eventCount: events.length }, 'Shared ingest transaction rolled back');
-    return false;
+    return submissions.map(() => false);
   }
+}
+
+function mergeSubmissions(earlier: Submission, later: Submission): Submission {
+  return { channel: later.channel, events: [...earlier.events, ...later.events] };
 }
 
 async function commitSeparately(context: ServerContext, { channel, events }: Submission): Promise<void> {
   for (const event of events) {
-    await runIngestTransaction(context, channel, (scope) => applyEvents(scope, [event]));
+    try {
+      await runIngestTransaction(context, channel, (scope) => applyEvents(scope, [event]));
+    } catch (error) {
+      // A status can report a provider ID that another message already has. Repeating the webhook cannot resolve that.
+      if (!isUniqueViolation(error, 'messages_provider_message_id_key')) {
+        throw error;
+      }
+    }
   }
 }

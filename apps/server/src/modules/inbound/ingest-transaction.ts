@@ -1,8 +1,9 @@
 import { min as getEarliestDate } from 'date-fns/min';
+import { backOff } from 'exponential-backoff';
 import pg from 'pg';
 import type { ChannelAdapter, ConnectedChannel } from '../../channels/channel-adapter';
 import type { ServerContext } from '../../context';
-import { isUniqueViolation, type Transaction } from '../../database/database';
+import type { Transaction } from '../../database/database';
 
 const MAX_ATTEMPTS = 4;
 /** PostgreSQL's codes for a unique violation and a deadlock. */
@@ -16,37 +17,21 @@ export interface IngestScope {
   now: Date;
 }
 
-/** Unique indexes decide every race. A customer that another request has just created makes the transaction run again. */
+/**
+ * Unique indexes decide every race. When another request has just stored the same customer or message, the transaction
+ * runs again and finds it.
+ */
 export async function runIngestTransaction(
-  context: ServerContext,
-  channel: ConnectedChannel,
-  applyEvent: (scope: IngestScope) => Promise<void>,
-): Promise<void> {
-  for (let attempt = 1; ; attempt++) {
-    try {
-      await runIngestAttempt(context, channel, applyEvent);
-      return;
-    } catch (error) {
-      if (isUniqueViolation(error, 'messages_provider_message_id_key')) {
-        // Another request has stored the same message.
-        return;
-      }
-      if (!isConflict(error) || attempt === MAX_ATTEMPTS) {
-        throw error;
-      }
-    }
-  }
-}
-
-export async function runIngestAttempt(
   { database, channelAdapters, clock }: ServerContext,
   channel: ConnectedChannel,
   applyEvents: (scope: IngestScope) => Promise<void>,
 ): Promise<void> {
   const adapter = channelAdapters[channel.type];
-  await database
-    .transaction()
-    .execute((transaction) => applyEvents({ transaction, channel, adapter, now: clock.now() }));
+  await backOff(
+    () =>
+      database.transaction().execute((transaction) => applyEvents({ transaction, channel, adapter, now: clock.now() })),
+    { numOfAttempts: MAX_ATTEMPTS, startingDelay: 0, retry: isConflict },
+  );
 }
 
 /** A timestamp in the future would extend the reply window, so it counts as `now`. */

@@ -1,10 +1,13 @@
 import { idSchema, notificationDataSchema } from '@inbox/domain';
+import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { enqueueJob } from '../../jobs/job-queue';
 
 export const NOTIFY_MEMBERS_JOB = 'notify_members';
 const MAX_JOB_ATTEMPTS = 5;
+/** A job sends a device's notifications one after another, and must end within the job lock timeout. */
+const MAX_NOTIFICATIONS_PER_JOB = 20;
 
 const notificationSchema = notificationDataSchema.omit({ workspaceId: true }).extend({
   messageId: idSchema.optional(),
@@ -28,7 +31,7 @@ export async function enqueueNotifications(
   notifications: Notification[],
   delayMs = 0,
 ): Promise<void> {
-  if (notifications.length > 0) {
-    await enqueueJob(database, NOTIFY_MEMBERS_JOB, notifications, { delayMs, maxAttempts: MAX_JOB_ATTEMPTS });
+  for (const payload of chunk(notifications, MAX_NOTIFICATIONS_PER_JOB)) {
+    await enqueueJob(database, NOTIFY_MEMBERS_JOB, payload, { delayMs, maxAttempts: MAX_JOB_ATTEMPTS });
   }
 }

@@ -26,8 +26,9 @@ export async function sendNotifications(context: ServerContext, payload: unknown
   const getBadgeCount = memoize((userId: string) => countUnreadInAllWorkspaces(database, userId));
 
   async function notifyDevice(device: MemberDevice): Promise<void> {
-    for (const notification of notifications.filter((candidate) => isRecipient(device, candidate))) {
-      await sendToDevice(context, device, notification, await getBadgeCount(device.userId));
+    const ownNotifications = notifications.filter((notification) => isRecipient(device, notification));
+    if (ownNotifications.length > 0) {
+      await sendToDevice(context, device, ownNotifications, await getBadgeCount(device.userId));
     }
   }
   await pMap(reachableDevices, notifyDevice, { concurrency: DEVICE_CONCURRENCY });
@@ -40,24 +41,42 @@ function isSuppressed({ notification, subject }: ResolvedNotification): boolean 
   );
 }
 
+/** Stops when the token or the push service fails, because the remaining calls would fail too. */
 async function sendToDevice(
   context: ServerContext,
   device: MemberDevice,
-  { notification, subject }: ResolvedNotification,
+  notifications: ResolvedNotification[],
   badgeCount: number,
 ): Promise<void> {
-  const { type, conversationId } = notification;
-  const result = await sendPush(context, device, {
-    ...composeNotificationText(type, subject, device.locale),
-    badgeCount,
-    data: { type, conversationId, workspaceId: subject.workspaceId },
-  });
-
-  const retryCount = notification.retry?.retryCount ?? 0;
-  if (result.outcome === 'retryable' && retryCount < MAX_RETRY_COUNT) {
-    const jitterFactor = 1 + Math.random() / 4;
-    const delayMs = Math.round(result.retryDelayMs * 2 ** retryCount * jitterFactor);
-    const retry = { authSessionId: device.authSessionId, retryCount: retryCount + 1 };
-    await enqueueNotifications(context.database, [{ ...notification, retry }], delayMs);
+  for (const [index, { notification, subject }] of notifications.entries()) {
+    const { type, conversationId } = notification;
+    const result = await sendPush(context, device, {
+      ...composeNotificationText(type, subject, device.locale),
+      badgeCount,
+      data: { type, conversationId, workspaceId: subject.workspaceId },
+    });
+    if (result.outcome === 'retryable') {
+      return scheduleRetry(context, device, notifications.slice(index), result.retryDelayMs);
+    }
+    if (result.outcome === 'unregistered') {
+      return;
+    }
   }
+}
+
+async function scheduleRetry(
+  { database }: ServerContext,
+  { authSessionId }: MemberDevice,
+  unsentNotifications: ResolvedNotification[],
+  baseDelayMs: number,
+): Promise<void> {
+  const retryCount = unsentNotifications[0]?.notification.retry?.retryCount ?? 0;
+  if (retryCount >= MAX_RETRY_COUNT) {
+    return;
+  }
+  const jitterFactor = 1 + Math.random() / 4;
+  const delayMs = Math.round(baseDelayMs * 2 ** retryCount * jitterFactor);
+  const retry = { authSessionId, retryCount: retryCount + 1 };
+  const notifications = unsentNotifications.map(({ notification }) => ({ ...notification, retry }));
+  await enqueueNotifications(database, notifications, delayMs);
 }

@@ -17,6 +17,10 @@ export async function upsertCustomers(scope: IngestScope, senders: InboundCustom
   const usedRecords = new Set<CustomerRecord>();
   for (const customer of customers) {
     const record = getCustomerRecord(records, customer);
+    if (usedRecords.has(record)) {
+      // The first sender may have changed the record's identifiers. `ingestEvents` then applies the events separately.
+      throw new Error(`Two senders match one customer: contactChannelId=${record.identity.id}`);
+    }
     await updateCustomer(scope, record, customer);
     usedRecords.add(record);
   }
