@@ -31,7 +31,7 @@ export async function applyContactChanges(
     .executeTakeFirstOrThrow();
 
   if (name !== contact.name || phone !== contact.phone) {
-    await refreshContactConversations(transaction, contact.id);
+    await refreshContactConversations(transaction, [contact.id]);
   }
 }
 

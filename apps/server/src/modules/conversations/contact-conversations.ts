@@ -5,21 +5,29 @@ import { appendSystemMessage } from '../messages/append-message';
 import { publishChanges } from '../realtime/publish-changes';
 import { createConversationChange, type ChangeSource } from './conversation-changes';
 
-/** Matches the conversations of a contact, and those that have it as a participant. */
-export function createContactPredicate(contactId: string): RawBuilder<SqlBool> {
+/** Matches the conversations of the contacts, and those that have one of them as a participant. */
+export function createContactPredicate(...contactIds: string[]): RawBuilder<SqlBool> {
   return sql`conversations.id in (
-    select id from conversations where contact_id = ${contactId}
+    select id from conversations where contact_id = any(${contactIds})
     union all
-    select conversation_id from participants where contact_id = ${contactId}
+    select conversation_id from participants where contact_id = any(${contactIds})
   )`;
 }
 
-/** Publishes a new version of each conversation that shows the contact's name or phone number. */
-export async function refreshContactConversations(transaction: Transaction, contactId: string): Promise<void> {
+/** Publishes a new version of each conversation that shows one of the contacts. */
+export async function refreshContactConversations(transaction: Transaction, contactIds: string[]): Promise<void> {
+  // Ingest also locks conversations in contact order. Another order can deadlock.
+  const lockedIds = transaction
+    .selectFrom('conversations')
+    .select('id')
+    .where(createContactPredicate(...contactIds))
+    .orderBy('contactId')
+    .orderBy('id')
+    .forNoKeyUpdate();
   const conversations = await transaction
     .updateTable('conversations')
     .set({ version: sql`version + 1` })
-    .where(createContactPredicate(contactId))
+    .where(sql<SqlBool>`id = any(array${lockedIds})`)
     .returning(['id', 'workspaceId', 'assigneeId'])
     .execute();
   await publishChanges(transaction, conversations.map(createConversationChange));
@@ -66,5 +74,5 @@ export async function removeContactConversations(transaction: Transaction, conta
       version: version + 1,
     })),
   );
-  await refreshContactConversations(transaction, contactId);
+  await refreshContactConversations(transaction, [contactId]);
 }

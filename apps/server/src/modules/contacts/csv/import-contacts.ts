@@ -41,10 +41,7 @@ export async function importContacts(
 
     const { changedContacts, result } = mergeBatch(batch, storedContacts, tagIdsByLabel);
     await upsertContacts(transaction, workspaceId, [...changedContacts.values()], source.now);
-    for (const storedContact of storedContacts) {
-      const changedContact = changedContacts.get(storedContact.id) ?? storedContact;
-      await updateContactConversations(transaction, storedContact, changedContact, source);
-    }
+    await updateContactConversations(transaction, storedContacts, changedContacts, source);
     return result;
   });
 }

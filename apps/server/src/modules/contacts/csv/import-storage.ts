@@ -9,6 +9,9 @@ import { getTags } from '../attributes/tags';
 import type { ImportedContact } from './merge-contact-record';
 import type { ContactRecord } from './parse-contact-row';
 
+/** The fields of a contact that its conversations show. */
+const CONVERSATION_FIELDS = ['name', 'phone', 'blocked'] as const;
+
 /** Locks and returns every contact that one of `records` could match. */
 export async function lockCandidateContacts(
   transaction: Transaction,
@@ -92,14 +95,21 @@ export async function upsertContacts(
 
 export async function updateContactConversations(
   transaction: Transaction,
-  storedContact: ImportedContact,
-  { id: contactId, name, phone, blocked }: ImportedContact,
+  storedContacts: ImportedContact[],
+  changedContacts: Map<string, ImportedContact>,
   source: ChangeSource,
 ): Promise<void> {
-  if (blocked !== storedContact.blocked) {
-    await applyContactBlock(transaction, { contactId, blocked, ...source });
-  }
-  if (name !== storedContact.name || phone !== storedContact.phone) {
-    await refreshContactConversations(transaction, contactId);
+  const visibleChanges = storedContacts
+    .map((previous) => ({ previous, current: changedContacts.get(previous.id) ?? previous }))
+    .filter(({ previous, current }) => CONVERSATION_FIELDS.some((field) => previous[field] !== current[field]));
+
+  await refreshContactConversations(
+    transaction,
+    visibleChanges.map(({ current }) => current.id),
+  );
+  for (const { previous, current } of visibleChanges) {
+    if (current.blocked !== previous.blocked) {
+      await applyContactBlock(transaction, { contactId: current.id, blocked: current.blocked, ...source });
+    }
   }
 }
