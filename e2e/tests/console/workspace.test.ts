@@ -1,6 +1,6 @@
 import { pollItems } from '../../harness/api-actions';
 import { expect } from '../../harness/fixtures';
-import { chooseOption, clickButton, getField } from '../../harness/web-actions';
+import { chooseMenuItem, chooseOption, clickButton, getField } from '../../harness/web-actions';
 import { webTest as test } from '../../harness/web-fixtures';
 
 test('saves the workspace settings', async ({ workspace, openConsole }) => {
@@ -22,6 +22,16 @@ test('asks before unsaved settings are lost', async ({ workspace, openConsole })
   await page.getByRole('link', { name: 'Team' }).click();
 
   await expect(page.getByRole('dialog', { name: 'Leave this page?' })).toBeVisible();
+});
+
+test('signs out with unsaved settings only after a confirmation', async ({ workspace, openConsole }) => {
+  const page = await openConsole(workspace.admin, '/workspace');
+  await getField(page, 'Business name').fill('Amber House');
+  await chooseMenuItem(page.getByRole('button', { name: 'Rami Khoury' }), 'Sign out');
+
+  await clickButton(page.getByRole('dialog', { name: 'Leave this page?' }), 'Leave');
+
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
 test('leaves without a question after saving', async ({ workspace, openConsole }) => {

@@ -9,6 +9,7 @@ import { FlowsPage } from './flows/flows-page';
 import { CrashPage, NotFoundPage } from './layout/error-pages';
 import { SavedRepliesPage } from './saved-replies/saved-replies-page';
 import { SessionGate } from './session/session-gate';
+import { signOutRoute } from './session/sign-out-route';
 import { SetupPage } from './setup/setup-page';
 import { StartRedirect } from './setup/start-redirect';
 import { TeamPage } from './team/team-page';
@@ -16,6 +17,7 @@ import { TemplatesPage } from './templates/templates-page';
 import { WorkspacePage } from './workspace/workspace-page';
 
 export const routes: RouteObject[] = [
+  signOutRoute,
   {
     Component: SessionGate,
     ErrorBoundary: CrashPage,

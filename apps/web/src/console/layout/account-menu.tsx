@@ -2,11 +2,12 @@ import { Menu, UnstyledButton, useMantineColorScheme } from '@mantine/core';
 import { Check, Languages, LogOut, Monitor, Moon, Sun } from 'lucide-react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSubmit } from 'react-router';
 import { useLanguageSwitch } from '../../i18n/language-preference';
 import { PersonAvatar } from '../../ui/person-avatar';
 import { RowTitle } from '../../ui/table/row-title';
-import { consoleAuthClient } from '../session/console-auth-client';
 import { useConsoleSession } from '../session/console-context';
+import { SIGN_OUT_PATH } from '../session/sign-out-route';
 import styles from './layout.module.css';
 
 const themeChoices = [
@@ -17,6 +18,7 @@ const themeChoices = [
 
 export function AccountMenu(): ReactElement {
   const { t } = useTranslation();
+  const submit = useSubmit();
   const { user } = useConsoleSession();
   const { colorScheme, setColorScheme } = useMantineColorScheme();
   const { otherLanguageName, switchLanguage } = useLanguageSwitch();
@@ -49,7 +51,7 @@ export function AccountMenu(): ReactElement {
         </Menu.Item>
         <Menu.Item
           leftSection={<LogOut size={16} className="mirrored-icon" />}
-          onClick={() => void consoleAuthClient.signOut()}
+          onClick={() => void submit(null, { method: 'post', action: SIGN_OUT_PATH })}
         >
           {t('navigation.signOut')}
         </Menu.Item>
