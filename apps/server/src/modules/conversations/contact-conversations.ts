@@ -60,6 +60,8 @@ export async function applyContactBlock(
 
 /** Call this before deleting the contact, while its participant rows still exist. */
 export async function removeContactConversations(transaction: Transaction, contactId: string): Promise<void> {
+  // This also locks every affected conversation in contact order, which the deletion alone would not.
+  await refreshContactConversations(transaction, [contactId]);
   const removedConversations = await transaction
     .deleteFrom('conversations')
     .where('contactId', '=', contactId)
@@ -74,5 +76,4 @@ export async function removeContactConversations(transaction: Transaction, conta
       version: version + 1,
     })),
   );
-  await refreshContactConversations(transaction, [contactId]);
 }

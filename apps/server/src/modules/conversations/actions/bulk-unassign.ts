@@ -2,6 +2,7 @@ import { idSchema } from '@inbox/domain';
 import { z } from 'zod';
 import type { ServerContext } from '../../../context';
 import type { Transaction } from '../../../database/database';
+import { isAnyOf } from '../../../database/key-lookup';
 import { enqueueJob } from '../../../jobs/job-queue';
 import { appendMessages, createSystemMessage } from '../../messages/append-message';
 import { publishChanges } from '../../realtime/publish-changes';
@@ -25,23 +26,34 @@ export async function unassignMemberConversations(
     .where('workspaceId', '=', workspaceId)
     .where('userId', '=', userId)
     .where('removedAt', 'is not', null);
-  const conversations = await transaction
+  const newestRows = await transaction
     .selectFrom('conversations')
-    .selectAll()
+    .select('id')
     .where('workspaceId', '=', workspaceId)
     .where('assigneeId', '=', userId)
     .where((where) => where.exists(removedMembership))
     .orderBy('lastMessageAt', 'desc')
     .limit(BULK_UNASSIGN_BATCH_SIZE)
+    .execute();
+  const conversationIds = newestRows.map(({ id }) => id);
+
+  const conversations = await transaction
+    .selectFrom('conversations')
+    .selectAll()
+    .where(isAnyOf('id', conversationIds))
+    .orderBy('contactId')
+    .orderBy('id')
     .forNoKeyUpdate()
     .execute();
   const messages = [createSystemMessage({ event: { type: 'assignee_changed', assigneeId: null }, actorUserId, now })];
-  const appends = conversations.map((conversation) => ({ conversation, messages, changes: { assigneeId: null } }));
+  const appends = conversations
+    .filter(({ assigneeId }) => assigneeId === userId)
+    .map((conversation) => ({ conversation, messages, changes: { assigneeId: null } }));
   if (appends.length > 0) {
     await appendMessages(transaction, appends, { shouldPublish: false });
   }
 
-  if (appends.length === BULK_UNASSIGN_BATCH_SIZE) {
+  if (conversationIds.length === BULK_UNASSIGN_BATCH_SIZE) {
     await enqueueJob(transaction, BULK_UNASSIGN_JOB, { workspaceId, userId, actorUserId });
   } else {
     // A member can have thousands of conversations, so clients refetch once instead of receiving an event for each.
