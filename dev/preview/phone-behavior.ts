@@ -1,4 +1,5 @@
 import { BackHandler, TextInput, type HardwareBackPressEvent } from 'react-native';
+import './phone-behavior.css';
 
 const MIN_LONG_PRESS_DURATION_MS = 300;
 

@@ -5,7 +5,3 @@ export function getRows(page) {
 export function getRow(page, contactName) {
   return getRows(page).filter({ hasText: contactName });
 }
-
-export function getRowTexts(page) {
-  return getRows(page).allTextContents();
-}

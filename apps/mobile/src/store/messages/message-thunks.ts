@@ -5,8 +5,6 @@ import type { AppThunk } from '../store-types';
 import { requestInWorkspace } from '../workspaces/workspace-thunks';
 import { messagesReceived } from './messages-slice';
 
-export { loadNewerMessages, loadOlderMessages } from './thread-thunks';
-
 function requestMessage(request: HttpRequest): AppThunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(messagesReceived([await dispatch(requestInWorkspace<Message>(request))]));

@@ -84,6 +84,7 @@ export function SearchResults({ search }: { search: string }): ReactNode {
 
   return (
     <ScreenList
+      testID="search-result-list"
       data={items}
       renderItem={renderItem}
       onEndReached={results.loadMoreMessages}
