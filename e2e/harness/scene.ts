@@ -13,8 +13,9 @@ export const scene = test.extend({
 
     await use(async (page, stateName) => {
       await page.evaluate(waitForAssets);
-      // A web page can be taller than a narrow viewport. The phone app always has the viewport's height.
-      const image = await captureStableImage(page, { fullPage: isNarrow });
+      // A web page can be taller than a narrow viewport, but a dialog's backdrop covers only the viewport.
+      const fullPage = isNarrow && (await page.getByRole('dialog').count()) === 0;
+      const image = await captureStableImage(page, { fullPage });
       await writeFile(join(outputDirectory, `${stateName}.${project.name}.png`), image);
     });
   },

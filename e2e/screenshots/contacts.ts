@@ -3,6 +3,9 @@ import { scene } from '../harness/scene';
 import { closeSheet, openSheet } from '../harness/sheets';
 import { tapButton } from '../harness/tap-button';
 
+/** Names in the interface's script are listed first. */
+const topContactNames = { en: 'Aisha Rahman', ar: 'إبراهيم البلوشي' };
+
 async function openCard(page, contactName) {
   await page.getByRole('searchbox').fill(contactName);
   await page.getByTestId('search-match').getByText(contactName).tap();
@@ -14,14 +17,15 @@ function getField(page, label) {
   return page.getByRole('textbox', { name: label, exact: true });
 }
 
-scene('list', { tag: '@narrow' }, async ({ workspace, openApp, capture, t }) => {
+scene('list', { tag: '@narrow' }, async ({ workspace, openApp, capture, language, t }) => {
   await workspace.seedDemoData();
   const page = await openApp(workspace.agent, { path: '/contacts' });
-  await page.getByText('Daniel Okafor').waitFor();
+  const topRow = page.getByText(topContactNames[language]);
+  await topRow.waitFor();
   await capture(page, 'list');
 
   await page.getByRole('searchbox').fill('hadd');
-  await page.getByText('Daniel Okafor').waitFor({ state: 'hidden' });
+  await topRow.waitFor({ state: 'hidden' });
   await capture(page, 'search');
 
   await page.getByRole('searchbox').fill('Zubaida');
@@ -38,7 +42,7 @@ scene('list', { tag: '@narrow' }, async ({ workspace, openApp, capture, t }) => 
   await capture(page, 'filters-no-match');
 
   await tapButton(page, t('contacts:list.clearFilters'));
-  await page.getByText('Daniel Okafor').waitFor();
+  await topRow.waitFor();
   await page.context().setOffline(true);
   await page.getByText(t('contacts:offline')).waitFor();
   await capture(page, 'list-offline');

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
 import { TextInput, type TextInputProps } from '../../ui/forms/text-input';
-import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../../ui/text/text';
+import { MAX_FONT_SCALE } from '../../ui/text/text';
 import { createThemedStyles } from '../../ui/theme/theme';
 import type { ComposerMode } from './composer-mode';
 
@@ -14,6 +14,8 @@ const LINE_HEIGHT = textStyles.body.lineHeight;
 const VERTICAL_PADDING = (size.touchTarget - LINE_HEIGHT) / 2;
 const BUTTON_WIDTH = 36;
 const BUTTON_HIT_SLOP = (size.touchTarget - BUTTON_WIDTH) / 2;
+/** Keeps the placeholder on one line beside the buttons in a 320-point window. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.15;
 
 interface ComposerFieldProps extends TextInputProps {
   modeType: ComposerMode['type'];
@@ -24,8 +26,7 @@ export function ComposerField({ modeType, children, ...inputProps }: ComposerFie
   const { t } = useTranslation('composer');
   const styles = useStyles();
   const placeholder = t(`placeholders.${modeType}`);
-  // The placeholder has to fit on one line beside the buttons.
-  const maxFontScale = inputProps.value === '' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
+  const maxFontScale = inputProps.value === '' ? MAX_PLACEHOLDER_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <View style={[styles.field, modeType === 'reply' && styles.replyField, modeType === 'note' && styles.noteField]}>
       <TextInput

@@ -9,6 +9,7 @@ import { useGetContactQuery } from '../../store/contacts/contacts-api';
 import type { RootState } from '../../store/store-types';
 import { EmptyState } from '../../ui/feedback/empty-state';
 import { NavigationHeader } from '../../ui/layout/headers';
+import { OverflowScrollView } from '../../ui/layout/overflow-scroll-view';
 import { Screen } from '../../ui/layout/screen';
 import { RequestErrorState } from '../requests/request-error-state';
 import { CardSkeleton } from './card/card-skeleton';
@@ -48,7 +49,7 @@ export function ContactLoader({ contactId, component: Content }: ContactLoaderPr
   return (
     <Screen background="backgroundGrouped">
       <NavigationHeader />
-      {renderFallback()}
+      <OverflowScrollView>{renderFallback()}</OverflowScrollView>
     </Screen>
   );
 }

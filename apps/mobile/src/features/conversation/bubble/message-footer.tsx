@@ -29,10 +29,10 @@ export function MessageFooter({ message, hasSenderName, isOverlay }: MessageFoot
   const textProps: TextProps = { variant: 'caption', weight: 400, color: isOverlay ? 'text' : 'textSecondary' };
 
   // Separate elements follow the interface direction whatever the script of the sender's name.
-  function renderLabel(label: string): ReactNode {
+  function renderLabel(label: string, style?: TextProps['style']): ReactNode {
     return (
       <>
-        <Text {...textProps} numberOfLines={1} style={styles.label}>
+        <Text {...textProps} numberOfLines={1} style={style}>
           {label}
         </Text>
         <Text {...textProps} aria-hidden>
@@ -45,7 +45,7 @@ export function MessageFooter({ message, hasSenderName, isOverlay }: MessageFoot
   return (
     <View {...accessibilityProps} style={styles.footer}>
       {message.senderType === 'bot' && <Icon icon={Bot} size={14} color="bot" />}
-      {isOutbound && hasSenderName && renderLabel(senderName)}
+      {isOutbound && hasSenderName && renderLabel(senderName, styles.senderName)}
       {message.editedAt !== null && message.unsentAt === null && renderLabel(t('message.edited'))}
       <Text {...textProps}>{formatTime(getSentAt(message), language)}</Text>
       {isOutbound && (message.kind !== 'note' || message.status !== 'sent') && (
@@ -57,5 +57,5 @@ export function MessageFooter({ message, hasSenderName, isOverlay }: MessageFoot
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
-  label: { flexShrink: 1 },
+  senderName: { flexShrink: 1 },
 });
