@@ -45,8 +45,9 @@ export function selectResponseKeyPrefix(state: RootState, path: string): string 
   return `${selectCurrentWorkspaceId(state) ?? ''}${path}`;
 }
 
-export function selectResponseKey(state: RootState, { path, query = {} }: HttpRequest): string {
-  return selectResponseKeyPrefix(state, path) + JSON.stringify(query);
+/** Omits `language`, which only orders a list, so that the list stays readable after a language switch while offline. */
+export function selectResponseKey(state: RootState, { path, query }: HttpRequest): string {
+  return selectResponseKeyPrefix(state, path) + JSON.stringify({ ...query, language: undefined });
 }
 
 export function selectCachedResponse(state: RootState, request: HttpRequest): unknown {

@@ -6,6 +6,7 @@ import { setUpFakeContacts, tags } from '../../../../test/fake-contacts';
 import { renderApp, waitForQueries } from '../../../../test/render-app';
 import { fillField, pressButton } from '../../../../test/user-actions';
 import { selectListedContact } from '../../../store/contacts/contact-cache';
+import { preferencesChanged } from '../../../store/preferences/preferences-slice';
 
 const SEARCH_LABEL = 'Search name, phone or email';
 
@@ -180,4 +181,16 @@ describe('after a restart without a connection', () => {
 
     expect(await screen.findByText('You’re offline. Connect to the internet to do this.')).toBeOnTheScreen();
   });
+});
+
+it('shows the cached rows after a language switch while offline', async () => {
+  const { device } = await renderList();
+  fakeApi.isReachable = false;
+  await act(async () => device.network.setOnline(false));
+  const { store } = await renderApp(fakeApi, { path: '/contacts', device });
+
+  await act(async () => store.dispatch(preferencesChanged({ locale: 'ar' })));
+
+  await waitForQueries(store);
+  expect(screen.getByText('Dana Mansour')).toBeOnTheScreen();
 });
