@@ -2,10 +2,10 @@ import { size, spacing, textStyles } from '@inbox/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
 import { TextInput, type TextInputProps } from '../../ui/forms/text-input';
-import { MAX_FONT_SCALE } from '../../ui/text/text';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '../../ui/text/text';
 import { createThemedStyles } from '../../ui/theme/theme';
 import type { ComposerMode } from './composer-mode';
 
@@ -14,8 +14,8 @@ const LINE_HEIGHT = textStyles.body.lineHeight;
 const VERTICAL_PADDING = (size.touchTarget - LINE_HEIGHT) / 2;
 const BUTTON_WIDTH = 36;
 const BUTTON_HIT_SLOP = (size.touchTarget - BUTTON_WIDTH) / 2;
-/** Keeps the placeholder on one line beside the buttons in a 320-point window. */
-const MAX_PLACEHOLDER_FONT_SCALE = 1.15;
+/** In a narrower window, an enlarged placeholder does not fit on one line beside the buttons. */
+const MIN_WIDTH_FOR_ENLARGED_PLACEHOLDER = 360;
 
 interface ComposerFieldProps extends TextInputProps {
   modeType: ComposerMode['type'];
@@ -26,7 +26,9 @@ export function ComposerField({ modeType, children, ...inputProps }: ComposerFie
   const { t } = useTranslation('composer');
   const styles = useStyles();
   const placeholder = t(`placeholders.${modeType}`);
-  const maxFontScale = inputProps.value === '' ? MAX_PLACEHOLDER_FONT_SCALE : MAX_FONT_SCALE;
+  const { width } = useWindowDimensions();
+  const maxPlaceholderFontScale = width < MIN_WIDTH_FOR_ENLARGED_PLACEHOLDER ? 1 : MAX_COMPACT_FONT_SCALE;
+  const maxFontScale = inputProps.value === '' ? maxPlaceholderFontScale : MAX_FONT_SCALE;
   return (
     <View style={[styles.field, modeType === 'reply' && styles.replyField, modeType === 'note' && styles.noteField]}>
       <TextInput
