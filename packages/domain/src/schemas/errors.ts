@@ -48,6 +48,7 @@ export const errorCodeSchema = z.enum([
   'invalid_template_variables',
   'mention_not_allowed',
 
+  'file_empty',
   'file_too_large',
   'file_type_not_supported',
   'voice_too_long',

@@ -60,6 +60,7 @@ export const errors = {
     template_not_approved: 'هذا القالب غير معتمد. يُرجى اختيار قالب آخر.',
     invalid_template_variables: 'بعض حقول القالب غير صحيحة. يُرجى مراجعتها.',
     mention_not_allowed: 'يمكن الإشارة فقط إلى الزملاء الذين تظهر لهم هذه المحادثة.',
+    file_empty: 'هذا الملف فارغ. يُرجى اختيار ملف آخر.',
     file_too_large: 'الملف أكبر مما تسمح به هذه القناة',
     file_type_not_supported: 'هذه القناة لا تقبل هذا النوع من الملفات.',
     voice_too_long: 'الحد الأقصى للرسالة الصوتية 5 دقائق.',

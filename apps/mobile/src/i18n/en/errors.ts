@@ -60,6 +60,7 @@ export const errors = {
     template_not_approved: 'This template isn’t approved. Choose another one.',
     invalid_template_variables: 'Some template fields aren’t valid. Check them and try again.',
     mention_not_allowed: 'You can only mention teammates who can see this conversation.',
+    file_empty: 'This file is empty. Choose another one.',
     file_too_large: 'File too large for this channel',
     file_type_not_supported: 'This channel doesn’t accept this type of file.',
     voice_too_long: 'Voice messages can be up to 5 minutes long.',

@@ -53,7 +53,7 @@ export const media = {
     caption: 'Add a caption',
     separateCaption: 'This text is sent as a separate message.',
     retake: 'Retake',
-    sendMany: 'Send {{fileCount}}',
+    sendMany: 'Send {{fileCount}} files',
     position: 'File {{position}} of {{fileCount}}',
     removeFile: 'Remove this file',
     discardTitle: 'Discard this message?',

@@ -51,6 +51,6 @@ async function* readFilePart(file: AsyncIterable<Uint8Array>): AsyncIterable<Uin
     );
   }
   if (sizeBytes === 0) {
-    throw new InvalidRequestError('file_type_not_supported', 'The file is empty: sizeBytes=0');
+    throw new InvalidRequestError('file_empty', 'The file is empty: sizeBytes=0');
   }
 }

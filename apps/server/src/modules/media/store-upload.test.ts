@@ -98,13 +98,25 @@ describe('POST /media', () => {
     ['a text document on Instagram', 'document', 'Hello'],
     ['markup as an image', 'image', '<svg></svg>'],
     ['text as a voice message', 'voice', 'Hello'],
-    ['an empty file', 'document', ''],
   ])('refuses %s', async (_description, kind, content) => {
     const { agent, conversationId } = await createConversationFixture('instagram');
 
     const response = await uploadFile(server, agent, { bytes: content, fileName: 'file' }, { conversationId, kind });
 
     expect(response).toMatchObject({ status: 400, body: { error: { code: 'file_type_not_supported' } } });
+  });
+
+  it('refuses an empty file', async () => {
+    const { agent, conversationId } = await createConversationFixture('whatsapp');
+
+    const response = await uploadFile(
+      server,
+      agent,
+      { bytes: '', fileName: 'invoice.pdf' },
+      { conversationId, kind: 'document' },
+    );
+
+    expect(response).toMatchObject({ status: 400, body: { error: { code: 'file_empty' } } });
   });
 
   it.each([

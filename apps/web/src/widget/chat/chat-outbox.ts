@@ -12,6 +12,7 @@ const RETRYABLE_ERROR_CODES: ErrorCode[] = ['invalid_access_token', 'internal_er
 const failuresByErrorCode: Partial<Record<ErrorCode, SendFailure>> = {
   file_too_large: 'file_too_large',
   payload_too_large: 'file_too_large',
+  file_empty: 'file_not_supported',
   file_type_not_supported: 'file_not_supported',
   rate_limited: 'rate_limited',
 };

@@ -7,6 +7,7 @@ type SendConditions = Pick<ThreadContextValue, 'channelType' | 'sendRestriction'
 /** The same message would fail again for these reasons. */
 const PERMANENT_ERROR_CODES = new Set<ThreadMessage['errorCode']>([
   'client_id_conflict',
+  'file_empty',
   'file_too_large',
   'file_type_not_supported',
   'invalid_template_variables',

@@ -23,7 +23,7 @@ describe('the pickers', () => {
       createAttachment(),
     ]);
 
-    await pressButton('Send 2');
+    await pressButton('Send 2 files');
 
     await waitFor(() => expect(getSentMessages()).toMatchObject([{ kind: 'video' }, { kind: 'image' }]));
   });
