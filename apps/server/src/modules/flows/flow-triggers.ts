@@ -10,7 +10,8 @@ export type KeywordFlow = Pick<FlowRow, 'id' | 'keywords'>;
 
 interface InboundTrigger {
   body: string | null;
-  keywordFlows: KeywordFlow[];
+  /** Called only when the bot can start, so that most messages need no query. */
+  loadKeywordFlows: () => Promise<KeywordFlow[]>;
   defaultFlowId: string | null;
   isNewOrReopened: boolean;
   now: Date;
@@ -91,14 +92,14 @@ async function resumeQuestion(transaction: Transaction, conversationId: string, 
 async function findTriggeredFlow(
   transaction: Transaction,
   { assigneeId, botActive, isBotStoppedByStaff }: ConversationRow,
-  { body, keywordFlows, defaultFlowId, isNewOrReopened }: InboundTrigger,
+  { body, loadKeywordFlows, defaultFlowId, isNewOrReopened }: InboundTrigger,
 ): Promise<FlowRow | undefined> {
   const canBotTurnOn = assigneeId === null && (isNewOrReopened || !isBotStoppedByStaff);
   if (!botActive && !canBotTurnOn) {
     return undefined;
   }
 
-  const keywordFlowId = body === null ? undefined : findKeywordFlowId(keywordFlows, body);
+  const keywordFlowId = body === null ? undefined : findKeywordFlowId(await loadKeywordFlows(), body);
   const flowId = keywordFlowId ?? (botActive || isNewOrReopened ? defaultFlowId : null);
   if (flowId === null) {
     return undefined;

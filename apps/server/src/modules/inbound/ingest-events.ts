@@ -46,7 +46,9 @@ async function commitTogether(context: ServerContext, submissions: readonly Subm
   try {
     for (const transactionEvents of chunk(orderEvents(events), MAX_EVENTS_PER_TRANSACTION)) {
       await runIngestTransaction(context, channel, async (scope) => {
-        await sql`set local lock_timeout = ${sql.lit(SHARED_LOCK_TIMEOUT_MS)}`.execute(scope.transaction);
+        if (events.length > 1) {
+          await sql`set local lock_timeout = ${sql.lit(SHARED_LOCK_TIMEOUT_MS)}`.execute(scope.transaction);
+        }
         await applyEvents(scope, transactionEvents);
       });
     }

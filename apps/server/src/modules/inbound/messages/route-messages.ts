@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit/function';
 import type { ProviderMessage } from '../../../channels/inbound-event';
 import type { ConversationRow } from '../../../database/tables/conversations';
 import { listKeywordFlows, triggerFlows, type KeywordFlow } from '../../flows/flow-triggers';
@@ -20,7 +21,7 @@ export async function routeMessages(
   conversations: ConversationRow[],
   messages: CustomerMessage[],
 ): Promise<void> {
-  const keywordFlows = await listKeywordFlows(scope.transaction, scope.channel.workspaceId);
+  const loadKeywordFlows = once(() => listKeywordFlows(scope.transaction, scope.channel.workspaceId));
   const unblockedMessages = messages.filter(({ sender }) => !sender.contact.blocked);
 
   const notifications: Notification[] = [];
@@ -30,7 +31,7 @@ export async function routeMessages(
     for (const [index, message] of ownMessages.entries()) {
       const { lastMessage, status } = message.sender.conversation;
       const isNewOrReopened = index === 0 && (lastMessage === null || status !== 'open');
-      const result = await passToBot(scope, conversation, message, { keywordFlows, isNewOrReopened });
+      const result = await passToBot(scope, conversation, message, { loadKeywordFlows, isNewOrReopened });
       conversation = result.conversation;
       if (!result.isHandled) {
         notifications.push({ type: 'new_message', conversationId, messageId: message.id });
@@ -45,7 +46,7 @@ async function passToBot(
   { transaction, channel, now }: IngestScope,
   conversation: ConversationRow,
   { body, isStandby }: CustomerMessage,
-  conditions: { keywordFlows: KeywordFlow[]; isNewOrReopened: boolean },
+  conditions: { loadKeywordFlows: () => Promise<KeywordFlow[]>; isNewOrReopened: boolean },
 ): Promise<{ conversation: ConversationRow; isHandled: boolean }> {
   if (isStandby || !channel.active) {
     const isHandled = conversation.runningFlowName !== null;
