@@ -135,6 +135,19 @@ describe('events', () => {
 });
 
 describe('refresh', () => {
+  it.each([220, 1000])('keeps the page that was opened meanwhile among %i messages', async (messageCount) => {
+    const { app, id, messages, getSequences } = await openThreadWithMessages(messageCount);
+    const latestResponse = createDeferred();
+    fakeApi.use(http.get(`${SERVER_URL}/conversations/:id/messages`, () => latestResponse.promise, { once: true }));
+    const refresh = app.dispatch(refreshThread(id));
+    await app.dispatch(loadMessagesAround(id, 80));
+
+    latestResponse.resolve(HttpResponse.json({ items: messages.slice(-50).toReversed(), nextCursor: null }));
+    await refresh;
+
+    expect(getSequences()).toEqual(createRange(55, 104));
+  });
+
   it('applies a missed change to a message of an older page', async () => {
     const { app, id, messages } = await openThreadWithMessages(80);
     await app.dispatch(loadOlderMessages(id));

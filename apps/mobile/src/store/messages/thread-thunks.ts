@@ -66,12 +66,15 @@ function fetchRange(conversationId: string, { first, last }: SequenceRange): App
 export function refreshMessages(conversationId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const wasShowingLatest = !selectThread(getState(), conversationId).hasNewer;
+    const previousRange = selectVisibleRange(getState(), conversationId);
     const latestPageStart = await dispatch(fetchPage(conversationId, { limit: MESSAGE_PAGE_SIZE }));
 
     const range = selectVisibleRange(getState(), conversationId);
-    if (range && latestPageStart - range.last <= MAX_MISSED_MESSAGE_COUNT) {
+    // The user can jump to an older page during the request. Loading the messages after that page would move its rows.
+    const hasJumpedBack = range !== null && previousRange !== null && range.last < previousRange.last;
+    if (range && !hasJumpedBack && latestPageStart - range.last <= MAX_MISSED_MESSAGE_COUNT) {
       await dispatch(fetchRange(conversationId, { first: range.first, last: latestPageStart - 1 }));
-    } else if (range && !wasShowingLatest) {
+    } else if (range && (hasJumpedBack || !wasShowingLatest)) {
       dispatch(messagesExpired({ conversationId, after: range.last, before: latestPageStart }));
       await dispatch(fetchRange(conversationId, range));
     } else {
