@@ -1,4 +1,4 @@
-import { colorsByScheme, type Colors } from '@inbox/design-tokens';
+import { colorsByScheme, darkShades, type Colors } from '@inbox/design-tokens';
 import { colorsTuple, createTheme, type CSSVariablesResolver } from '@mantine/core';
 
 const { light, dark } = colorsByScheme;
@@ -7,19 +7,7 @@ export const theme = createTheme({
   fontFamily: '"Inter Variable", "IBM Plex Sans Arabic", sans-serif',
   colors: {
     accent: colorsTuple(light.accent),
-    // Mantine takes the text, borders and surfaces of its dark components from these shades.
-    dark: [
-      dark.text,
-      dark.textSecondary,
-      dark.textTertiary,
-      dark.textTertiary,
-      dark.border,
-      dark.surfaceMuted,
-      dark.surface,
-      dark.background,
-      dark.background,
-      dark.background,
-    ],
+    dark: darkShades,
   },
   primaryColor: 'accent',
   defaultRadius: 10,

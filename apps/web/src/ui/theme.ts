@@ -1,22 +1,6 @@
-import { avatarPalettes, colorsByScheme, radius, textStyles, type ColorScheme } from '@inbox/design-tokens';
+import { avatarPalettes, colorsByScheme, darkShades, radius, textStyles, type ColorScheme } from '@inbox/design-tokens';
 import { tagColorSchema } from '@inbox/domain';
-import { colorsTuple, createTheme, rem, type CSSVariablesResolver, type MantineColorsTuple } from '@mantine/core';
-
-const { dark } = colorsByScheme;
-
-/** Mantine takes the dark scheme's menus and tooltips from these shades, which run from lightest to darkest. */
-const darkShades: MantineColorsTuple = [
-  dark.text,
-  dark.textSecondary,
-  dark.textTertiary,
-  dark.textTertiary,
-  dark.border,
-  dark.surfaceMuted,
-  dark.surface,
-  dark.background,
-  dark.background,
-  dark.background,
-];
+import { colorsTuple, createTheme, rem, type CSSVariablesResolver } from '@mantine/core';
 
 export const theme = createTheme({
   fontFamily: '"Inter Variable", "IBM Plex Sans Arabic", sans-serif',
