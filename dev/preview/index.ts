@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import { registerApp } from '@inbox/mobile/src/root';
 import { createBrowserDevice } from './device/browser-device';
+import { emulateFontScale } from './font-scale';
 import { enableDragScrolling, enableHorizontalWheelScrolling } from './mouse-scrolling';
 import { emulateBackWithEscape, polyfillReactNative, preventClickAfterLongPress } from './phone-behavior';
 import { emulateSafeArea, isDesktopWindow, showPhoneFrame } from './phone-frame';
@@ -9,6 +10,10 @@ import './preview.css';
 if (isDesktopWindow()) {
   showPhoneFrame();
 } else {
+  const fontScale = localStorage.getItem('preview.fontScale');
+  if (fontScale !== null) {
+    emulateFontScale(Number(fontScale));
+  }
   polyfillReactNative();
   emulateSafeArea();
   emulateBackWithEscape();

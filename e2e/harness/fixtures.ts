@@ -16,6 +16,8 @@ export const test = serverTest.extend({
   language: ['en', { option: true }],
   theme: ['light', { option: true }],
   isNarrow: [false, { option: true }],
+  /** The phone's font size setting, such as 2 for 200%. */
+  fontScale: [undefined, { option: true }],
 
   /** Translates a key of the phone app, such as `common:cancel`, into the test's language. */
   t: ({ language }, use) => use(i18n.getFixedT(language)),
@@ -43,7 +45,7 @@ export const test = serverTest.extend({
   },
 
   /** Starts the app at `path` on a new phone, which holds a session of `member` unless that is null. */
-  openApp: async ({ stack, createPage, isNarrow }, use) => {
+  openApp: async ({ stack, createPage, isNarrow, fontScale }, use) => {
     await use(async (member, options = {}) => {
       const { path = '/', permissions = [], pushPermission = 'granted', serverUrl = stack.url } = options;
       const { viewport, insets } = isNarrow ? narrowPhone : standardPhone;
@@ -54,6 +56,7 @@ export const test = serverTest.extend({
           'preview.serverUrl': serverUrl,
           'preview.pushToken': member?.pushToken,
           'preview.pushPermission': pushPermission,
+          'preview.fontScale': fontScale?.toString(),
         }),
         viewport,
         permissions,

@@ -132,6 +132,21 @@ mediaScene('pickers', { tag: '@narrow' }, async ({ openConversation, capture, t 
   await capture(page, 'upload-queue');
 });
 
+mediaScene('refused documents', async ({ openConversation, capture, t }) => {
+  const { page, getButton } = await openConversation();
+  const emptyDocument = { fileName: 'Invoice-48213.pdf', mime: 'application/pdf', bytes: Buffer.alloc(0) };
+  const zipArchive = { fileName: 'Catalog.zip', mime: 'application/zip', bytes: Buffer.from('PK') };
+
+  await getButton('media:attach.title').tap();
+  await pickFiles(page.getByText(t('conversation:kinds.document')), [emptyDocument]);
+  await page.getByText(t('media:attach.refusalTitles.empty')).waitFor();
+  await capture(page, 'file-empty');
+
+  await pickFiles(getButton('media:attach.chooseAnother'), [zipArchive]);
+  await page.getByText(t('media:attach.refusalTitles.unsupported')).waitFor();
+  await capture(page, 'file-type-unsupported');
+});
+
 mediaScene('template header', async ({ openConversation, capture, t }) => {
   const { page, getButton } = await openConversation();
 

@@ -12,11 +12,17 @@ export interface MessageTarget {
   onSent: () => void;
 }
 
+/** Who sent an attachment, and when. */
+export interface MediaAttribution {
+  senderName: string;
+  sentAt: Date;
+}
+
 /** Passed in memory rather than as route parameters, so that a deep link cannot name a local file. */
 export type MediaScreenRequest =
   | { type: 'camera'; target: MessageTarget }
   | { type: 'preview'; target: MessageTarget; attachments: TemporaryAttachment[] }
-  | { type: 'viewer'; media: Media };
+  | { type: 'viewer'; media: Media; attribution: MediaAttribution };
 
 export interface MediaContextValue {
   voicePlayback: VoicePlayback;

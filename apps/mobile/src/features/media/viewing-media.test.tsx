@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { IGNORE_BIDI_MARKS, renderConversation } from '../../../test/conversation-screen';
 import { createDeferred } from '../../../test/deferred';
+import { COLLEAGUE_ID, createMedia } from '../../../test/factories';
 import { SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { createFakeDevice } from '../../../test/fake-device';
 import { holdRecordButton, openMediaConversation } from '../../../test/media-conversation';
@@ -68,6 +70,43 @@ describe('an attachment', () => {
 });
 
 describe('the viewer', () => {
+  function createMediaMessage(kind, overrides) {
+    return { kind, body: null, attachments: [createMedia({ kind })], ...overrides };
+  }
+
+  it.each([
+    ['image', 'Photo'],
+    ['video', 'Video'],
+  ])('names the customer who sent the %s', async (kind, buttonName) => {
+    await renderConversation(fakeApi, { messages: [createMediaMessage(kind)] });
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByRole('heading', { name: 'Layla Haddad' })).toBeOnTheScreen();
+  });
+
+  it('names the member who sent a photo', async () => {
+    const message = createMediaMessage('image', { direction: 'out', senderType: 'user', senderUserId: COLLEAGUE_ID });
+    await renderConversation(fakeApi, { messages: [message] });
+    await screen.findByText(/Omar/);
+
+    await pressButton('Photo');
+
+    expect(await screen.findByRole('heading', { name: 'Omar' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { language: 'en', buttonName: 'Photo', expectedText: '12 March 2024, 18:02' },
+    { language: 'ar', buttonName: 'صورة', expectedText: '12 مارس 2024، 6:02 م' },
+  ])('shows when the message was sent for language=$language', async ({ language, buttonName, expectedText }) => {
+    const message = createMediaMessage('image', { providerTimestamp: new Date('2024-03-12T18:02').toISOString() });
+    await renderConversation(fakeApi, { language, messages: [message] });
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(expectedText, IGNORE_BIDI_MARKS)).toBeOnTheScreen();
+  });
+
   it('shares the original of a photo', async () => {
     const { files } = await openMediaConversation(fakeApi, { attachments: [{ id: MEDIA_ID }] });
     await pressButton('Photo');

@@ -42,28 +42,45 @@ export function LargeHeader({ title, trailing }: { title: string; trailing?: Rea
 
 interface NavigationHeaderProps {
   title?: string;
+  subtitle?: string;
   /** Defaults to a back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-export function NavigationHeader({ title, leading, trailing }: NavigationHeaderProps): ReactNode {
+export function NavigationHeader({ title, subtitle, leading, trailing }: NavigationHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.side}>{leading ?? <BackButton style={styles.backButton} />}</View>
-      {title ? (
+      {title ? <NavigationTitle title={title} subtitle={subtitle} /> : null}
+      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+    </View>
+  );
+}
+
+function NavigationTitle({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
+  return (
+    <View style={styles.title}>
+      <Text
+        role="heading"
+        variant="headline"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
         <Text
-          role="heading"
-          variant="headline"
+          variant="caption"
+          weight={400}
+          color="textSecondary"
           align="center"
-          numberOfLines={1}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-          style={styles.title}
         >
-          {title}
+          {subtitle}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServerTime } from '../../../store/connection/use-server-time';
 import { useGetChannelsQuery } from '../../../store/server-api';
 import { MAX_COMPACT_FONT_SCALE, Text, TextSpan } from '../../../ui/text/text';
@@ -12,7 +12,7 @@ import { useThreadContext } from '../thread/thread-context';
 
 const COUNTDOWN_INTERVAL_MS = 15_000;
 const CLOSING_SOON_HOURS = 3;
-/** Below this width the channel name would push the countdown out of view. The avatar still shows the channel. */
+/** Below this width the channel name would push the countdown out of view. An icon still shows the channel. */
 const MIN_WIDTH_FOR_CHANNEL_NAME = 380;
 
 interface ReplyState {
@@ -33,6 +33,7 @@ export function HeaderSubtitle({ conversation }: { conversation: Conversation })
       color="textSecondary"
       numberOfLines={1}
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={styles.subtitle}
     >
       {replyState ? channelPrefix : channelName}
       {replyState && <TextSpan color={replyState.color}>{replyState.label}</TextSpan>}
@@ -76,3 +77,7 @@ function useReplyState({ replyWindowExpiresAt }: Conversation): ReplyState | nul
   }
   return { label: t('header.minutesLeft', { count: Math.max(minutesLeft, 1) }), color: 'danger' };
 }
+
+const styles = StyleSheet.create({
+  subtitle: { flexShrink: 1 },
+});

@@ -16,7 +16,7 @@ export function VisualAttachment(props: AttachmentProps): ReactNode {
   return props.media.kind === 'video' ? <VideoAttachment {...props} /> : <ImageAttachment {...props} />;
 }
 
-function ImageAttachment({ media, onLongPress }: AttachmentProps): ReactNode {
+function ImageAttachment({ media, attribution, onLongPress }: AttachmentProps): ReactNode {
   const { t } = useTranslation('media');
   const { files } = useDevice().media;
   const { openMediaScreen } = useMediaContext();
@@ -30,7 +30,7 @@ function ImageAttachment({ media, onLongPress }: AttachmentProps): ReactNode {
   return (
     <Pressable
       aria-label={t(`kinds.${media.kind}`, { ns: 'conversation' })}
-      onPress={hasFailed ? () => void requestUri() : () => openMediaScreen({ type: 'viewer', media })}
+      onPress={hasFailed ? () => void requestUri() : () => openMediaScreen({ type: 'viewer', media, attribution })}
       onLongPress={onLongPress}
     >
       <VisualFrame source={media} imageUri={uri} badge={hasFailed ? t('transfer.tapToRetry') : null}>
@@ -40,7 +40,7 @@ function ImageAttachment({ media, onLongPress }: AttachmentProps): ReactNode {
   );
 }
 
-function VideoAttachment({ media, onLongPress }: AttachmentProps): ReactNode {
+function VideoAttachment({ media, attribution, onLongPress }: AttachmentProps): ReactNode {
   const { t } = useTranslation('media');
   const { openMediaScreen } = useMediaContext();
   const poster = useMediaFile(media, { variant: 'thumbnail', shouldPreload: media.thumbnailUrl !== null });
@@ -49,7 +49,7 @@ function VideoAttachment({ media, onLongPress }: AttachmentProps): ReactNode {
   return (
     <Pressable
       aria-label={t('kinds.video', { ns: 'conversation' })}
-      onPress={() => openMediaScreen({ type: 'viewer', media })}
+      onPress={() => openMediaScreen({ type: 'viewer', media, attribution })}
       onLongPress={onLongPress}
     >
       <VisualFrame source={media} imageUri={poster.uri} badge={duration}>

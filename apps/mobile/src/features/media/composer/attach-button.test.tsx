@@ -9,6 +9,8 @@ const fakeApi = setUpFakeApi();
 
 describe('the pickers', () => {
   const largeVideo = createAttachment({ kind: 'video', fileName: 'clip.mov', sizeBytes: 20 * BYTES_PER_MEGABYTE });
+  const emptyDocument = createAttachment({ kind: 'document', mime: 'application/pdf', sizeBytes: 0 });
+  const zipArchive = createAttachment({ kind: 'document', mime: 'application/zip' });
 
   async function pickPhotosOrVideos(picker, attachments) {
     picker.pickPhotosOrVideos.mockResolvedValue(attachments);
@@ -47,13 +49,17 @@ describe('the pickers', () => {
     await waitFor(() => expect(getSentMessages()).toMatchObject([{ kind: 'image' }]));
   });
 
-  it('refuses a document type that the channel does not accept', async () => {
+  it.each([
+    ['a document type that the channel does not accept', [zipArchive], 'This file type can’t be sent'],
+    ['an empty document', [emptyDocument], 'This file is empty'],
+    ['two documents for different reasons', [zipArchive, emptyDocument], 'These files can’t be sent'],
+  ])('refuses %s', async (_description, documents, expectedTitle) => {
     const { picker } = await openMediaConversation(fakeApi);
-    picker.pickDocuments.mockResolvedValue([createAttachment({ kind: 'document', mime: 'application/zip' })]);
+    picker.pickDocuments.mockResolvedValue(documents);
 
     await pressButton('Attach');
     await pressButton(/Document/);
 
-    expect(await screen.findByText('This file type can’t be sent')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 });

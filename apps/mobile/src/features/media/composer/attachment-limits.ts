@@ -1,12 +1,21 @@
 import { channelCapabilities, type ChannelType } from '@inbox/domain';
 import type { AttachmentDetails } from '../../../device/media/media-device';
 
-export function isTooLarge(channelType: ChannelType, { kind, sizeBytes }: AttachmentDetails): boolean {
-  return sizeBytes > channelCapabilities[channelType].media[kind].maxBytes;
+export interface Refusal {
+  attachment: AttachmentDetails;
+  reason: 'empty' | 'tooLarge' | 'unsupported';
 }
 
-export function isSendable(channelType: ChannelType, attachment: AttachmentDetails): boolean {
-  return !isTooLarge(channelType, attachment) && mayHaveSupportedType(channelType, attachment);
+/** Returns null when `attachment` can be sent on `channelType`. */
+export function findRefusal(channelType: ChannelType, attachment: AttachmentDetails): Refusal | null {
+  const { kind, sizeBytes } = attachment;
+  if (sizeBytes === 0) {
+    return { attachment, reason: 'empty' };
+  }
+  if (sizeBytes > channelCapabilities[channelType].media[kind].maxBytes) {
+    return { attachment, reason: 'tooLarge' };
+  }
+  return mayHaveSupportedType(channelType, attachment) ? null : { attachment, reason: 'unsupported' };
 }
 
 /** The server decides from the file's bytes and converts video. This refuses only what it would certainly refuse. */

@@ -2,14 +2,13 @@ import { channelCapabilities, type ChannelType } from '@inbox/domain';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AttachmentDetails } from '../../../device/media/media-device';
 import { ConfirmSheet } from '../../../ui/sheets/confirm-sheet';
 import { formatFileSize } from '../file-sizes';
-import { isTooLarge } from './attachment-limits';
+import type { Refusal } from './attachment-limits';
 
 interface RefusedFileSheetProps {
   channelType: ChannelType;
-  attachments: AttachmentDetails[];
+  refusals: Refusal[];
   /** The selection also had files that can be sent. */
   hasOtherFiles: boolean;
   onContinue: () => void;
@@ -18,29 +17,30 @@ interface RefusedFileSheetProps {
 
 export function RefusedFileSheet({
   channelType,
-  attachments,
+  refusals,
   hasOtherFiles,
   onContinue,
   onClose,
 }: RefusedFileSheetProps): ReactNode {
   const { t } = useTranslation('media');
-  const hasLargeFile = attachments.some((attachment) => isTooLarge(channelType, attachment));
+  const firstReason = refusals[0]?.reason;
+  const sharedReason = refusals.every(({ reason }) => reason === firstReason) ? firstReason : undefined;
 
-  function describeRefusal(attachment: AttachmentDetails): string {
-    const { kind, fileName, sizeBytes } = attachment;
-    if (!isTooLarge(channelType, attachment)) {
-      return t('attach.unsupported', { fileName, channel: t(`channelTypes.${channelType}`, { ns: 'common' }) });
-    }
-    const { maxBytes } = channelCapabilities[channelType].media[kind];
-    return t('attach.tooLarge', { fileName, size: formatFileSize(t, sizeBytes), limit: formatFileSize(t, maxBytes) });
+  function describeRefusal({ attachment: { kind, fileName, sizeBytes }, reason }: Refusal): string {
+    return t(`attach.refusalMessages.${reason}`, {
+      fileName,
+      size: formatFileSize(t, sizeBytes),
+      limit: formatFileSize(t, channelCapabilities[channelType].media[kind].maxBytes),
+      channel: t(`channelTypes.${channelType}`, { ns: 'common' }),
+    });
   }
 
   return (
     <ConfirmSheet
       isOpen
       icon={FileX}
-      title={hasLargeFile ? t('request.file_too_large', { ns: 'errors' }) : t('attach.unsupportedTitle')}
-      message={attachments.map(describeRefusal).join('\n')}
+      title={t(`attach.refusalTitles.${sharedReason ?? 'mixed'}`)}
+      message={refusals.map(describeRefusal).join('\n')}
       confirmLabel={t(hasOtherFiles ? 'attach.continueWithOthers' : 'attach.chooseAnother')}
       onConfirm={onContinue}
       onClose={onClose}

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../device/device';
 import type { Picker, TemporaryAttachment } from '../../../device/media/media-device';
 import { useToast } from '../../../ui/feedback/toast';
-import { isSendable } from './attachment-limits';
+import { findRefusal, type Refusal } from './attachment-limits';
 import { RefusedFileSheet } from './refused-file-sheet';
 
 export type OpenPicker = (picker: Picker) => Promise<TemporaryAttachment[]>;
 
 interface RefusedSelection {
   openPicker: OpenPicker;
-  refusedAttachments: TemporaryAttachment[];
+  refusals: Refusal[];
   sendableAttachments: TemporaryAttachment[];
 }
 
@@ -38,10 +38,10 @@ export function useAttachmentPicker(
     setIsPicking(true);
     try {
       const attachments = await openPicker(picker);
-      const sendableAttachments = attachments.filter((attachment) => isSendable(channelType, attachment));
-      const refusedAttachments = attachments.filter((attachment) => !isSendable(channelType, attachment));
-      if (refusedAttachments.length > 0) {
-        setRefusedSelection({ openPicker, refusedAttachments, sendableAttachments });
+      const sendableAttachments = attachments.filter((attachment) => findRefusal(channelType, attachment) === null);
+      const refusals = attachments.flatMap((attachment) => findRefusal(channelType, attachment) ?? []);
+      if (refusals.length > 0) {
+        setRefusedSelection({ openPicker, refusals, sendableAttachments });
       } else if (attachments.length > 0) {
         onPick(attachments);
       }
@@ -64,7 +64,7 @@ export function useAttachmentPicker(
   const refusedFileSheet = refusedSelection && (
     <RefusedFileSheet
       channelType={channelType}
-      attachments={refusedSelection.refusedAttachments}
+      refusals={refusedSelection.refusals}
       hasOtherFiles={refusedSelection.sendableAttachments.length > 0}
       onContinue={() => continueAfterRefusal(refusedSelection)}
       onClose={() => setRefusedSelection(null)}

@@ -33,7 +33,7 @@ export function MediaScreen(): ReactNode {
       <Screen style={{ paddingBottom: insets.bottom }}>
         {request.type === 'camera' && <CameraCapture target={request.target} />}
         {request.type === 'preview' && <AttachmentPreview target={request.target} attachments={request.attachments} />}
-        {request.type === 'viewer' && <MediaViewer media={request.media} />}
+        {request.type === 'viewer' && <MediaViewer media={request.media} attribution={request.attribution} />}
       </Screen>
     </ColorSchemeContext>
   );

@@ -16,10 +16,11 @@ import { Text } from '../../../ui/text/text';
 import { useMediaFile, type MediaFile } from '../downloads/use-media-file';
 import { useExportMedia } from '../downloads/use-export-media';
 import { formatTransferProgress } from '../file-sizes';
-import { HeaderButton, MediaHeader } from './media-header';
+import type { MediaAttribution } from '../media-context';
+import { HeaderButton, SenderHeader } from './media-header';
 import { ZoomableImage } from './zoomable-image';
 
-export function MediaViewer({ media }: { media: Media }): ReactNode {
+export function MediaViewer({ media, attribution }: { media: Media; attribution: MediaAttribution }): ReactNode {
   const { t } = useTranslation('media');
   const file = useMediaFile(media, { shouldPreload: true });
   const exportMedia = useExportMedia(media, file.requestUri);
@@ -29,7 +30,7 @@ export function MediaViewer({ media }: { media: Media }): ReactNode {
 
   return (
     <>
-      <MediaHeader title={t(`kinds.${media.kind}`, { ns: 'conversation' })} trailing={shareButton} />
+      <SenderHeader attribution={attribution} trailing={shareButton} />
       <View style={styles.content}>
         <ViewerContent media={media} file={file} />
       </View>
