@@ -13,6 +13,7 @@ import * as media from './migrations/0005-media';
 import * as flows from './migrations/0006-flows';
 import * as webchat from './migrations/0007-webchat';
 import * as arabicContactOrder from './migrations/0008-arabic-contact-order';
+import * as snoozedConversations from './migrations/0009-snoozed-conversations';
 
 const migrations = {
   '0001-accounts': accounts,
@@ -23,6 +24,7 @@ const migrations = {
   '0006-flows': flows,
   '0007-webchat': webchat,
   '0008-arabic-contact-order': arabicContactOrder,
+  '0009-snoozed-conversations': snoozedConversations,
 };
 
 const MIGRATION_LOCK_ID = 7_406_001;
