@@ -149,6 +149,12 @@ describe('an API response', () => {
     expect(response.headers.get('Cache-Control')).toBe('no-store');
   });
 
+  it.each(['/health', '/conversations', '/unknown'])('forbids content type sniffing for %s', async (path) => {
+    const response = await server.anonymous.get(path);
+
+    expect(response.headers.get('X-Content-Type-Options')).toBe('nosniff');
+  });
+
   it('omits the fields that its schema does not declare', async () => {
     const { agent } = await createTestWorkspace(server);
 

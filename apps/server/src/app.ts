@@ -1,5 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -14,6 +13,7 @@ import { RequestLogController } from './http/request-log';
 import { registerRequestRateLimit } from './http/request-rate-limit';
 import { compileResponseSerializer } from './http/response-serializer';
 import { registerAccessControl } from './http/route-access';
+import { setSecurityHeaders } from './http/security-headers';
 import { registerMetrics } from './modules/operations/metrics';
 import { serverModules } from './modules/server-modules';
 
@@ -46,7 +46,7 @@ export async function createApp(context: ServerContext): Promise<ApiServer> {
     exposedHeaders: ['Date', 'Retry-After', 'Content-Disposition'],
     maxAge: 7200,
   });
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  app.addHook('onRequest', setSecurityHeaders);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
   await registerRequestRateLimit(app, context.configuration.MAX_REQUESTS_PER_MINUTE);
   registerAccessControl(app, context);
