@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 
 const MAX_BATCH_SIZE = 50;
 /** A slow batch delays the next one by at most this long. */
-const MAX_BATCH_DELAY_MS = 25;
+const MAX_BATCH_DELAY_MS = 10;
 
 type BatchFunction<Context, Input, Output> = (context: Context, inputs: readonly Input[]) => Promise<Output[]>;
 

@@ -1,3 +1,5 @@
+// Compiles each schema on its first use. It must precede every module that defines one.
+import 'zod/compile';
 import { parseConfiguration } from './configuration';
 import { createServerContext } from './create-context';
 import { migrateDatabase } from './database/migrate-database';

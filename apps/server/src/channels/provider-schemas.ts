@@ -41,8 +41,9 @@ export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<I
   return z
     .array(ignoreInvalid(itemSchema))
     .transform((items) => items.filter((item) => item !== undefined))
+    .default([])
     .catch([]);
 }
 
 /** For items that are parsed one at a time, so that an invalid one can be stored raw. */
-export const rawListSchema = z.custom<unknown[]>(Array.isArray).catch([]);
+export const rawListSchema = z.custom<unknown[]>(Array.isArray).default([]).catch([]);
