@@ -8,21 +8,23 @@ import {
 } from '@inbox/domain';
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
+import { encodeRecord } from '../../database/json-records';
 import { createPage, decodeCursor, timeSortKeySchema } from '../../database/pagination';
 import { createContactPredicate } from './contact-conversations';
 import { createVisibilityPredicate, type WorkspaceViewer } from './conversation-access';
-import { loadConversationDetails, toConversation, type ConversationDetails } from './conversation-details';
+import { joinConversationRecords } from './conversation-json';
 import { loadUnreadPredicate } from './read-states/unread-predicate';
 import { searchConversations, type ConversationQuery } from './search-conversations';
 
 const newestFirstOrder = sql`conversations.last_message_at desc, conversations.id desc`;
 const longestWaitFirstOrder = sql`conversations.needs_reply_since, conversations.id`;
 
+/** Each item is a `Conversation` as UTF-8 JSON. */
 export async function listConversations(
   database: Database,
   viewer: WorkspaceViewer,
   { limit, cursor, unread, ...filters }: ConversationListQuery,
-): Promise<Page<Conversation>> {
+): Promise<Page<Buffer>> {
   const isOrderedByWait = filters.needsReply === true;
   const sortOrder = isOrderedByWait ? longestWaitFirstOrder : newestFirstOrder;
 
@@ -40,9 +42,14 @@ export async function listConversations(
   }
 
   const rowCount = limit + 1;
-  function loadFirstRows(conversations: ConversationQuery): Promise<ConversationDetails[]> {
+  async function loadFirstRows(conversations: ConversationQuery): Promise<Buffer[]> {
     const pageQuery = conversations.clearOrderBy().orderBy(sortOrder).limit(rowCount);
-    return loadConversationDetails(database, pageQuery, { userIds: [viewer.userId], sortOrder });
+    const { rows } = await sql<{ json: Buffer }>`
+      select ${encodeRecord('conversation')} as json
+      from ${joinConversationRecords(pageQuery, viewer.userId)}
+      order by ${sortOrder}
+    `.execute(database);
+    return rows.map(({ json }) => json);
   }
 
   const { workspaceId } = viewer;
@@ -56,8 +63,10 @@ export async function listConversations(
         loadFirstRows,
       })
     : await loadFirstRows(query);
-  const page = createPage(rows, limit, (row) => [isOrderedByWait ? row.needsReplySince : row.lastMessageAt, row.id]);
-  return { ...page, items: page.items.map((row) => toConversation(row, viewer.userId)) };
+  return createPage(rows, limit, (json) => {
+    const { id, needsReplySince, lastMessageAt } = JSON.parse(json.toString()) as Conversation;
+    return [isOrderedByWait ? needsReplySince : lastMessageAt, id];
+  });
 }
 
 function hasSearchText({ search = '' }: ConversationFilters): boolean {

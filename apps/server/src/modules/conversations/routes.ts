@@ -11,6 +11,7 @@ import {
 } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import type { ApiServer } from '../../http/api-server';
+import { sendJsonPage } from '../../http/json-page';
 import { changeParticipant } from './actions/participants';
 import { patchConversation } from './actions/patch-conversation';
 import { startConversation } from './actions/start-conversation';
@@ -30,7 +31,7 @@ export function registerConversationRoutes(app: ApiServer, context: ServerContex
       querystring: conversationListQuerySchema,
       response: { 200: createPageSchema(conversationSchema) },
     },
-    handler: ({ member, query }) => listConversations(database, member, query),
+    handler: async ({ member, query }, reply) => sendJsonPage(reply, await listConversations(database, member, query)),
   });
 
   app.post('/conversations', {

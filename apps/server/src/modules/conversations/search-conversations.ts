@@ -3,7 +3,6 @@ import type { Database, Tables } from '../../database/database';
 import { isAnyOf } from '../../database/key-lookup';
 import type { ConversationRow } from '../../database/tables/conversations';
 import { createContactSearchPredicate } from '../contacts/contact-search';
-import type { ConversationDetails } from './conversation-details';
 
 /** Text is frequent when at least this many contacts match it. */
 export const FREQUENT_MATCH_COUNT = 1000;
@@ -11,24 +10,24 @@ const SCAN_ROW_COUNT = 10_000;
 
 export type ConversationQuery = SelectQueryBuilder<Tables, 'conversations', ConversationRow>;
 
-interface ConversationSearch {
+interface ConversationSearch<Row> {
   workspaceId: string;
   search: string;
   /** The conversations that pass every other filter, in the order of the list. */
   candidates: ConversationQuery;
   rowCount: number;
   /** Loads the first `rowCount` rows of a query, in the order of the list. */
-  loadFirstRows: (query: ConversationQuery) => Promise<ConversationDetails[]>;
+  loadFirstRows: (query: ConversationQuery) => Promise<Row[]>;
 }
 
 /**
  * Rare text looks up the conversations of its matching contacts. Frequent text fills the page from the first
  * conversations. The planner cannot estimate a substring's matches, and its wrong choice scans the whole workspace.
  */
-export async function searchConversations(
+export async function searchConversations<Row>(
   database: Database,
-  { workspaceId, search, candidates, rowCount, loadFirstRows }: ConversationSearch,
-): Promise<ConversationDetails[]> {
+  { workspaceId, search, candidates, rowCount, loadFirstRows }: ConversationSearch<Row>,
+): Promise<Row[]> {
   const matchingContacts = database
     .selectFrom('contacts')
     .select('contacts.id')

@@ -1,13 +1,10 @@
-import type { ChannelType, Media, SendableMediaKind } from '@inbox/domain';
-import { sql } from 'kysely';
+import type { ChannelType, SendableMediaKind } from '@inbox/domain';
 import type { InboundAttachment } from '../../channels/inbound-event';
-import type { Configuration } from '../../configuration';
 import type { Transaction } from '../../database/database';
 import type { MediaRow } from '../../database/tables/media';
 import { NotFoundError } from '../../http/api-errors';
 import { enqueueMediaDownload } from './inbound/download-job';
 import { assertSendableMedia } from './media-limits';
-import { getMediaUrl } from './media-urls';
 import { sanitizeFileName } from './processing/file-names';
 import { UNKNOWN_MIME } from './processing/file-types';
 
@@ -19,39 +16,6 @@ interface UploadReference {
   uploaderUserId: string | null;
   kind: SendableMediaKind;
   channelType: ChannelType;
-}
-
-export type AttachmentRow = Pick<MediaRow, 'hasThumbnail' | (keyof Media & keyof MediaRow)>;
-
-/** The attachments of a row of `messages`, or null when it has none. */
-export const attachmentsExpression = sql<AttachmentRow[] | null>`(
-  select json_agg(
-    json_build_object(
-      'id', id, 'kind', kind, 'state', state, 'hasThumbnail', has_thumbnail, 'mime', mime, 'sizeBytes', size_bytes,
-      'fileName', file_name, 'durationSec', duration_sec, 'width', width, 'height', height,
-      'placeholderColor', placeholder_color, 'waveform', waveform
-    )
-    order by attachment_index
-  )
-  from media where message_id = messages.id
-)`;
-
-export function toMedia(configuration: Configuration, row: AttachmentRow): Media {
-  return {
-    id: row.id,
-    kind: row.kind,
-    state: row.state,
-    url: getMediaUrl(configuration, row.id, 'original'),
-    thumbnailUrl: row.hasThumbnail ? getMediaUrl(configuration, row.id, 'thumbnail') : null,
-    mime: row.mime,
-    sizeBytes: row.sizeBytes,
-    fileName: row.fileName,
-    durationSec: row.durationSec,
-    width: row.width,
-    height: row.height,
-    placeholderColor: row.placeholderColor,
-    waveform: row.waveform,
-  };
 }
 
 /** Only the uploader can attach an upload, and only once. A violated channel limit rolls `transaction` back. */

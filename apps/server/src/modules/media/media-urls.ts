@@ -15,10 +15,6 @@ export function getMediaPath(mediaId: string, variant: MediaVariant): string {
   return variant === 'original' ? `/media/${mediaId}` : `/media/${mediaId}/${variant}`;
 }
 
-export function getMediaUrl(configuration: Configuration, mediaId: string, variant: MediaVariant): string {
-  return `${configuration.PUBLIC_URL}${getMediaPath(mediaId, variant)}`;
-}
-
 /** For providers and website visitors, which have no access token. The URL is stable for an hour, so it is cacheable. */
 export function createSignedMediaUrl(
   { configuration, clock }: SigningContext,
@@ -26,8 +22,9 @@ export function createSignedMediaUrl(
   variant: MediaVariant,
 ): string {
   const expires = getUnixTime(addHours(startOfHour(clock.now()), SIGNATURE_LIFETIME_HOURS));
-  const signature = computeSignature(configuration, getMediaPath(mediaId, variant), expires);
-  return `${getMediaUrl(configuration, mediaId, variant)}?expires=${expires}&signature=${signature}`;
+  const path = getMediaPath(mediaId, variant);
+  const signature = computeSignature(configuration, path, expires);
+  return `${configuration.PUBLIC_URL}${path}?expires=${expires}&signature=${signature}`;
 }
 
 export function verifyMediaSignature(

@@ -9,8 +9,8 @@ import type { ApiServer } from '../../http/api-server';
 import { getBearerToken } from '../../http/route-access';
 import { authenticateUser, type AuthenticatedMember } from '../auth/authentication';
 import { getAuthorizedConversation } from '../conversations/conversation-access';
-import { toMedia } from './attachments';
 import { getAttachedMedia, getAuthorizedMedia } from './media-access';
+import { getMedia } from './media-json';
 import { getMediaPath, verifyMediaSignature } from './media-urls';
 import { describeVariant, mediaVariants, type MediaVariant } from './media-variants';
 import { receiveUpload, registerUploadParser } from './receive-upload';
@@ -50,7 +50,7 @@ export async function registerMediaRoutes(app: ApiServer, context: ServerContext
         fileName,
         channelType: conversationId === undefined ? undefined : await getChannelType(context, member, conversationId),
       });
-      return reply.status(201).send(toMedia(context.configuration, media));
+      return reply.status(201).send(await getMedia(context, media.id));
     },
   });
 

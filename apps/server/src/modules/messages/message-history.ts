@@ -1,4 +1,5 @@
-import { sequenceSchema, type Message, type MessageHistoryQuery, type Page } from '@inbox/domain';
+import { sequenceSchema, type MessageHistoryQuery, type Page } from '@inbox/domain';
+import { sql, type SqlBool } from 'kysely';
 import type { ServerContext } from '../../context';
 import { InvalidRequestError } from '../../http/api-errors';
 import {
@@ -6,34 +7,36 @@ import {
   getAuthorizedConversation,
   type WorkspaceViewer,
 } from '../conversations/conversation-access';
-import { loadMessages } from './load-messages';
+import { loadEncodedMessages } from './message-json';
 
 const FIRST_SEQUENCE = 1;
 
+/** Each item is a `Message` as UTF-8 JSON. */
 export async function listMessages(
   context: ServerContext,
   viewer: WorkspaceViewer,
   conversationId: string,
   { limit, cursor, before = cursor }: MessageHistoryQuery,
-): Promise<Page<Message>> {
+): Promise<Page<Buffer>> {
   const { database } = context;
-  const visibleConversationId = database
+  const maxSequence = before === undefined ? null : parseSequenceCursor(before) - 1;
+  const newestSequence = sql`least(conversations.last_sequence, ${maxSequence})`;
+  // Sequences have no gaps, so a range selects the page. Unlike a limit, it has one best plan, which can be prepared.
+  const pageQuery = database
     .selectFrom('conversations')
-    .select('id')
-    .where('id', '=', conversationId)
-    .where(createVisibilityPredicate(viewer));
-  let query = database.selectFrom('messages').where('conversationId', '=', visibleConversationId);
-  if (before !== undefined) {
-    query = query.where('sequence', '<', parseSequenceCursor(before));
-  }
-  const items = await loadMessages(context, query.orderBy('sequence', 'desc').limit(limit));
-  if (items.length === 0) {
+    .innerJoin('messages', 'messages.conversationId', 'conversations.id')
+    .selectAll('messages')
+    .where('conversations.id', '=', conversationId)
+    .where(createVisibilityPredicate(viewer))
+    .where(sql<SqlBool>`sequence > ${newestSequence} - ${limit} and sequence <= ${newestSequence}`);
+  const rows = await loadEncodedMessages(context, pageQuery);
+  if (rows.length === 0) {
     // This distinguishes an empty page from a conversation that is missing or not visible.
     await getAuthorizedConversation(database, viewer, conversationId);
   }
 
-  // Sequences have no gaps, so the oldest message of the page shows whether another page exists.
-  const oldestSequence = items.at(-1)?.sequence ?? FIRST_SEQUENCE;
+  const items = rows.map(({ json }) => json);
+  const oldestSequence = rows.at(-1)?.sequence ?? FIRST_SEQUENCE;
   return { items, nextCursor: oldestSequence === FIRST_SEQUENCE ? null : String(oldestSequence) };
 }
 

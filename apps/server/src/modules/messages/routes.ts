@@ -10,6 +10,7 @@ import {
 } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import type { ApiServer } from '../../http/api-server';
+import { sendJsonPage } from '../../http/json-page';
 import { listMessages } from './message-history';
 import { searchMessages } from './search-messages';
 import { editMessage } from './sending/edit-message';
@@ -24,7 +25,8 @@ export function registerMessageRoutes(app: ApiServer, context: ServerContext): v
       querystring: messageHistoryQuerySchema,
       response: { 200: createPageSchema(messageSchema) },
     },
-    handler: ({ member, params, query }) => listMessages(context, member, params.id, query),
+    handler: async ({ member, params, query }, reply) =>
+      sendJsonPage(reply, await listMessages(context, member, params.id, query)),
   });
 
   app.get('/messages', {

@@ -1,19 +1,13 @@
-import type { Contact, Conversation, Message } from '@inbox/domain';
+import type { Contact, Message } from '@inbox/domain';
 import type { ServerContext } from '../../context';
 import { loadContacts } from '../contacts/contact-queries';
-import {
-  loadConversationDetailsById,
-  toUnopenedConversation,
-  type ConversationDetails,
-} from '../conversations/conversation-details';
+import { loadConversationDetailsById, type ConversationDetails } from '../conversations/conversation-details';
 import { loadMessagesById } from '../messages/load-messages';
 import type { Change } from './publish-changes';
 
 /** The current state of the records that a batch of changes names. A deleted record has no entry. */
 export interface ChangedRecords {
   conversationsById: Map<string, ConversationDetails>;
-  /** One payload for all the recipients who have no read state in the conversation. */
-  unopenedConversationsById: Map<string, Conversation>;
   messagesById: Map<string, Message>;
   contactsById: Map<string, Contact>;
 }
@@ -49,9 +43,6 @@ export async function loadChangedRecords(
   ]);
   return {
     conversationsById,
-    unopenedConversationsById: new Map(
-      [...conversationsById].map(([id, details]) => [id, toUnopenedConversation(details)]),
-    ),
     messagesById,
     contactsById: new Map(contacts.map((contact) => [contact.id, contact])),
   };

@@ -1,5 +1,5 @@
 import { canViewConversation, type RealtimeEvent, type Viewer } from '@inbox/domain';
-import { getReadState, toConversation, type ConversationDetails } from '../conversations/conversation-details';
+import { toConversation, type ConversationDetails } from '../conversations/conversation-details';
 import type { ChangedRecords } from './changed-records';
 import type { Change } from './publish-changes';
 
@@ -17,15 +17,17 @@ export function createRealtimeEvent(
       return conversation && message && { type: change.type, payload: message };
     }
     case 'conversation.updated': {
-      const conversation = records.conversationsById.get(change.conversationId);
-      return conversation && createConversationEvent(records, conversation, viewer, change.previousAssigneeId);
+      const details = records.conversationsById.get(change.conversationId);
+      return details && createConversationEvent(details, viewer, change.previousAssigneeId);
     }
     case 'conversation.removed':
       return { type: change.type, payload: { id: change.conversationId, version: change.version } };
     case 'readState.updated': {
       const conversation = findVisibleConversation(records, viewer, change.conversationId);
       const isRecipient = conversation !== undefined && change.userId === viewer.userId;
-      return isRecipient ? { type: change.type, payload: getReadState(conversation, viewer.userId) } : undefined;
+      return isRecipient
+        ? { type: change.type, payload: toConversation(conversation, viewer.userId).readState }
+        : undefined;
     }
     case 'presence.updated': {
       const conversation = findVisibleConversation(records, viewer, change.presence.conversationId);
@@ -52,20 +54,18 @@ function findVisibleConversation(
   viewer: Viewer,
   conversationId: string,
 ): ConversationDetails | undefined {
-  const conversation = conversationsById.get(conversationId);
-  return conversation && canViewConversation(viewer, conversation) ? conversation : undefined;
+  const details = conversationsById.get(conversationId);
+  return details && canViewConversation(viewer, details.conversation) ? details : undefined;
 }
 
 function createConversationEvent(
-  { unopenedConversationsById }: ChangedRecords,
-  conversation: ConversationDetails,
+  details: ConversationDetails,
   viewer: Viewer,
-  previousAssigneeId = conversation.assigneeId,
+  previousAssigneeId = details.conversation.assigneeId,
 ): RealtimeEvent | undefined {
+  const { conversation } = details;
   if (canViewConversation(viewer, conversation)) {
-    const hasReadState = conversation.readStatesByUserId?.[viewer.userId] !== undefined;
-    const sharedPayload = hasReadState ? undefined : unopenedConversationsById.get(conversation.id);
-    return { type: 'conversation.updated', payload: sharedPayload ?? toConversation(conversation, viewer.userId) };
+    return { type: 'conversation.updated', payload: toConversation(details, viewer.userId) };
   }
   if (canViewConversation(viewer, { assigneeId: previousAssigneeId })) {
     return { type: 'conversation.removed', payload: { id: conversation.id, version: conversation.version } };

@@ -16,7 +16,7 @@ import type { ServerContext } from '../../context';
 import type { Database, Tables } from '../../database/database';
 import { createPage, decodeCursor } from '../../database/pagination';
 import type { MessageRow } from '../../database/tables/conversations';
-import { attachmentsExpression, toMedia } from '../media/attachments';
+import { createAttachmentsExpression } from '../media/media-json';
 import { createSignedMediaUrl } from '../media/media-urls';
 import { parseClientId } from './provider-message-ids';
 import { findConversationIds, getStaffReadSequence } from './visitor-conversation';
@@ -70,12 +70,12 @@ export async function loadVisitorMessages(context: ServerContext, query: Message
     .leftJoin('users', 'users.id', 'messages.senderUserId')
     .selectAll('messages')
     .select(['users.displayName', 'quoted.id as quotedId', 'quoted.body as quotedBody'])
-    .select(attachmentsExpression.as('attachments'))
+    .select(createAttachmentsExpression(configuration).as('attachments'))
     .orderBy('messages.sequence', 'desc')
     .execute();
 
   return rows.map((row) => {
-    const attachment = row.attachments?.[0];
+    const [attachment] = row.attachments;
     return {
       id: row.id,
       clientId: parseClientId(row.providerMessageId),
@@ -84,7 +84,7 @@ export async function loadVisitorMessages(context: ServerContext, query: Message
       senderName: row.displayName === null ? null : getFirstName(row.displayName),
       body: row.body,
       choices: row.content?.type === 'choices' ? row.content.labels : [],
-      attachment: attachment === undefined ? null : toVisitorAttachment(context, toMedia(configuration, attachment)),
+      attachment: attachment === undefined ? null : toVisitorAttachment(context, attachment),
       quote: row.quotedId === null ? null : { body: row.quotedBody },
       isEdited: row.editedAt !== null,
       createdAt: row.createdAt.toISOString(),
