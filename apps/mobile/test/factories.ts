@@ -80,6 +80,8 @@ export type ConversationOverrides = Partial<
   Omit<Conversation, 'contact'> & { contact: Partial<Conversation['contact']> }
 >;
 
+export const CLOSED_WINDOW = { replyWindowExpiresAt: getTimeInMinutes(-60) };
+
 /** The conversation is read, and its reply window is open. `unreadCount` also sets `inboundCount`. */
 export function createConversation(overrides: ConversationOverrides = {}): Conversation {
   const { id = randomUUID(), channelType = 'whatsapp', unreadCount = 0 } = overrides;

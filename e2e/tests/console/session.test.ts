@@ -25,6 +25,7 @@ test('stays signed out after a reload', async ({ workspace, openConsole }) => {
   const page = await openConsole(workspace.admin);
 
   await chooseMenuItem(page.getByRole('button', { name: 'Rami Khoury' }), 'Sign out');
+  await page.getByRole('button', { name: 'Sign in' }).waitFor();
 
   await page.reload();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();

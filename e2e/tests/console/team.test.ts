@@ -8,7 +8,7 @@ test('lists an invited teammate', async ({ workspace, openConsole }) => {
 
   await clickButton(page, 'Add a teammate');
   await getField(page, 'Name').fill('Noor Salem');
-  await getField(page, 'Email').fill('invited@example.com');
+  await getField(page, 'Email').fill(`invited.${workspace.admin.email}`);
   await clickButton(page, 'Send invitation');
 
   await expect(getRow(page, 'Noor Salem').getByText('Invited', { exact: true })).toBeVisible();

@@ -3,12 +3,11 @@ import { http } from 'msw';
 import { typeMessage, waitForStoredMessage } from '../../../test/composer-actions';
 import { renderConversation, selectMessageAction } from '../../../test/conversation-screen';
 import { createDeferred } from '../../../test/deferred';
-import { COLLEAGUE_ID, getTimeInMinutes } from '../../../test/factories';
+import { CLOSED_WINDOW, COLLEAGUE_ID, getTimeInMinutes } from '../../../test/factories';
 import { SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
-import { pressButton } from '../../../test/user-actions';
+import { pressButton, waitForPathname } from '../../../test/user-actions';
 
 const fakeApi = setUpFakeApi();
-const CLOSED_WINDOW = { replyWindowExpiresAt: getTimeInMinutes(-60) };
 
 async function typeNote(text) {
   await pressButton('Private note');
@@ -43,6 +42,25 @@ describe('editing', () => {
 
     await screen.findByText('It ships Monday.');
     expect(screen.getByLabelText('Note for your team')).toBeOnTheScreen();
+  });
+
+  it('asks before Back discards a changed text', async () => {
+    await renderConversation(fakeApi, editableConversation);
+    await selectMessageAction(ownMessage.body, 'Edit');
+    typeMessage('It ships Monday.');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('goes back at once from an unchanged text', async () => {
+    await renderConversation(fakeApi, editableConversation);
+    await selectMessageAction(ownMessage.body, 'Edit');
+
+    await pressButton('Back');
+
+    await waitForPathname('/');
   });
 
   it('restores the draft after an edit', async () => {

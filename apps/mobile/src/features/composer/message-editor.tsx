@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
+import { UnsavedChangesGuard } from '../../ui/sheets/unsaved-changes-guard';
 import { useThreadContext } from '../conversation/thread/thread-context';
 import { AttachButton } from '../media/composer/attach-button';
 import { CameraButton } from '../media/composer/camera-button';
@@ -90,6 +91,7 @@ export function MessageEditor({
           />
         )}
       </View>
+      {mode.type === 'edit' && <UnsavedChangesGuard hasUnsavedChanges={body !== mode.message.body} />}
     </>
   );
 }

@@ -2,13 +2,12 @@ import { act, screen, within } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { sendMessage, typeMessage } from '../../../test/composer-actions';
 import { IGNORE_BIDI_MARKS, renderConversation, renderOfflineConversation } from '../../../test/conversation-screen';
-import { createChannel, getTimeInMinutes } from '../../../test/factories';
+import { CLOSED_WINDOW, createChannel, getTimeInMinutes } from '../../../test/factories';
 import { SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { pressButton } from '../../../test/user-actions';
 import { connectionChanged } from '../../store/connection/connection-slice';
 
 const fakeApi = setUpFakeApi();
-const CLOSED_WINDOW = { replyWindowExpiresAt: getTimeInMinutes(-60) };
 
 describe('restrictions', () => {
   it.each([

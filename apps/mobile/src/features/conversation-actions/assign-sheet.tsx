@@ -5,7 +5,8 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppSelector } from '../../store/hooks';
+import { draftChanged, selectDraft } from '../../store/drafts/drafts-slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectViewer } from '../../store/workspaces/workspaces-slice';
 import { Button } from '../../ui/controls/button';
 import { TextButton } from '../../ui/controls/text-button';
@@ -18,25 +19,25 @@ import { AssigneeList } from './assignee-list';
 import type { ConversationSheetContentProps, ConversationSheetProps } from './conversation-sheet-props';
 import { useConversationActions } from './use-conversation-actions';
 
-export function AssignSheet({ isOpen, conversation, onClose }: ConversationSheetProps): ReactNode {
+export function AssignSheet({ isOpen, ...props }: ConversationSheetProps): ReactNode {
+  return isOpen && <AssigneePicker {...props} />;
+}
+
+function AssigneePicker({ conversation, onClose }: ConversationSheetContentProps): ReactNode {
   const { t } = useTranslation('conversationActions');
   const viewer = useAppSelector(selectViewer);
   const assigneeName = useMemberFirstName(conversation.assigneeId);
-  const [hasNoteField, setHasNoteField] = useState(false);
+  const hasDraft = useAppSelector((state) => selectDraft(state, conversation.id, 'handover').trim() !== '');
+  const [hasNoteField, setHasNoteField] = useState(hasDraft);
   const canAssign = viewer && canChangeAssignee(viewer, conversation);
-
-  function handleClose(): void {
-    setHasNoteField(false);
-    onClose();
-  }
 
   const addNoteButton = canAssign && !hasNoteField && (
     <TextButton label={t('assign.addHandoverNote')} onPress={() => setHasNoteField(true)} />
   );
   return (
-    <Sheet isOpen={isOpen} onClose={handleClose} title={t('assign.title')} headerAccessory={addNoteButton}>
+    <Sheet isOpen onClose={onClose} title={t('assign.title')} headerAccessory={addNoteButton}>
       {canAssign ? (
-        <AssignmentForm conversation={conversation} hasNoteField={hasNoteField} onClose={handleClose} />
+        <AssignmentForm conversation={conversation} hasNoteField={hasNoteField} onClose={onClose} />
       ) : (
         <Banner isRounded tone="neutral" icon={Lock} message={t('assign.restricted', { name: assigneeName })} />
       )}
@@ -51,7 +52,8 @@ interface AssignmentFormProps extends ConversationSheetContentProps {
 function AssignmentForm({ conversation, hasNoteField, onClose }: AssignmentFormProps): ReactNode {
   const { t } = useTranslation('conversationActions');
   const { setAssignee } = useConversationActions();
-  const [handoverNote, setHandoverNote] = useState('');
+  const dispatch = useAppDispatch();
+  const handoverNote = useAppSelector((state) => selectDraft(state, conversation.id, 'handover'));
 
   function handleSelect(assignee: ActiveMember | null): void {
     onClose();
@@ -70,7 +72,7 @@ function AssignmentForm({ conversation, hasNoteField, onClose }: AssignmentFormP
           hint={t('assign.handoverNoteHint')}
           maxLength={MAX_MESSAGE_LENGTH}
           value={handoverNote}
-          onChangeText={setHandoverNote}
+          onChangeText={(text) => dispatch(draftChanged({ conversationId: conversation.id, mode: 'handover', text }))}
         />
       )}
       <AssigneeList assigneeId={conversation.assigneeId} onSelect={handleSelect} />

@@ -1,9 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { http } from 'msw';
+import { waitForStoredMessage } from '../../../test/composer-actions';
 import { renderConversation, waitForStoredConversation } from '../../../test/conversation-screen';
 import { COLLEAGUE_ID, createMember, USER_ID } from '../../../test/factories';
-import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
-import { pressButton, pressControl } from '../../../test/user-actions';
+import { createErrorResponse, setUpFakeApi } from '../../../test/fake-api';
+import { stubRoute } from '../../../test/stub-route';
+import { fillField, pressButton, pressControl } from '../../../test/user-actions';
+import { selectDraft } from '../../store/drafts/drafts-slice';
 
 const fakeApi = setUpFakeApi();
 
@@ -15,19 +17,6 @@ describe('assignment', () => {
     await pressControl('radio', /Omar Khalid/);
 
     await waitForStoredConversation(fakeApi, conversation.id, { assigneeId: COLLEAGUE_ID });
-  });
-
-  it('sends the handover note with the assignment', async () => {
-    const { conversation } = await renderConversation(fakeApi);
-    await pressButton('Assignee: Unassigned');
-    await pressButton('Add a note');
-    fireEvent.changeText(await screen.findByLabelText('Handover note'), 'Wants a refund');
-
-    await pressControl('radio', /Omar Khalid/);
-
-    await waitFor(() =>
-      expect(fakeApi.getMessages(conversation.id).at(-1)).toMatchObject({ kind: 'note', body: 'Wants a refund' }),
-    );
   });
 
   it('lists only active members with their open count', async () => {
@@ -62,12 +51,54 @@ describe('assignment', () => {
 
   it('rolls back a claim that the server refuses', async () => {
     await renderConversation(fakeApi);
-    fakeApi.use(http.patch(`${SERVER_URL}/conversations/:id`, () => createErrorResponse(409, 'assignment_conflict')));
+    stubRoute(fakeApi, 'patch', '/conversations/:id', () => createErrorResponse(409, 'assignment_conflict'));
 
     await pressButton('Assignee: Unassigned');
     await pressControl('radio', /Sara Ahmed/);
 
     await screen.findByText('A teammate has already taken this conversation.');
     expect(screen.getByLabelText('Assignee: Unassigned')).toBeOnTheScreen();
+  });
+});
+
+describe('a handover note', () => {
+  const NOTE_TEXT = 'Wants a refund';
+  let conversation;
+  let store;
+
+  beforeEach(async () => {
+    ({ conversation, store } = await renderConversation(fakeApi));
+    await pressButton('Assignee: Unassigned');
+    await pressButton('Add a note');
+    await fillField('Handover note', NOTE_TEXT);
+  });
+
+  it('is sent with the assignment', async () => {
+    await pressControl('radio', /Omar Khalid/);
+
+    await waitForStoredMessage(fakeApi, { kind: 'note', body: NOTE_TEXT });
+  });
+
+  it('is cleared once the assignment is saved', async () => {
+    await pressControl('radio', /Omar Khalid/);
+
+    await waitFor(() => expect(selectDraft(store.getState(), conversation.id, 'handover')).toBe(''));
+  });
+
+  it('is kept when the assignment fails', async () => {
+    stubRoute(fakeApi, 'patch', '/conversations/:id', () => createErrorResponse(500, 'internal_error'));
+
+    await pressControl('radio', /Omar Khalid/);
+    await screen.findByText(/The server ran into a problem/);
+    await pressButton('Assignee: Unassigned');
+
+    expect(await screen.findByLabelText('Handover note')).toHaveDisplayValue(NOTE_TEXT);
+  });
+
+  it('is kept when the sheet is dismissed', async () => {
+    fireEvent(screen.getByLabelText('Handover note'), 'accessibilityEscape');
+    await pressButton('Assignee: Unassigned');
+
+    expect(await screen.findByLabelText('Handover note')).toHaveDisplayValue(NOTE_TEXT);
   });
 });

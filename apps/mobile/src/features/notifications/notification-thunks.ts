@@ -1,7 +1,7 @@
 import type { Language } from '@inbox/domain';
 import type { AppThunk } from '../../store/store-types';
 import { refreshWorkspaces } from '../../store/workspaces/workspace-thunks';
-import { selectWorkspaces, workspaceSelected } from '../../store/workspaces/workspaces-slice';
+import { selectWorkspaces } from '../../store/workspaces/workspaces-slice';
 
 /** Resolves to false when the platform issues no push token, as on a phone without Google Play services. */
 export function registerDevice(locale: Language): AppThunk<Promise<boolean>> {
@@ -27,17 +27,13 @@ export function sendTestNotification(locale: Language): AppThunk<Promise<boolean
 }
 
 /** Resolves to false when the user is not a member of `workspaceId`. */
-export function switchToWorkspace(workspaceId: string): AppThunk<Promise<boolean>> {
+export function checkMembership(workspaceId: string): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const isMember = (): boolean => selectWorkspaces(getState()).some(({ id }) => id === workspaceId);
     // The membership can be newer than the cached list.
     if (!isMember()) {
       await dispatch(refreshWorkspaces());
     }
-    if (!isMember()) {
-      return false;
-    }
-    dispatch(workspaceSelected(workspaceId));
-    return true;
+    return isMember();
   };
 }

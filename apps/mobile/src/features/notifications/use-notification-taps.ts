@@ -5,16 +5,17 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/device';
 import { useAppDispatch } from '../../store/hooks';
+import { workspaceSelected } from '../../store/workspaces/workspaces-slice';
 import { useToast } from '../../ui/feedback/toast';
 import { useIsSignedIn } from '../auth/use-is-signed-in';
 import { navigateToInbox } from '../navigation/navigate-to-inbox';
 import { useErrorToast } from '../requests/use-error-toast';
-import { switchToWorkspace } from './notification-thunks';
+import { checkMembership } from './notification-thunks';
 
 /** The routes that the guards replace once a workspace is selected. */
 const ROUTES_BEFORE_WORKSPACE = new Set<string | undefined>(['(auth)', 'choose-workspace']);
 
-/** Opens the conversation of a tapped notification. A tap while signed out waits for the sign-in. */
+/** Opens the conversation of a tapped notification, after sign-in and after the screens above the tabs close. */
 export function useNotificationTaps(): void {
   const { t } = useTranslation('notifications');
   const { push } = useDevice();
@@ -23,9 +24,11 @@ export function useNotificationTaps(): void {
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const isSignedIn = useIsSignedIn();
-  const isWorkspaceOpen = !ROUTES_BEFORE_WORKSPACE.has(useSegments()[0]);
+  const segments: string[] = useSegments();
+  const isWorkspaceOpen = !ROUTES_BEFORE_WORKSPACE.has(segments[0]);
+  const hasScreenAboveTabs = segments[0] === '(workspace)' && !segments.includes('(tabs)');
   const [pendingTap, setPendingTap] = useState<NotificationData | null>(null);
-  const [pendingConversationId, setPendingConversationId] = useState<string | null>(null);
+  const [authorizedTap, setAuthorizedTap] = useState<NotificationData | null>(null);
 
   useEffect(() => push.subscribeToTaps(setPendingTap), [push]);
 
@@ -34,9 +37,9 @@ export function useNotificationTaps(): void {
       return;
     }
     setPendingTap(null);
-    dispatch(switchToWorkspace(pendingTap.workspaceId)).then((isMember) => {
+    dispatch(checkMembership(pendingTap.workspaceId)).then((isMember) => {
       if (isMember) {
-        setPendingConversationId(pendingTap.conversationId);
+        setAuthorizedTap(pendingTap);
       } else {
         showToast({ message: t('noAccess') });
       }
@@ -44,12 +47,20 @@ export function useNotificationTaps(): void {
   }, [pendingTap, isSignedIn, dispatch, showToast, showErrorToast, t]);
 
   useEffect(() => {
-    if (!pendingConversationId || !isWorkspaceOpen) {
+    if (!authorizedTap) {
       return;
     }
-    setPendingConversationId(null);
     dismissAllSheets();
-    navigateToInbox();
-    router.push(`/conversations/${pendingConversationId}`);
-  }, [pendingConversationId, isWorkspaceOpen, dismissAllSheets]);
+    // A screen with unsaved content can refuse to close, and must not stay open in another workspace.
+    if (hasScreenAboveTabs && router.canDismiss()) {
+      router.dismissAll();
+      return;
+    }
+    dispatch(workspaceSelected(authorizedTap.workspaceId));
+    if (isWorkspaceOpen) {
+      setAuthorizedTap(null);
+      navigateToInbox();
+      router.push(`/conversations/${authorizedTap.conversationId}`);
+    }
+  }, [authorizedTap, hasScreenAboveTabs, isWorkspaceOpen, dismissAllSheets, dispatch]);
 }

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { waitForStoredMessage } from '../../../test/composer-actions';
 import { IGNORE_BIDI_MARKS, renderConversation } from '../../../test/conversation-screen';
-import { getTimeInMinutes } from '../../../test/factories';
+import { CLOSED_WINDOW } from '../../../test/factories';
 import { setUpFakeApi } from '../../../test/fake-api';
 import { stubList } from '../../../test/stub-route';
-import { pressButton } from '../../../test/user-actions';
+import { pressButton, waitForPathname } from '../../../test/user-actions';
 
 const fakeApi = setUpFakeApi();
 
@@ -23,7 +24,7 @@ describe('template sheet', () => {
 
   async function openTemplateList(templates) {
     stubList(fakeApi, '/templates', templates);
-    await renderConversation(fakeApi, { conversation: { replyWindowExpiresAt: getTimeInMinutes(-60) } });
+    await renderConversation(fakeApi, { conversation: CLOSED_WINDOW });
     await pressButton('Send template');
   }
 
@@ -71,6 +72,24 @@ describe('template sheet', () => {
 
     const expectedFields = { templateId: template.id, templateVars: ['48190', 'Monday', 'SA-1042'] };
     await waitForStoredMessage(fakeApi, expectedFields);
+  });
+
+  it('asks before Back discards the typed values', async () => {
+    await fillTemplate({ deliveryDate: 'Monday' });
+
+    fireEvent(screen.getByLabelText('Delivery date'), 'accessibilityEscape');
+    await act(async () => router.back());
+
+    expect(await screen.findByText('Discard changes?', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('goes back at once after the template is sent', async () => {
+    await fillTemplate({ deliveryDate: 'Monday' });
+
+    await pressButton('Send');
+    await act(async () => router.back());
+
+    await waitForPathname('/');
   });
 
   it.each([

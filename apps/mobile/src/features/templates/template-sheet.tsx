@@ -2,6 +2,7 @@ import { channelCapabilities, type Template } from '@inbox/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../ui/sheets/sheet';
+import { UnsavedChangesGuard } from '../../ui/sheets/unsaved-changes-guard';
 import type { ConversationSheetProps } from '../conversation-actions/conversation-sheet-props';
 import { ListQueryFallback } from '../requests/list-query-fallback';
 import { TemplateChips } from './template-chips';
@@ -15,41 +16,54 @@ export function TemplateSheet({ isOpen, conversation, onClose }: ConversationShe
   const { supportsTemplates } = channelCapabilities[conversation.channelType];
   const templatesQuery = useGetApprovedTemplatesQuery(conversation.channelId, { skip: !supportsTemplates });
   // Held outside the sheet, so that dismissing it by accident loses no typed value.
-  const [template, setTemplate] = useState<Template | null>(null);
+  const [selectedTemplate, setSelectedTemplate] = useState<Template | null>(null);
   const [valuesByTemplateId, setValuesByTemplateId] = useState<Record<string, string[]>>({});
 
   function handleSent(): void {
-    setTemplate(null);
+    setSelectedTemplate(null);
     setValuesByTemplateId({});
     onClose();
   }
 
-  if (!template) {
+  function renderList(): ReactNode {
     return (
       <Sheet isOpen={isOpen} onClose={onClose} title={t('title')}>
         {templatesQuery.data ? (
-          <TemplateList templates={templatesQuery.data} onSelect={setTemplate} />
+          <TemplateList templates={templatesQuery.data} onSelect={setSelectedTemplate} />
         ) : (
           <ListQueryFallback query={templatesQuery} />
         )}
       </Sheet>
     );
   }
+
+  function renderForm(template: Template): ReactNode {
+    return (
+      <Sheet
+        isOpen={isOpen}
+        onClose={onClose}
+        onBack={() => setSelectedTemplate(null)}
+        title={humanizeIdentifier(template.name)}
+        headerAccessory={<TemplateChips template={template} />}
+      >
+        <TemplateForm
+          conversation={conversation}
+          template={template}
+          savedValues={valuesByTemplateId[template.id]}
+          onValuesChange={(values) => setValuesByTemplateId({ ...valuesByTemplateId, [template.id]: values })}
+          onSent={handleSent}
+        />
+      </Sheet>
+    );
+  }
+
+  const hasTypedValues = Object.values(valuesByTemplateId)
+    .flat()
+    .some((value) => value.trim() !== '');
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      onBack={() => setTemplate(null)}
-      title={humanizeIdentifier(template.name)}
-      headerAccessory={<TemplateChips template={template} />}
-    >
-      <TemplateForm
-        conversation={conversation}
-        template={template}
-        savedValues={valuesByTemplateId[template.id]}
-        onValuesChange={(values) => setValuesByTemplateId({ ...valuesByTemplateId, [template.id]: values })}
-        onSent={handleSent}
-      />
-    </Sheet>
+    <>
+      {selectedTemplate ? renderForm(selectedTemplate) : renderList()}
+      <UnsavedChangesGuard hasUnsavedChanges={hasTypedValues} />
+    </>
   );
 }

@@ -12,6 +12,7 @@ export const common = {
   delete: 'حذف',
   done: 'تم',
   edit: 'تعديل',
+  keepEditing: 'متابعة التعديل',
   loading: 'جارٍ التحميل',
   more: 'المزيد',
   notNow: 'ليس الآن',
@@ -35,6 +36,7 @@ export const common = {
   justNow: 'الآن',
   dayAndTime: '{{day}}، {{time}}',
 
+  unsavedChanges: { title: 'تجاهل التغييرات؟', message: 'البيانات المُدخلة لم تُحفظ بعد.', discard: 'تجاهل' },
   unreadCount: 'غير المقروءة: {{formattedCount}}',
 
   tabs: { inbox: 'الوارد', contacts: 'جهات الاتصال', settings: 'الإعدادات' },

@@ -12,6 +12,7 @@ export const common = {
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  keepEditing: 'Keep editing',
   loading: 'Loading',
   more: 'More',
   notNow: 'Not now',
@@ -35,6 +36,7 @@ export const common = {
   justNow: 'Just now',
   dayAndTime: '{{day}}, {{time}}',
 
+  unsavedChanges: { title: 'Discard changes?', message: 'What you entered hasn’t been saved.', discard: 'Discard' },
   unreadCount: '{{formattedCount}} unread',
 
   tabs: { inbox: 'Inbox', contacts: 'Contacts', settings: 'Settings' },

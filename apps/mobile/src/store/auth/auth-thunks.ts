@@ -1,4 +1,5 @@
 import type { AuthSession, SignInRequest, User, Workspace } from '@inbox/domain';
+import { inboxFiltersReset } from '../conversations/inbox-filters-slice';
 import { preferencesChanged, selectPreferences } from '../preferences/preferences-slice';
 import type { AppThunk } from '../store-types';
 import { workspacesReceived } from '../workspaces/workspaces-slice';
@@ -16,10 +17,11 @@ export function signIn(credentials: SignInRequest): AppThunk<Promise<void>> {
 
     // The first screen depends on the workspaces, so they are loaded before the status changes.
     const workspaces = await api.requestAllPages<Workspace>({ path: '/workspaces' });
-    // After an expired session, the preferences are still those of the previous user.
+    // After an expired session, the preferences and filters are still those of the previous user.
     const previousUserId = selectCurrentUserId(getState());
     if (previousUserId !== undefined && previousUserId !== user.id) {
       dispatch(preferencesChanged({ locale: user.locale, theme: user.theme }));
+      dispatch(inboxFiltersReset());
     }
     dispatch(signedIn(user));
     dispatch(workspacesReceived(workspaces));

@@ -1,12 +1,20 @@
 import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { createDeferred } from '../../../test/deferred';
-import { COLLEAGUE_ID, createUser, createWorkspace, OTHER_WORKSPACE_ID, WORKSPACE_ID } from '../../../test/factories';
+import {
+  COLLEAGUE_ID,
+  createUser,
+  createWorkspace,
+  OTHER_WORKSPACE_ID,
+  USER_ID,
+  WORKSPACE_ID,
+} from '../../../test/factories';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../test/fake-api';
 import { startSignedInStore } from '../../../test/test-store';
 import { toRequestError } from '../../api/api-error';
 import { selectConversation } from '../conversations/conversation-selectors';
 import { fetchConversation } from '../conversations/conversation-thunks';
+import { inboxFiltersChanged, selectInboxFilters } from '../conversations/inbox-filters-slice';
 import { draftChanged, selectDraft } from '../drafts/drafts-slice';
 import { refreshWorkspaces } from '../workspaces/workspace-thunks';
 import { selectCurrentWorkspaceId, workspaceSelected } from '../workspaces/workspaces-slice';
@@ -99,12 +107,16 @@ describe('token refresh', () => {
 });
 
 describe('session expiry', () => {
+  async function expireSession(app) {
+    fakeApi.revokeSessions();
+    await waitFor(() => expect(app.select(selectAuthStatus)).toBe('expired'));
+  }
+
   async function expireSessionWithDraft() {
     const { id } = fakeApi.addConversation();
     const app = await startSignedInStore(fakeApi);
     app.dispatch(draftChanged({ conversationId: id, mode: 'reply', text: 'On its way' }));
-    fakeApi.revokeSessions();
-    await waitFor(() => expect(app.select(selectAuthStatus)).toBe('expired'));
+    await expireSession(app);
     return { app, id };
   }
 
@@ -126,6 +138,20 @@ describe('session expiry', () => {
     await app.signIn();
 
     expect(app.select(selectDraft, id, 'reply')).toBe('On its way');
+  });
+
+  it.each([
+    ['keeps the inbox filters for the same user', USER_ID, { tracked: true }],
+    ['resets the inbox filters for another user', COLLEAGUE_ID, {}],
+  ])('%s', async (_description, userId, expectedFilters) => {
+    const app = await startSignedInStore(fakeApi);
+    app.dispatch(inboxFiltersChanged({ workspaceId: WORKSPACE_ID, filters: { tracked: true } }));
+    await expireSession(app);
+    fakeApi.user = createUser({ id: userId });
+
+    await app.signIn();
+
+    expect(app.select(selectInboxFilters)).toEqual(expectedFilters);
   });
 
   it('hides a draft from another user', async () => {

@@ -2,6 +2,7 @@ import type { Conversation, ReadState, UpdateConversationRequest, UpdateReadStat
 import { nanoid } from '@reduxjs/toolkit';
 import { hasErrorCode } from '../../api/api-error';
 import type { HttpRequest } from '../../api/http';
+import { draftChanged } from '../drafts/drafts-slice';
 import type { AppThunk } from '../store-types';
 import { requestInWorkspace } from '../workspaces/workspace-thunks';
 import { selectCurrentWorkspaceId } from '../workspaces/workspaces-slice';
@@ -59,12 +60,16 @@ function applyOptimistically(
 
 export function updateConversation(conversationId: string, body: UpdateConversationRequest): AppThunk<Promise<void>> {
   const { handoverNote, ...fields } = body;
-  return (dispatch) =>
-    dispatch(
+  return async (dispatch) => {
+    await dispatch(
       applyOptimistically(conversationId, fields, () =>
         dispatch(requestConversation({ path: `/conversations/${conversationId}`, method: 'PATCH', body })),
       ),
     );
+    if (handoverNote) {
+      dispatch(draftChanged({ conversationId, mode: 'handover', text: '' }));
+    }
+  };
 }
 
 function updateReadState(expected: ReadState, body: UpdateReadStateRequest): AppThunk<Promise<void>> {

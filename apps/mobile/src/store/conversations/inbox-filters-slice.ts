@@ -16,13 +16,14 @@ export const inboxFiltersSlice = createSlice({
     inboxFiltersChanged(state, { payload }: PayloadAction<{ workspaceId: string; filters: InboxFilters }>) {
       state[payload.workspaceId] = normalizeFilters(payload.filters);
     },
+    inboxFiltersReset: () => initialState,
   },
   extraReducers: (builder) => {
     builder.addCase(signedOut, () => initialState);
   },
 });
 
-export const { inboxFiltersChanged } = inboxFiltersSlice.actions;
+export const { inboxFiltersChanged, inboxFiltersReset } = inboxFiltersSlice.actions;
 
 export function selectInboxFilters(state: RootState): InboxFilters {
   return state.inboxFilters[selectCurrentWorkspaceId(state) ?? ''] ?? NO_FILTERS;

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedIn, signedOut } from '../auth/auth-slice';
 import type { RootState } from '../store-types';
 
-export type DraftMode = 'reply' | 'note';
+export type DraftMode = 'reply' | 'note' | 'handover';
 
 interface Draft {
   userId: string;

@@ -3,6 +3,7 @@ import { HttpResponse } from 'msw';
 import { createDeferred } from '../../../test/deferred';
 import { createErrorResponse, setUpFakeApi } from '../../../test/fake-api';
 import { createAttachment } from '../../../test/fake-media-device';
+import { stubRoute } from '../../../test/stub-route';
 import { startOutbox } from '../../../test/test-outbox';
 import { selectUploadProgress } from './outbox-slice';
 import { cancelOutboxEntry } from './outbox-thunks';
@@ -78,6 +79,14 @@ describe('attachments', () => {
 
     await app.waitForStoredBodies(['Photo']);
     expect(fakeApi.uploads).toHaveLength(2);
+  });
+
+  it('fails an entry whose upload the server refuses', async () => {
+    stubRoute(fakeApi, 'post', '/media', () => createErrorResponse(413, 'file_too_large'));
+
+    await app.sendPhoto('Photo');
+
+    await app.waitForFailure('file_too_large');
   });
 
   it('fails an entry whose file is missing', async () => {

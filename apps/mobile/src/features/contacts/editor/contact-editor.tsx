@@ -13,7 +13,7 @@ import { HeaderTextButton, NavigationHeader } from '../../../ui/layout/headers';
 import { navigateBack } from '../../../ui/layout/navigate-back';
 import { Screen } from '../../../ui/layout/screen';
 import { ScrollEdge, useScrollEdge } from '../../../ui/layout/scroll-edge';
-import { DiscardGuard } from '../../../ui/sheets/discard-guard';
+import { UnsavedChangesGuard } from '../../../ui/sheets/unsaved-changes-guard';
 import { OfflineBanner } from '../../requests/offline-banner';
 import { useOfflineReason } from '../../requests/use-offline-reason';
 import { CustomFieldInputs } from './custom-fields/custom-field-inputs';
@@ -35,7 +35,7 @@ export function ContactEditor({ contact }: { contact?: Contact }): ReactNode {
   const { control, savedContactId } = form;
   const isNew = contact === undefined;
 
-  // Navigation waits for the render that follows the save, because `DiscardGuard` blocks it until then.
+  // Navigation waits for the render that follows the save, because `UnsavedChangesGuard` blocks it until then.
   useEffect(() => {
     if (savedContactId === null) {
       return;
@@ -107,13 +107,7 @@ export function ContactEditor({ contact }: { contact?: Contact }): ReactNode {
           <CustomFieldInputs control={control} />
         </FormFields>
       </KeyboardAwareScrollView>
-      <DiscardGuard
-        hasUnsavedContent={form.hasUnsavedChanges}
-        title={t('editor.discardTitle')}
-        message={t('editor.discardMessage')}
-        confirmLabel={t('editor.discard')}
-        cancelLabel={t('editor.keepEditing')}
-      />
+      <UnsavedChangesGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
   );
 }

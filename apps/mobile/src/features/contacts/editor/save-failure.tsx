@@ -23,7 +23,7 @@ export function SaveFailure({ error, onDismiss }: { error: RequestError; onDismi
 
 /** The existing contact opens above the editor, which keeps its values. */
 function DuplicateSheet({ contactId, onClose }: { contactId: string; onClose: () => void }): ReactNode {
-  const { t } = useTranslation('contacts');
+  const { t } = useTranslation(['contacts', 'common']);
   const styles = useStyles();
   const contactQuery = useGetContactQuery(contactId);
 
@@ -39,7 +39,7 @@ function DuplicateSheet({ contactId, onClose }: { contactId: string; onClose: ()
       title={t('editor.duplicateTitle')}
       message={t('editor.duplicateMessage')}
       confirmLabel={t('editor.openDuplicate')}
-      cancelLabel={t('editor.keepEditing')}
+      cancelLabel={t('common:keepEditing')}
       onConfirm={openDuplicate}
       onClose={onClose}
     >

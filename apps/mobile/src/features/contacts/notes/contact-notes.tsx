@@ -10,7 +10,7 @@ import { NoteRow } from './note-row';
 import { useGetContactNotesQuery } from './notes-api';
 
 export function ContactNotes({ contactId }: { contactId: string }): ReactNode {
-  const { t } = useTranslation('contacts');
+  const { t } = useTranslation(['contacts', 'common']);
   const notesQuery = useGetContactNotesQuery(contactId);
   const disabledReason = useOfflineReason();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -43,7 +43,7 @@ export function ContactNotes({ contactId }: { contactId: string }): ReactNode {
         title={t('notes.discardTitle')}
         message={t('notes.discardMessage')}
         confirmLabel={t('editor.discard')}
-        cancelLabel={t('editor.keepEditing')}
+        cancelLabel={t('common:keepEditing')}
       />
     </>
   );

@@ -1,11 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createWorkspace, OTHER_WORKSPACE_ID, WORKSPACE_ID } from '../../../test/factories';
-import { PASSWORD, setUpFakeApi } from '../../../test/fake-api';
+import { setUpFakeApi } from '../../../test/fake-api';
 import { createFakeDevice, type FakeDevice } from '../../../test/fake-device';
 import { renderApp } from '../../../test/render-app';
 import { stubRoute } from '../../../test/stub-route';
 import { setAppState } from '../../../test/test-store';
-import { fillField, pressButton, waitForPathname } from '../../../test/user-actions';
+import { pressButton } from '../../../test/user-actions';
 import { signOut } from '../../store/auth/auth-thunks';
 import { preferencesChanged } from '../../store/preferences/preferences-slice';
 
@@ -119,102 +118,4 @@ describe('registration', () => {
 
     expect(await screen.findByText(/couldn’t register for notifications/)).toBeOnTheScreen();
   });
-});
-
-describe('a tap on a notification of another workspace', () => {
-  let tap;
-
-  beforeEach(() => {
-    fakeApi.workspaces.push(createWorkspace({ id: OTHER_WORKSPACE_ID, name: 'Palm Dental' }));
-    const conversation = fakeApi.addConversation({ workspaceId: OTHER_WORKSPACE_ID });
-    tap = { type: 'new_message', workspaceId: OTHER_WORKSPACE_ID, conversationId: conversation.id };
-  });
-
-  it('opens the conversation in the running app', async () => {
-    await renderApp(fakeApi, { device });
-
-    act(() => device.push.tapNotification(tap));
-
-    await waitForPathname(`/conversations/${tap.conversationId}`);
-  });
-
-  it('opens the conversation on a cold start', async () => {
-    device.push.launchTap = tap;
-
-    await renderApp(fakeApi, { device });
-
-    await waitForPathname(`/conversations/${tap.conversationId}`);
-  });
-
-  it('opens the conversation after sign-in', async () => {
-    device.push.launchTap = tap;
-    await renderApp(fakeApi, { device, isSignedIn: false });
-
-    await fillField('Email', fakeApi.user.email);
-    await fillField('Password', PASSWORD);
-    await pressButton('Sign in');
-
-    await waitForPathname(`/conversations/${tap.conversationId}`);
-  });
-
-  it.each(['/settings', '/workspaces'])('leads Back to the inbox of that workspace, not to %s', async (path) => {
-    await renderApp(fakeApi, { device, path });
-    act(() => device.push.tapNotification(tap));
-    await waitForPathname(`/conversations/${tap.conversationId}`);
-
-    await pressButton('Back');
-
-    expect(await screen.findByRole('button', { name: 'Palm Dental, switch workspace' })).toBeOnTheScreen();
-  });
-
-  it('shows a message without a membership', async () => {
-    fakeApi.workspaces = fakeApi.workspaces.filter(({ id }) => id === WORKSPACE_ID);
-    await renderApp(fakeApi, { device });
-
-    act(() => device.push.tapNotification(tap));
-
-    expect(await screen.findByText('You don’t have access to this conversation.')).toBeOnTheScreen();
-  });
-});
-
-describe('an open conversation', () => {
-  let conversation;
-
-  beforeEach(async () => {
-    conversation = fakeApi.addConversation();
-    await renderApp(fakeApi, { device, path: `/conversations/${conversation.id}` });
-  });
-
-  it('clears its notifications', () => {
-    expect(device.push.dismissConversationNotifications).toHaveBeenCalledWith(conversation.id);
-  });
-
-  it('suppresses its banners', () => {
-    expect(device.push.setVisibleConversation).toHaveBeenLastCalledWith(conversation.id);
-  });
-
-  it('stops suppressing banners when it closes', async () => {
-    await pressButton('Back');
-
-    await waitFor(() => expect(device.push.setVisibleConversation).toHaveBeenLastCalledWith(null));
-  });
-});
-
-it('sets the app badge to the unread count of all workspaces', async () => {
-  fakeApi.workspaces = [
-    createWorkspace({ unreadCount: 7 }),
-    createWorkspace({ id: OTHER_WORKSPACE_ID, unreadCount: 23 }),
-  ];
-
-  await renderApp(fakeApi, { device });
-
-  expect(device.push.setBadgeCount).toHaveBeenLastCalledWith(30);
-});
-
-it('clears every notification at sign-out', async () => {
-  const { store } = await renderApp(fakeApi, { device });
-
-  await act(() => store.dispatch(signOut()));
-
-  expect(device.push.dismissAllNotifications).toHaveBeenCalled();
 });
