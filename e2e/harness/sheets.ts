@@ -4,16 +4,20 @@ const BACKDROP_POINT = { x: 160, y: 10 };
 
 export async function openSheet(page, buttonName) {
   await page.getByRole('button', { name: buttonName }).first().tap();
-  // A tap waits until its target has stopped moving.
-  await page.getByRole('dialog').getByRole('heading').tap();
+  await waitUntilStable(page.getByRole('dialog'));
 }
 
-/** Waits until the sheet has stopped moving. */
+/** Waits until the sheet has loaded its content and stopped moving. */
 export async function waitForSheet(page, name) {
   const sheet = page.getByRole('dialog', { name, exact: true });
+  await sheet.waitFor();
   await expect(page.getByRole('dialog')).toHaveCount(1);
-  await expect(sheet).toBeInViewport({ ratio: 0.5 });
   await expect(sheet.getByRole('progressbar')).toHaveCount(0);
+  await waitUntilStable(sheet);
+}
+
+async function waitUntilStable(sheet) {
+  await expect(sheet).toBeInViewport();
   await (await sheet.elementHandle()).waitForElementState('stable');
 }
 

@@ -176,7 +176,7 @@ mediaScene('bubbles', { tag: '@narrow' }, async ({ workspace, openConversation, 
   await capture(page, 'voice-playing');
 });
 
-mediaScene('viewers', async ({ openConversation, capture }) => {
+mediaScene('viewers', { tag: '@narrow' }, async ({ openConversation, capture }) => {
   const { page, getButton } = await openConversation({
     messages: [...photoQuestion, { from: 'customer', attachments: [{ kind: 'video' }] }],
   });

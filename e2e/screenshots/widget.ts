@@ -45,6 +45,7 @@ scene('widget', { tag: '@narrow' }, async ({ workspace, visitor, capture, langua
   }
   await capture(page, 'attachments');
 
+  await selectFile(page, 'invoice.pdf', Buffer.alloc(0), 'application/pdf');
   await selectFile(page, 'catalog.pdf', Buffer.alloc(MAX_VISITOR_UPLOAD_BYTES * 1.25), 'application/pdf');
   await page.context().setOffline(true);
   await visitor.sendText(texts.question);

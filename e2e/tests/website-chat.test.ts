@@ -135,6 +135,12 @@ test('shows a photo that the visitor attached', async ({ visitor }) => {
   await expect(visitor.thread.getByRole('img', { name: fileName })).not.toHaveJSProperty('naturalWidth', 0);
 });
 
+test('explains why an empty file is not sent', async ({ visitor }) => {
+  await selectFile(visitor.page, 'invoice.pdf', Buffer.alloc(0), 'application/pdf');
+
+  await expect(visitor.thread.getByText('This file is empty.')).toBeVisible();
+});
+
 test('asks before the page is left while a file is queued', async ({ visitor }) => {
   const { fileName, bytes, mime } = await createSampleFile('image');
   await visitor.page.route('**/webchat/channels/*/sessions', (route) => route.abort());

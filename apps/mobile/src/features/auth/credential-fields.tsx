@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/controls/icon-button';
 import { FormTextField, type FormTextFieldProps } from '../../ui/forms/form-text-field';
-import { MAX_COMPACT_FONT_SCALE } from '../../ui/text/text';
+import { MAX_COMPACT_FONT_SCALE, MAX_PINNED_FONT_SCALE } from '../../ui/text/text';
 
 type FieldProps<Values extends FieldValues> = Omit<FormTextFieldProps<Values, Values>, 'label'> & { label?: string };
 
@@ -23,6 +23,7 @@ export function EmailField<Values extends FieldValues>(props: FieldProps<Values>
       textContentType="username"
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
       {...props}
     />
   );

@@ -12,7 +12,7 @@ import { TextButton } from '../../ui/controls/text-button';
 import { Divider } from '../../ui/display/divider';
 import { Icon } from '../../ui/display/icon';
 import { NavigationHeader } from '../../ui/layout/headers';
-import { Text } from '../../ui/text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../../ui/text/text';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { formatServerAddress } from './server-address';
 
@@ -61,7 +61,13 @@ export function SignInFooter({ serverUrl, onChangeServer, onAcceptInvitation }: 
       <Divider />
       <View style={styles.server}>
         {serverUrl !== '' && (
-          <Text variant="subhead" color="textTertiary" numberOfLines={1} style={styles.serverAddress}>
+          <Text
+            variant="subhead"
+            color="textTertiary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            style={styles.serverAddress}
+          >
             {formatServerAddress(serverUrl)}
           </Text>
         )}
@@ -84,6 +90,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.accent,
   },
-  server: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  serverAddress: { flexShrink: 1 },
+  server: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+  serverAddress: { flexShrink: 1, paddingVertical: spacing.sm },
 }));

@@ -63,7 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
   noteField: { backgroundColor: colors.surface },
   input: {
     flex: 1,
-
     minHeight: size.touchTarget,
     maxHeight: MAX_VISIBLE_LINE_COUNT * LINE_HEIGHT + 2 * VERTICAL_PADDING,
     paddingTop: VERTICAL_PADDING,

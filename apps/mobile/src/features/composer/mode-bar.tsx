@@ -74,9 +74,9 @@ function HandlerHint({ conversation: { assigneeId, botActive } }: { conversation
   return (
     <View style={styles.hint}>
       {isHandledByColleague ? (
-        <IconLabel icon={UserRound} label={t('handledBy', { name })} />
+        <IconLabel icon={UserRound} label={t('handledBy', { name })} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} />
       ) : (
-        <IconLabel icon={Bot} color="bot" label={t('handledByBot')} />
+        <IconLabel icon={Bot} color="bot" label={t('handledByBot')} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} />
       )}
     </View>
   );
@@ -103,7 +103,13 @@ function ClosableBar({
     <View style={styles.bar}>
       <Icon icon={icon} size={20} color={color} />
       <View style={styles.texts}>
-        <Text variant="subhead" weight={600} color={color} numberOfLines={1}>
+        <Text
+          variant="subhead"
+          weight={600}
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        >
           {title}
         </Text>
         {children}

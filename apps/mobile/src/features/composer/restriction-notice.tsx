@@ -6,7 +6,7 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Lock from 'lucide-react-native/icons/lock';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Unplug from 'lucide-react-native/icons/unplug';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUpdateContactMutation } from '../../store/contacts/contacts-api';
@@ -16,6 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Button } from '../../ui/controls/button';
 import { IconCircle } from '../../ui/display/icon-circle';
 import { MAX_PINNED_FONT_SCALE, Text } from '../../ui/text/text';
+import { useHasLargeText } from '../../ui/text/use-has-large-text';
 import type { Tone } from '../../ui/theme/tones';
 import { useContactFirstName } from '../contacts/contact-name';
 import type { SendRestriction } from '../conversation/send-restriction';
@@ -41,25 +42,22 @@ interface RestrictionNoticeProps {
   onAddNote: () => void;
 }
 
-/** Replaces the input while free text cannot be sent. It scrolls at large font sizes. */
+/** Replaces the input while free text cannot be sent. The explanation scrolls at large font sizes. */
 export function RestrictionNotice({ conversation, restriction, onAddNote }: RestrictionNoticeProps): ReactNode {
   const { t } = useTranslation(['composer', 'templates']);
   const { openTemplates } = useThreadContext();
   const name = useContactFirstName(conversation.contact);
   const draft = useAppSelector((state) => selectDraft(state, conversation.id, 'reply'));
   const { height: windowHeight } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const noticeName = getNoticeName(conversation, restriction);
   const canSendTemplate = noticeName === 'template_required' || noticeName === 'first_message';
   const canUnblock = noticeName === 'contact_blocked';
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={{ maxHeight: windowHeight * MAX_HEIGHT_RATIO }}
-      contentContainerStyle={styles.notice}
-    >
-      <View style={styles.explanation}>
-        <IconCircle {...NOTICE_ICONS[noticeName]} size={size.avatarHeader} />
+    <View style={[styles.notice, { maxHeight: windowHeight * MAX_HEIGHT_RATIO }]}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.explanation}>
+        {!hasLargeText && <IconCircle {...NOTICE_ICONS[noticeName]} size={size.avatarHeader} />}
         <View style={styles.texts}>
           <Text variant="headline" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {t(`restrictions.${noticeName}.title`)}
@@ -79,13 +77,18 @@ export function RestrictionNotice({ conversation, restriction, onAddNote }: Rest
             </Text>
           )}
         </View>
-      </View>
+      </ScrollView>
       <View style={styles.actions}>
         {canSendTemplate && (
-          <Button icon={LayoutTemplate} label={t('templates:title')} onPress={openTemplates} style={styles.primary} />
+          <NoticeButton
+            icon={LayoutTemplate}
+            label={t('templates:title')}
+            onPress={openTemplates}
+            style={styles.primary}
+          />
         )}
         {canUnblock && <UnblockButton conversation={conversation} />}
-        <Button
+        <NoticeButton
           variant="secondary"
           icon={StickyNote}
           label={t(canSendTemplate || canUnblock ? 'shortNote' : 'note')}
@@ -94,8 +97,14 @@ export function RestrictionNotice({ conversation, restriction, onAddNote }: Rest
           style={styles.secondary}
         />
       </View>
-    </ScrollView>
+    </View>
   );
+}
+
+/** With large text it omits `icon`, so that two buttons fit on one line. */
+function NoticeButton({ icon, ...props }: ComponentProps<typeof Button>): ReactNode {
+  const hasLargeText = useHasLargeText();
+  return <Button {...props} icon={hasLargeText ? undefined : icon} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} />;
 }
 
 function UnblockButton({ conversation: { id, contactId } }: { conversation: Conversation }): ReactNode {
@@ -110,7 +119,7 @@ function UnblockButton({ conversation: { id, contactId } }: { conversation: Conv
   }
 
   return (
-    <Button
+    <NoticeButton
       label={t('unblock')}
       isLoading={isLoading}
       onPress={() => runServerAction(unblockContact)}

@@ -51,6 +51,7 @@ function ParticipantList({ conversation, onClose }: ConversationSheetContentProp
         style={styles.participantRow}
       />
       <TextButton
+        align="end"
         color="danger"
         label={t('common:remove')}
         aria-label={t('participants.remove', { name })}

@@ -39,6 +39,17 @@ describe('an unsent message', () => {
     await waitForStoredMessage(fakeApi, { status: 'pending' });
   });
 
+  it.each([
+    ['whatsapp', 'WhatsApp didn’t accept this message'],
+    ['other', 'The channel didn’t accept this message'],
+  ])('explains a refusal by channelType=%s', async (channelType, expectedText) => {
+    const messages = [{ direction: 'out', status: 'failed', errorCode: 'provider_rejected' }];
+
+    await renderConversation(fakeApi, { conversation: { channelType }, messages });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('keeps an unsent message copyable after access is lost', async () => {
     const { conversation, device } = await renderConversation(fakeApi);
     fakeApi.use(http.post(`${SERVER_URL}/messages`, () => createErrorResponse(404, 'not_found')));

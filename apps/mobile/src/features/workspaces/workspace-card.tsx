@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Pressable } from '../../ui/controls/pressable';
 import { CountBadge } from '../../ui/display/count-badge';
 import { Icon } from '../../ui/display/icon';
-import { Text } from '../../ui/text/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/text/text';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { WorkspaceAvatar } from './workspace-avatar';
 
@@ -30,10 +30,10 @@ export function WorkspaceCard({ workspace, isCurrent, onPress }: WorkspaceCardPr
     >
       <WorkspaceAvatar workspace={workspace} size={size.avatarRow} borderRadius={14} />
       <View style={styles.texts}>
-        <Text weight={500} numberOfLines={2}>
+        <Text weight={500} numberOfLines={3}>
           {workspace.name}
         </Text>
-        <Text variant="subhead" color="textSecondary">
+        <Text variant="subhead" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t(`roles.${workspace.role}`)}
         </Text>
       </View>

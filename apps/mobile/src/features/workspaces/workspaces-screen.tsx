@@ -16,7 +16,7 @@ import { NavigationHeader } from '../../ui/layout/headers';
 import { ListGroup } from '../../ui/layout/list-group';
 import { ListRow } from '../../ui/layout/list-row';
 import { Screen } from '../../ui/layout/screen';
-import { Text } from '../../ui/text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../../ui/text/text';
 import { navigateToInbox } from '../navigation/navigate-to-inbox';
 import { OfflineBanner } from '../requests/offline-banner';
 import { useErrorToast } from '../requests/use-error-toast';
@@ -66,7 +66,9 @@ export function WorkspacesScreen(): ReactNode {
               <Text role="heading" variant="display">
                 {t('title')}
               </Text>
-              <Text color="textSecondary">{t('signedInAs', { email })}</Text>
+              <Text color="textSecondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+                {t('signedInAs', { email })}
+              </Text>
             </View>
             {workspaces.map((workspace) => (
               <WorkspaceCard

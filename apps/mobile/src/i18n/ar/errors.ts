@@ -75,6 +75,7 @@ export const errors = {
     invalid_csv: 'هذا الملف ليس بصيغة CSV صحيحة.',
   },
 
+  channelSubjects: { named: 'قناة {{name}}', generic: 'القناة' },
   delivery: {
     window_closed: 'انتهت مهلة الرد قبل إرسال الرسالة',
     contact_blocked: 'لم تُرسل لأن جهة الاتصال محظورة',
@@ -83,9 +84,9 @@ export const errors = {
     channel_restricted: 'حساب القناة مقيّد. يُرجى إبلاغ المدير.',
     recipient_unreachable: 'تعذّر الوصول إلى العميل عبر هذه القناة',
     recipient_opted_out: 'أوقف العميل استقبال هذه الرسائل',
-    media_rejected: 'لم تقبل القناة هذا الملف',
-    template_rejected: 'لم تقبل القناة هذا القالب',
-    provider_rejected: 'لم تقبل القناة هذه الرسالة',
+    media_rejected: 'لم تقبل {{channel}} هذا الملف',
+    template_rejected: 'لم تقبل {{channel}} هذا القالب',
+    provider_rejected: 'لم تقبل {{channel}} هذه الرسالة',
     provider_unavailable: 'القناة غير متاحة. يُرجى المحاولة لاحقًا.',
     delivery_unconfirmed: 'لم يتأكد التسليم، وقد تكون الرسالة وصلت',
     cancelled: 'أُلغيت قبل إرسالها',

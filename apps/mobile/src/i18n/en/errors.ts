@@ -75,6 +75,7 @@ export const errors = {
     invalid_csv: 'This file isn’t a valid CSV file.',
   },
 
+  channelSubjects: { named: '{{name}}', generic: 'The channel' },
   delivery: {
     window_closed: 'The reply window closed before this was sent',
     contact_blocked: 'Not sent because this contact is blocked',
@@ -83,9 +84,9 @@ export const errors = {
     channel_restricted: 'This channel’s account is restricted. Tell your administrator.',
     recipient_unreachable: 'This customer can’t be reached on this channel',
     recipient_opted_out: 'This customer has opted out of these messages',
-    media_rejected: 'The channel didn’t accept this file',
-    template_rejected: 'The channel didn’t accept this template',
-    provider_rejected: 'The channel didn’t accept this message',
+    media_rejected: '{{channel}} didn’t accept this file',
+    template_rejected: '{{channel}} didn’t accept this template',
+    provider_rejected: '{{channel}} didn’t accept this message',
     provider_unavailable: 'The channel is unavailable. Try again later.',
     delivery_unconfirmed: 'Delivery wasn’t confirmed. It may have arrived.',
     cancelled: 'Cancelled before it was sent',

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Icon } from '../display/icon';
 import { Spinner } from '../feedback/spinner';
-import { Text } from '../text/text';
+import { Text, type TextProps } from '../text/text';
 import { createThemedStyles } from '../theme/theme';
 import { Pressable, type ControlProps } from './pressable';
 
@@ -17,7 +17,7 @@ const LABEL_COLORS: Record<ButtonVariant, ColorRole> = {
   text: 'accentText',
 };
 
-interface ButtonProps extends ControlProps {
+interface ButtonProps extends ControlProps, Pick<TextProps, 'maxFontSizeMultiplier'> {
   label: string;
   variant?: ButtonVariant;
   size?: 'regular' | 'compact';
@@ -32,6 +32,7 @@ export function Button({
   size = 'regular',
   icon,
   isLoading = false,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...props
@@ -47,7 +48,13 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], style]}
     >
       {isLoading ? <Spinner color={labelColor} /> : icon && <Icon icon={icon} size={20} color={labelColor} />}
-      <Text variant="headline" color={labelColor} align="center" style={styles.label}>
+      <Text
+        variant="headline"
+        color={labelColor}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

@@ -5,7 +5,7 @@ import { Text, type TextProps } from '../text/text';
 import { Pressable, type ControlProps } from './pressable';
 
 interface TextButtonProps
-  extends ControlProps, Pick<TextProps, 'color' | 'weight' | 'variant' | 'maxFontSizeMultiplier'> {
+  extends ControlProps, Pick<TextProps, 'color' | 'weight' | 'variant' | 'align' | 'maxFontSizeMultiplier'> {
   label: string;
 }
 
@@ -15,19 +15,14 @@ export function TextButton({
   color = 'accentText',
   weight = 500,
   variant,
+  align = 'center',
   maxFontSizeMultiplier,
   style,
   ...props
 }: TextButtonProps): ReactNode {
   return (
     <Pressable {...props} style={[styles.button, style]}>
-      <Text
-        variant={variant}
-        color={color}
-        weight={weight}
-        align="center"
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-      >
+      <Text variant={variant} color={color} weight={weight} align={align} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Text>
     </Pressable>

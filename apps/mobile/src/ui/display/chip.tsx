@@ -2,7 +2,7 @@ import { radius, spacing } from '@inbox/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../text/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../text/text';
 import { useTheme } from '../theme/theme';
 import { TONE_COLORS, type Tone } from '../theme/tones';
 import { Icon } from './icon';
@@ -19,7 +19,13 @@ export function Chip({ label, tone = 'neutral', icon }: ChipProps): ReactNode {
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={13} color={foreground} />}
-      <Text variant="caption" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="caption"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -34,7 +34,7 @@ export function Banner({ message, tone = 'warning', icon, action, isRounded = fa
         <Text {...textProps} weight={500} style={styles.message}>
           {message}
         </Text>
-        {action && <TextButton {...action} {...textProps} weight={700} />}
+        {action && <TextButton {...action} {...textProps} weight={700} align="end" />}
       </View>
     </View>
   );

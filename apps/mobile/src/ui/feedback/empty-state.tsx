@@ -6,6 +6,7 @@ import { Button } from '../controls/button';
 import { Circle } from '../display/circle';
 import { IconCircle } from '../display/icon-circle';
 import { Text } from '../text/text';
+import { useHasLargeText } from '../text/use-has-large-text';
 import { useTheme } from '../theme/theme';
 import { TONE_COLORS, type Tone } from '../theme/tones';
 import type { LabeledAction } from './toast';
@@ -24,12 +25,15 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone = 'accent', action }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const outerCircleColor = colors[TONE_COLORS[tone].background] + OUTER_CIRCLE_ALPHA_HEX;
   return (
-    <View style={styles.container}>
-      <Circle size={OUTER_CIRCLE_SIZE} backgroundColor={outerCircleColor}>
-        <IconCircle icon={icon} tone={tone} size={INNER_CIRCLE_SIZE} />
-      </Circle>
+    <View style={[styles.container, hasLargeText && styles.wideContainer]}>
+      {!hasLargeText && (
+        <Circle size={OUTER_CIRCLE_SIZE} backgroundColor={outerCircleColor}>
+          <IconCircle icon={icon} tone={tone} size={INNER_CIRCLE_SIZE} />
+        </Circle>
+      )}
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -55,5 +59,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.section,
   },
+  wideContainer: { paddingHorizontal: spacing.lg },
   texts: { alignSelf: 'stretch', gap: spacing.sm },
 });

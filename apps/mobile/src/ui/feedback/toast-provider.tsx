@@ -74,7 +74,9 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
         <Text variant="subhead" weight={500} style={styles.message}>
           {message}
         </Text>
-        {action && <TextButton label={action.label} variant="subhead" weight={600} onPress={handleActionPress} />}
+        {action && (
+          <TextButton label={action.label} variant="subhead" weight={600} align="end" onPress={handleActionPress} />
+        )}
       </ColorSchemeContext>
     </Animated.View>
   );

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '../controls/icon-button';
 import { Icon } from '../display/icon';
+import { MAX_PINNED_FONT_SCALE } from '../text/text';
 import { createThemedStyles } from '../theme/theme';
 import { TextInput, type TextInputProps } from './text-input';
 
@@ -36,6 +37,7 @@ export function SearchField({ placeholder, style, ...props }: SearchFieldProps):
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_NAME_LENGTH}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         {...props}
         style={styles.input}
       />

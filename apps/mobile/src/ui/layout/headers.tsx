@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   largeTrailing: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: size.touchTarget },
   trailingSide: { justifyContent: 'flex-end' },
-  title: { maxWidth: '56%' },
+  title: { maxWidth: '60%' },
   // Extends the touch target outwards, so that a short label stays aligned with the screen's margin.
   textButton: { paddingHorizontal: spacing.md, marginHorizontal: -spacing.md },
   backButton: { marginStart: -14 },

@@ -5,7 +5,7 @@ import type { ControlProps } from '../controls/pressable';
 import { TextButton } from '../controls/text-button';
 import { Divider } from '../display/divider';
 import type { LabeledAction } from '../feedback/toast';
-import { Text } from '../text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../text/text';
 import { createThemedStyles } from '../theme/theme';
 
 interface ListGroupProps {
@@ -30,11 +30,21 @@ export function ListGroup({ title, action, footer, children }: ListGroupProps): 
             weight={500}
             color="textSecondary"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             style={styles.title}
           >
             {title}
           </Text>
-          {action && <TextButton {...action} variant="subhead" weight={600} style={styles.action} />}
+          {action && (
+            <TextButton
+              {...action}
+              variant="subhead"
+              weight={600}
+              align="end"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              style={styles.action}
+            />
+          )}
         </View>
       ) : null}
       <View style={styles.card}>

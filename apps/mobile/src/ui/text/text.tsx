@@ -9,7 +9,7 @@ import { detectScript, getFontFamily, type FontWeight } from './fonts';
 import { detectContentDirection, extractText, getDirectionMark } from './text-content';
 
 export const MAX_FONT_SCALE = 2;
-/** For text that does not scroll with the content, such as a filter chip or a notice in the composer. */
+/** For text that does not scroll with the content, such as a filter chip, and for an address, which wraps badly. */
 export const MAX_PINNED_FONT_SCALE = 1.5;
 /** For a screen's title, and for text in a container that cannot grow much, such as a badge or the tab bar. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;

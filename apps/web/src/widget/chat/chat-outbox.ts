@@ -12,10 +12,16 @@ const RETRYABLE_ERROR_CODES: ErrorCode[] = ['invalid_access_token', 'internal_er
 const failuresByErrorCode: Partial<Record<ErrorCode, SendFailure>> = {
   file_too_large: 'file_too_large',
   payload_too_large: 'file_too_large',
-  file_empty: 'file_not_supported',
   file_type_not_supported: 'file_not_supported',
   rate_limited: 'rate_limited',
 };
+
+function findSizeFailure(sizeBytes: number): SendFailure | null {
+  if (sizeBytes === 0) {
+    return 'file_empty';
+  }
+  return sizeBytes > MAX_VISITOR_UPLOAD_BYTES ? 'file_too_large' : null;
+}
 
 /** Sends the visitor's messages in order. A network error keeps an entry queued, and a refusal marks it as failed. */
 export class ChatOutbox {
@@ -31,8 +37,8 @@ export class ChatOutbox {
   enqueueMessage(content: OutboxContent, profile?: VisitorProfile): void {
     // `crypto.randomUUID` is missing on a website without HTTPS.
     const entry: OutboxEntry = { clientId: generateUuid(), content, profile, failure: null };
-    if (content.kind === 'file' && content.file.size > MAX_VISITOR_UPLOAD_BYTES) {
-      entry.failure = 'file_too_large';
+    if (content.kind === 'file') {
+      entry.failure = findSizeFailure(content.file.size);
     }
     this.store.updateState({ outbox: [...this.store.getState().outbox, entry] });
     void this.flushEntries();

@@ -1,6 +1,6 @@
 import type { VisitorHistory, VisitorMessage, VisitorProfile } from '@inbox/domain';
 
-export type SendFailure = 'file_too_large' | 'file_not_supported' | 'rate_limited' | 'rejected';
+export type SendFailure = 'file_empty' | 'file_too_large' | 'file_not_supported' | 'rate_limited' | 'rejected';
 
 export type OutboxContent = { kind: 'text'; body: string } | { kind: 'file'; file: File };
 

@@ -27,6 +27,7 @@ const englishTexts = {
     unavailable: 'Chat isn’t available right now. Please try again later.',
   },
   failure: {
+    file_empty: 'This file is empty.',
     file_too_large: 'Files can be up to 16 MB.',
     file_not_supported: 'This file can’t be sent.',
     rate_limited: 'Too many messages. Wait a moment.',
@@ -63,6 +64,7 @@ const arabicTexts: PanelTexts = {
     unavailable: 'الدردشة غير متاحة حاليًا. يُرجى المحاولة لاحقًا.',
   },
   failure: {
+    file_empty: 'هذا الملف فارغ.',
     file_too_large: 'الحد الأقصى لحجم الملف 16 ميغابايت.',
     file_not_supported: 'لا يمكن إرسال هذا الملف.',
     rate_limited: 'رسائل كثيرة. يُرجى الانتظار قليلًا.',

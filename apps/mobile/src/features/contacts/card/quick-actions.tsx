@@ -11,7 +11,8 @@ import { Pressable } from '../../../ui/controls/pressable';
 import { Icon } from '../../../ui/display/icon';
 import { createEmailUrl, createPhoneUrl } from '../../../ui/links/external-links';
 import { useOpenUrl } from '../../../ui/links/use-open-url';
-import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
+import { Text } from '../../../ui/text/text';
+import { useHasLargeText } from '../../../ui/text/use-has-large-text';
 import { createThemedStyles } from '../../../ui/theme/theme';
 import { ChannelSheet } from '../conversations/channel-sheet';
 import { useChannelOptions } from '../conversations/use-channel-options';
@@ -65,10 +66,15 @@ function MessageAction({ contact }: { contact: Contact }): ReactNode {
 
 function ActionTile({ icon, label, disabledReason, onPress }: CardAction): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <Pressable disabledReason={disabledReason} onPress={onPress} style={styles.tile}>
+    <Pressable
+      disabledReason={disabledReason}
+      onPress={onPress}
+      style={[styles.tile, hasLargeText && styles.halfWidthTile]}
+    >
       <Icon icon={icon} color="accentText" />
-      <Text variant="caption" color="accentText" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <Text variant="caption" color="accentText" numberOfLines={1}>
         {label}
       </Text>
     </Pressable>
@@ -76,9 +82,10 @@ function ActionTile({ icon, label, disabledReason, onPress }: CardAction): React
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
@@ -86,4 +93,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  halfWidthTile: { flexBasis: '40%', paddingVertical: spacing.sm },
 }));

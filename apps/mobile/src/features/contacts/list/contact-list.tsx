@@ -1,4 +1,5 @@
 import { spacing } from '@inbox/design-tokens';
+import type { Tag } from '@inbox/domain';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { useGetTagsQuery, type ContactFilters } from '../../../store/contacts/contacts-api';
@@ -22,7 +23,7 @@ interface ContactListProps {
 }
 
 export const ContactList = memo(function ContactList({ filters, onClearFilters }: ContactListProps) {
-  const { data: tags } = useGetTagsQuery();
+  const tags = useSortedTags(filters.tagId);
   const { contacts, isLoading, error, hasNextPage, loadNextPage, refetch } = useContactList(filters);
   const items = useMemo(() => createListItems(contacts), [contacts]);
   const hasError = error !== undefined;
@@ -66,6 +67,17 @@ export const ContactList = memo(function ContactList({ filters, onClearFilters }
     />
   );
 });
+
+/** A row shows only the contact's first tag, so the tags that filter the list come first. */
+function useSortedTags(filterTagIds: ContactFilters['tagId']): Tag[] {
+  const { data: tags } = useGetTagsQuery();
+  return useMemo(() => {
+    const selectedIds = new Set(filterTagIds);
+    return [...(tags ?? [])].sort(
+      (first, second) => Number(selectedIds.has(second.id)) - Number(selectedIds.has(first.id)),
+    );
+  }, [tags, filterTagIds]);
+}
 
 const styles = StyleSheet.create({
   sectionHeader: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxs },

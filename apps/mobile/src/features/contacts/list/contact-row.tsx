@@ -3,11 +3,12 @@ import { formatPhone, isolateText, type Contact, type Tag } from '@inbox/domain'
 import Ban from 'lucide-react-native/icons/ban';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Avatar } from '../../../ui/display/avatar';
 import { Chip } from '../../../ui/display/chip';
-import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
+import { MAX_COMPACT_FONT_SCALE, MAX_PINNED_FONT_SCALE, Text } from '../../../ui/text/text';
+import { useHasLargeText } from '../../../ui/text/use-has-large-text';
 import { HighlightedText } from '../../search/highlighted-text';
 import { useContactName } from '../contact-name';
 import { TagChip } from '../tags/tag-chip';
@@ -34,8 +35,7 @@ export const ContactRow = memo(function ContactRow({
   const { t } = useTranslation('contacts');
   const name = useContactName(contact);
   const address = useContactAddress(contact);
-  const { fontScale } = useWindowDimensions();
-  const isStacked = fontScale > MAX_COMPACT_FONT_SCALE;
+  const isStacked = useHasLargeText();
 
   return (
     <Pressable feedback="highlight" onPress={() => onSelect(contact.id)} style={[styles.row, style]}>
@@ -44,9 +44,14 @@ export const ContactRow = memo(function ContactRow({
       </View>
       <View style={isStacked ? styles.stackedDetails : styles.details}>
         <View style={styles.texts}>
-          <HighlightedText text={name} search={search} weight={500} numberOfLines={1} />
+          <HighlightedText text={name} search={search} weight={500} numberOfLines={isStacked ? 2 : 1} />
           {address !== undefined && (
-            <Text variant="subhead" color="textSecondary" numberOfLines={1}>
+            <Text
+              variant="subhead"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            >
               {isolateText(address)}
             </Text>
           )}
@@ -81,7 +86,7 @@ function TagSummary({ tags: [firstTag, ...otherTags] }: { tags: Tag[] }): ReactN
     <>
       {firstTag && <TagChip tag={firstTag} />}
       {otherTags.length > 0 && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {isolateText(`+${otherTags.length}`)}
         </Text>
       )}

@@ -1,5 +1,5 @@
 import { DEFAULT_PAGE_SIZE } from '@inbox/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { http } from 'msw';
 import { createErrorResponse, SERVER_URL, setUpFakeApi } from '../../../../test/fake-api';
 import { setUpFakeContacts, tags } from '../../../../test/fake-contacts';
@@ -46,6 +46,15 @@ describe('filters', () => {
     fireEvent.press(await screen.findByLabelText(chipLabel));
 
     await waitForRows(expectedName);
+  });
+
+  it('shows the selected tag on a contact that has several', async () => {
+    fakeContacts.addContact({ name: 'Dana Mansour', tagIds: [tags.vip.id, tags.wholesale.id] });
+    await renderApp(fakeApi, { path: '/contacts' });
+
+    await pressButton('Wholesale');
+
+    expect(await within(screen.getByTestId('contact-list')).findByText('Wholesale')).toBeOnTheScreen();
   });
 
   it('restores every row when the filters are cleared', async () => {

@@ -11,6 +11,7 @@ import { toggleValue } from '../../../ui/controls/toggle-value';
 import { SearchField } from '../../../ui/forms/search-field';
 import { LargeHeader } from '../../../ui/layout/headers';
 import { Screen } from '../../../ui/layout/screen';
+import { useHasLargeText } from '../../../ui/text/use-has-large-text';
 import { OfflineBanner } from '../../requests/offline-banner';
 import { useOfflineReason } from '../../requests/use-offline-reason';
 import { useDebouncedSearch } from '../../search/use-debounced-search';
@@ -23,6 +24,7 @@ export function ContactsScreen(): ReactNode {
   // A listed contact's card needs the field definitions to show its values at once, and while offline.
   useGetCustomFieldsQuery();
   const offlineReason = useOfflineReason();
+  const hasLargeText = useHasLargeText();
   const [searchText, setSearchText] = useState('');
   const [tagIds, setTagIds] = useState<string[]>([]);
   const [isBlockedOnly, setIsBlockedOnly] = useState(false);
@@ -52,7 +54,7 @@ export function ContactsScreen(): ReactNode {
           <FilterChip
             isSelected
             aria-selected={undefined}
-            icon={Plus}
+            icon={hasLargeText ? undefined : Plus}
             label={t('common:add')}
             disabledReason={offlineReason}
             onPress={openNewContact}

@@ -2,14 +2,19 @@ import { radius } from '@inbox/design-tokens';
 import type { Tag } from '@inbox/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../ui/text/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
 import { useTagColors } from './tag-colors';
 
 export function TagChip({ tag }: { tag: Tag }): ReactNode {
   const { background, foreground } = useTagColors(tag);
   return (
     <View style={[styles.chip, { backgroundColor: background }]}>
-      <Text variant="caption" numberOfLines={1} style={{ color: foreground }}>
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={{ color: foreground }}
+      >
         {tag.label}
       </Text>
     </View>

@@ -4,7 +4,7 @@ import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Icon } from '../../../ui/display/icon';
-import { Text } from '../../../ui/text/text';
+import { Text, type TextProps } from '../../../ui/text/text';
 import { useTheme } from '../../../ui/theme/theme';
 import { CONTENT_WIDTH } from '../../media/bubbles/visual-frame';
 import { BubbleLongPressContext } from '../thread/thread-context';
@@ -17,17 +17,17 @@ export function BubbleSection({ children }: { children: ReactNode }): ReactNode 
   return <View style={styles.section}>{children}</View>;
 }
 
-export interface IconLabelProps {
+export interface IconLabelProps extends Pick<TextProps, 'maxFontSizeMultiplier'> {
   icon: LucideIcon;
   label: string;
   color?: ColorRole;
 }
 
-export function IconLabel({ icon, label, color = 'textSecondary' }: IconLabelProps): ReactNode {
+export function IconLabel({ icon, label, color = 'textSecondary', ...textProps }: IconLabelProps): ReactNode {
   return (
     <View style={styles.iconLabel}>
       <Icon icon={icon} size={13} color={color} />
-      <Text variant="caption" weight={600} color={color} style={styles.labelText}>
+      <Text variant="caption" weight={600} color={color} {...textProps} style={styles.labelText}>
         {label}
       </Text>
     </View>

@@ -3,25 +3,23 @@ import type { Conversation } from '@inbox/domain';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Pressable } from '../../../ui/controls/pressable';
 import { Avatar } from '../../../ui/display/avatar';
 import { ChannelIcon } from '../../../ui/display/channel-icon';
 import { Icon } from '../../../ui/display/icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/text/text';
+import { useHasLargeText } from '../../../ui/text/use-has-large-text';
 import { useContactName } from '../../contacts/contact-name';
 import { openContact } from '../../contacts/contact-navigation';
 import { HeaderSubtitle } from './header-subtitle';
 
-/** Below this width, enlarged text needs the avatar's space. */
-const MIN_WIDTH_FOR_AVATAR_WITH_LARGE_TEXT = 360;
-
+/** Large text takes the avatar's space, and the channel's icon then moves to the subtitle. */
 export function ContactButton({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('conversation');
   const { contact, channelType, tracked } = conversation;
   const name = useContactName(contact);
-  const { width, fontScale } = useWindowDimensions();
-  const hasAvatar = fontScale <= 1 || width >= MIN_WIDTH_FOR_AVATAR_WITH_LARGE_TEXT;
+  const hasAvatar = !useHasLargeText();
 
   return (
     <Pressable

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../../store/hooks';
 import { selectPresences } from '../../../store/presence/presence-slice';
 import { Avatar } from '../../../ui/display/avatar';
-import { Text } from '../../../ui/text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../../../ui/text/text';
 import { useContactFirstName } from '../../contacts/contact-name';
 import { useMemberFirstName } from '../../members/use-member-first-name';
 
@@ -39,7 +39,12 @@ function PresenceRow({ presence: { userId, activity }, contact }: PresenceRowPro
   return (
     <View aria-live="polite" style={styles.row}>
       <Avatar id={userId ?? contact.id} name={name} size={20} />
-      <Text variant="caption" color={activity === 'typing' ? 'accentText' : 'textSecondary'} style={styles.text}>
+      <Text
+        variant="caption"
+        color={activity === 'typing' ? 'accentText' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.text}
+      >
         {t(isCustomer ? 'presence.customerTyping' : `presence.${activity}`, { name })}
       </Text>
     </View>

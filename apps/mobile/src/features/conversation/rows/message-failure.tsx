@@ -1,5 +1,4 @@
 import { radius, spacing } from '@inbox/design-tokens';
-import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -19,11 +18,12 @@ import { useThreadContext } from '../thread/thread-context';
 import { isQueuedMessage, type ThreadMessage } from '../thread/thread-message';
 
 export function MessageFailure({ message }: { message: ThreadMessage }): ReactNode {
-  const { t } = useTranslation(['errors', 'conversation', 'templates']);
+  const { t } = useTranslation(['conversation', 'templates']);
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const runServerAction = useServerAction();
   const thread = useThreadContext();
+  const reason = useFailureReason(message);
   const action = getFailureAction(message, thread);
 
   function handleResend(): void {
@@ -37,7 +37,7 @@ export function MessageFailure({ message }: { message: ThreadMessage }): ReactNo
   return (
     <View style={styles.failure}>
       <Text variant="caption" color="danger" align="end" style={styles.reason}>
-        {getFailureReason(message, t)}
+        {reason}
       </Text>
       {action === 'resend' && (
         <ActionButton icon={RotateCw} label={t('conversation:message.resend')} onPress={handleResend} />
@@ -50,10 +50,17 @@ export function MessageFailure({ message }: { message: ThreadMessage }): ReactNo
 }
 
 /** The server refused a queued message. The provider refused a stored one. */
-function getFailureReason(message: ThreadMessage, t: TFunction<'errors'>): string {
+function useFailureReason(message: ThreadMessage): string {
+  const { t } = useTranslation(['errors', 'common']);
+  const { channelType } = useThreadContext();
+  const channel =
+    channelType === 'other'
+      ? t('channelSubjects.generic')
+      : t('channelSubjects.named', { name: t(`common:channelTypes.${channelType}`) });
+
   return isQueuedMessage(message)
     ? t(`request.${message.errorCode ?? 'internal_error'}`)
-    : t(`delivery.${message.errorCode ?? 'provider_rejected'}`);
+    : t(`delivery.${message.errorCode ?? 'provider_rejected'}`, { channel });
 }
 
 function ActionButton({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress: () => void }): ReactNode {

@@ -10,7 +10,7 @@ import { InteractiveBubble } from './interactive-bubble';
 import { MessageFailure } from './message-failure';
 import { SystemMessage } from './system-message';
 
-const HIGHLIGHT_ALPHA_HEX = '33';
+const HIGHLIGHT_ALPHA_HEX = '52';
 
 interface MessageRowProps extends Omit<ThreadRow, 'key'> {
   /** Drawn behind the message that the list scrolls to. */

@@ -8,6 +8,8 @@ import { useLanguage } from '../../../i18n/i18n';
 import { Text } from '../../../ui/text/text';
 import { useMemberFirstName } from '../../members/use-member-first-name';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface SystemMessageProps {
   event: SystemEvent;
   /** Null when the server made the change. */
@@ -63,8 +65,14 @@ function useSystemMessageText({ event, actorUserId }: SystemMessageProps): strin
       }
       return appendActor(t('banners.snoozed', { time: formatDeadline(event.snoozedUntil, Date.now(), language) }));
     case 'customer_number_changed':
-      return event.phone ? t('system.numberChangedTo', { phone: formatPhone(event.phone) }) : t('system.numberChanged');
+      return event.phone
+        ? t('system.numberChangedTo', { phone: formatNonBreakingPhone(event.phone) })
+        : t('system.numberChanged');
   }
+}
+
+function formatNonBreakingPhone(phone: string): string {
+  return formatPhone(phone).replaceAll(' ', NO_BREAK_SPACE);
 }
 
 const styles = StyleSheet.create({

@@ -57,6 +57,15 @@ it.each([
   expect(newestRow.isFirstOfGroup).toBe(expectedIsFirstOfGroup);
 });
 
+it('does not group the system messages of one member', () => {
+  const systemFields = { kind: 'system', senderType: 'system' };
+  const messages = [1, 2].map((sequence) => createOutbound(sequence, '2027-01-09T10:00', systemFields));
+
+  const [newestRow] = buildThreadRows(messages, [], NO_UNREAD);
+
+  expect(newestRow.isFirstOfGroup).toBe(true);
+});
+
 it.each([
   [{ lastReadSequence: 1, lastSequence: 4 }, [3]],
   [{ lastReadSequence: 2, lastSequence: 2 }, []],

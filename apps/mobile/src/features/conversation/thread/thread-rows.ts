@@ -66,6 +66,7 @@ function isUnread({ direction, sequence }: Message, { lastReadSequence, lastSequ
 
 function continuesGroup(previousMessage: ThreadMessage, message: ThreadMessage): boolean {
   return (
+    message.kind !== 'system' &&
     previousMessage.senderType === message.senderType &&
     previousMessage.senderUserId === message.senderUserId &&
     (previousMessage.kind === 'note') === (message.kind === 'note') &&

@@ -52,7 +52,9 @@ export function MenuFilter({
         isOpen={isOpen}
         onClose={closeSheet}
         title={title}
-        headerAccessory={<TextButton label={t('common:clear')} disabled={selectedCount === 0} onPress={onClear} />}
+        headerAccessory={
+          <TextButton align="end" label={t('common:clear')} disabled={selectedCount === 0} onPress={onClear} />
+        }
       >
         {renderOptions(closeSheet)}
         {selection === 'multiple' && <Button label={t('filters.apply')} onPress={closeSheet} style={styles.button} />}

@@ -7,6 +7,7 @@ import { Avatar } from '../../../ui/display/avatar';
 import { CountBadge } from '../../../ui/display/count-badge';
 import { Icon } from '../../../ui/display/icon';
 import { LabeledGraphic } from '../../../ui/display/labeled-graphic';
+import { useHasLargeText } from '../../../ui/text/use-has-large-text';
 import { useContactName } from '../../contacts/contact-name';
 import { HighlightedText } from '../../search/highlighted-text';
 import { RowAssignee } from './row-assignee';
@@ -25,6 +26,7 @@ export function ConversationSummary({
   const { t } = useTranslation('inbox');
   const { contact, channelType, unreadCount, tracked, lastMessageAt, assigneeId } = conversation;
   const contactName = useContactName(contact);
+  const hasLargeText = useHasLargeText();
   const isUnread = unreadCount > 0;
 
   return (
@@ -35,7 +37,7 @@ export function ConversationSummary({
           search={search}
           variant="headline"
           weight={isUnread ? 600 : 500}
-          numberOfLines={1}
+          numberOfLines={hasLargeText ? 2 : 1}
           style={styles.name}
         />
         {tracked && (

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   form: { gap: 14, padding: spacing.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
 });

@@ -13,7 +13,8 @@ import { useToast } from '../../../ui/feedback/toast';
 import { FormFields } from '../../../ui/forms/form-fields';
 import { FormTextField } from '../../../ui/forms/form-text-field';
 import { Sheet } from '../../../ui/sheets/sheet';
-import { Text } from '../../../ui/text/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '../../../ui/text/text';
+import { useHasLargeText } from '../../../ui/text/use-has-large-text';
 import { useOfflineReason } from '../../requests/use-offline-reason';
 import { FormSubmit } from '../../requests/form-submit';
 import { useRequestForm } from '../../requests/use-request-form';
@@ -26,6 +27,7 @@ export function ProfileRow(): ReactNode {
   const user = useAppSelector(selectCurrentUser);
   const showToast = useToast();
   const offlineReason = useOfflineReason();
+  const hasLargeText = useHasLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!user) {
     return null;
@@ -40,12 +42,12 @@ export function ProfileRow(): ReactNode {
         onPress={() => (offlineReason ? showToast({ message: offlineReason }) : setIsSheetOpen(true))}
         style={styles.row}
       >
-        <Avatar id={user.id} name={user.displayName} imageUrl={user.avatarUrl} size={52} />
+        {!hasLargeText && <Avatar id={user.id} name={user.displayName} imageUrl={user.avatarUrl} size={52} />}
         <View style={styles.texts}>
           <Text variant="headline" numberOfLines={1}>
             {user.displayName}
           </Text>
-          <Text variant="subhead" color="textSecondary" numberOfLines={1}>
+          <Text variant="subhead" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
             {user.email}
           </Text>
         </View>

@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../../ui/feedback/use-announcement';
 import { TextInput, type TextInputProps } from '../../../../ui/forms/text-input';
 import { Text } from '../../../../ui/text/text';
+import { useHasLargeText } from '../../../../ui/text/use-has-large-text';
 import { useDirection } from '../../../../ui/theme/direction';
 import type { InputRowProps } from './input-row-props';
 
@@ -20,6 +21,7 @@ interface TextInputRowProps extends InputRowProps, Pick<TextInputProps, 'ref' | 
 export function TextInputRow({ label, onChange, isNumeric, isInvalid, ...inputProps }: TextInputRowProps): ReactNode {
   const { t } = useTranslation('contacts');
   const textAlign = useDirection() === 'rtl' ? 'left' : 'right';
+  const isStacked = useHasLargeText();
   const invalidMessage = isNumeric
     ? t('editor.invalidNumber')
     : t('editor.tooLong', { maxLength: MAX_CUSTOM_TEXT_LENGTH });
@@ -28,8 +30,8 @@ export function TextInputRow({ label, onChange, isNumeric, isInvalid, ...inputPr
 
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        <Text color={isInvalid ? 'danger' : 'textSecondary'} style={styles.label}>
+      <View style={!isStacked && styles.row}>
+        <Text color={isInvalid ? 'danger' : 'textSecondary'} style={isStacked ? styles.stackedLabel : styles.label}>
           {label}
         </Text>
         <TextInput
@@ -41,7 +43,7 @@ export function TextInputRow({ label, onChange, isNumeric, isInvalid, ...inputPr
           autoComplete="off"
           enterKeyHint="done"
           onChangeText={onChange}
-          style={[styles.input, { textAlign }]}
+          style={isStacked ? styles.stackedInput : [styles.input, { textAlign }]}
         />
       </View>
       {isInvalid && (
@@ -58,5 +60,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { maxWidth: '50%', paddingVertical: spacing.sm },
   input: { flex: 1, minHeight: 48 },
+  stackedLabel: { paddingTop: spacing.sm },
+  stackedInput: { minHeight: 48, marginBottom: spacing.xs },
   error: { marginTop: -spacing.xs, paddingBottom: spacing.md },
 });

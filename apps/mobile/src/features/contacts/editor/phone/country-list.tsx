@@ -9,7 +9,7 @@ import { Icon } from '../../../../ui/display/icon';
 import { SearchField } from '../../../../ui/forms/search-field';
 import { ActionRow } from '../../../../ui/sheets/action-row';
 import { NoMatchText } from '../../../../ui/sheets/sheet-texts';
-import { Text } from '../../../../ui/text/text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../../ui/text/text';
 import { formatCallingCode, getCountryFlag, getCountryName, listCountries, matchesCountry } from './countries';
 
 const INITIAL_ROW_COUNT = 16;
@@ -56,11 +56,17 @@ const CountryRow = memo(function CountryRow({ country, isSelected, onSelect }: C
       role="radio"
       aria-checked={isSelected}
       label={getCountryName(country, language)}
-      leading={<Text variant="title">{getCountryFlag(country)}</Text>}
+      leading={
+        <Text variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {getCountryFlag(country)}
+        </Text>
+      }
       trailing={
         <>
           {isSelected && <Icon icon={Check} color="accentText" />}
-          <Text color="textSecondary">{isolateText(formatCallingCode(country))}</Text>
+          <Text color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {isolateText(formatCallingCode(country))}
+          </Text>
         </>
       }
       onPress={() => onSelect(country)}
