@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@inbox/domain';
 import { sql, type SqlBool } from 'kysely';
 import type { Database, Transaction } from '../../database/database';
 import type { ContactRow } from '../../database/tables/contacts';
-import { refreshContactConversations } from '../conversations/contact-conversations';
+import { enqueueConversationRefresh } from '../conversations/contact-conversations';
 import { createPublishExpression, type Change } from '../realtime/publish-changes';
 
 export type ContactChanges = Partial<
@@ -31,7 +31,7 @@ export async function applyContactChanges(
     .executeTakeFirstOrThrow();
 
   if (name !== contact.name || phone !== contact.phone) {
-    await refreshContactConversations(transaction, [contact.id]);
+    await enqueueConversationRefresh(transaction, contact.id);
   }
 }
 

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 import { sql } from 'kysely';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createTestChannel } from '../../../test/channel-fixtures';
 import { createTestConversation } from '../../../test/conversation-fixtures';
 import { subscribeSocket } from '../../../test/socket-client';
@@ -16,6 +16,13 @@ async function createTwoConversations() {
   const channel = await createTestChannel(server, workspaceId);
   const conversations = [await createTestConversation(server, channel), await createTestConversation(server, channel)];
   return { admin, conversations: sortBy(conversations, ['contactId']) };
+}
+
+/** The contact of the second conversation is a participant of the first. */
+async function createConversationsWithParticipant() {
+  const { admin, conversations } = await createTwoConversations();
+  await admin.put(`/conversations/${conversations[0].id}/participants/${conversations[1].contactId}`);
+  return { admin, conversations };
 }
 
 function importValue(admin, conversations, target, value) {
@@ -48,21 +55,41 @@ describe('an import', () => {
     const { body: history } = await admin.get(`/conversations/${conversations[0].id}/messages`);
     expect(history.items[0].content.event).toEqual({ type: 'block_changed', blocked: true });
   });
-});
 
-describe('renaming a participant', () => {
   it('does not deadlock with a transaction that locks conversations in contact order', async () => {
-    const { admin, conversations } = await createTwoConversations();
-    const [firstConversation, { id: secondId, contactId }] = conversations;
-    await admin.put(`/conversations/${firstConversation.id}/participants/${contactId}`);
+    const { admin, conversations } = await createConversationsWithParticipant();
     const transaction = await server.database.startTransaction().execute();
-    await lockConversation(transaction, firstConversation.id);
+    await lockConversation(transaction, conversations[0].id);
 
-    const response = admin.patch(`/contacts/${contactId}`, { name: 'Dana' });
+    const response = importValue(admin, [conversations[1]], 'name', 'Dana');
     await expect.poll(countBlockedQueries).toBe(1);
-    await lockConversation(transaction, secondId);
+    await lockConversation(transaction, conversations[1].id);
     await transaction.commit().execute();
 
     expect((await response).status).toBe(200);
+  });
+});
+
+describe('renaming a participant', () => {
+  it('publishes the conversation that lists them', async () => {
+    const { admin, conversations } = await createTwoConversations();
+    const { body: participant } = await admin.post('/contacts', { name: 'Omar' });
+    await admin.put(`/conversations/${conversations[0].id}/participants/${participant.id}`);
+    const socket = await subscribeSocket(server, admin);
+
+    await admin.patch(`/contacts/${participant.id}`, { name: 'Dana' });
+
+    expect(await socket.waitForFrame('conversation.updated')).toMatchObject({ participants: [{ name: 'Dana' }] });
+  });
+
+  it('does not wait for the lock of the conversation that lists them', async () => {
+    const { admin, conversations } = await createConversationsWithParticipant();
+    const transaction = await server.database.startTransaction().execute();
+    onTestFinished(() => transaction.commit().execute());
+    await lockConversation(transaction, conversations[0].id);
+
+    const response = await admin.patch(`/contacts/${conversations[1].contactId}`, { name: 'Dana' });
+
+    expect(response.status).toBe(200);
   });
 });

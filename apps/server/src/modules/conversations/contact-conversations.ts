@@ -1,9 +1,17 @@
+import { idSchema } from '@inbox/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { z } from 'zod';
+import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/database';
+import { enqueueJob } from '../../jobs/job-queue';
 import { stopBot } from '../flows/stop-bot';
 import { appendSystemMessage } from '../messages/append-message';
 import { publishChanges } from '../realtime/publish-changes';
 import { createConversationChange, type ChangeSource } from './conversation-changes';
+
+export const CONVERSATION_REFRESH_JOB = 'refresh_contact_conversations';
+
+const conversationRefreshSchema = z.object({ contactId: idSchema });
 
 /** Matches the conversations of the contacts, and those that have one of them as a participant. */
 export function createContactPredicate(...contactIds: string[]): RawBuilder<SqlBool> {
@@ -31,6 +39,16 @@ export async function refreshContactConversations(transaction: Transaction, cont
     .returning(['id', 'workspaceId', 'assigneeId'])
     .execute();
   await publishChanges(transaction, conversations.map(createConversationChange));
+}
+
+/** A transaction that has already locked one conversation would lock the others out of order, so a job does it. */
+export async function enqueueConversationRefresh(transaction: Transaction, contactId: string): Promise<void> {
+  await enqueueJob(transaction, CONVERSATION_REFRESH_JOB, { contactId });
+}
+
+export async function runConversationRefresh({ database }: ServerContext, payload: unknown): Promise<void> {
+  const { contactId } = conversationRefreshSchema.parse(payload);
+  await database.transaction().execute((transaction) => refreshContactConversations(transaction, [contactId]));
 }
 
 export async function applyContactBlock(
