@@ -13,6 +13,18 @@ describe('a database connection', () => {
 
     expect(rows).toEqual([{ idleInTransactionSessionTimeout: '1min' }]);
   });
+
+  it('reads a timestamp when the default DateStyle is not ISO', async () => {
+    const databaseUrl = new URL(await createEmptyDatabase());
+    databaseUrl.searchParams.set('options', '--datestyle=german');
+    const database = createDatabase(databaseUrl.href, createLogger('error'));
+    onTestFinished(() => database.destroy());
+    const createdAt = new Date('2026-03-01T21:05:00.000Z');
+
+    const { rows } = await sql`select ${createdAt}::timestamptz as created_at`.execute(database);
+
+    expect(rows).toEqual([{ createdAt }]);
+  });
 });
 
 describe('closePool', () => {

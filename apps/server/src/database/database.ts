@@ -36,9 +36,7 @@ export function createPool(databaseUrl: string, maxSize: number, logger: Logger)
     connectionString: databaseUrl,
     max: maxSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // A replica whose host becomes unreachable would keep its row locks until TCP keepalive ends the connection.
-    onConnect: (client: pg.ClientBase) =>
-      client.query(`set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`),
+    onConnect: configureSession,
   };
   const pool = new pg.Pool(poolOptions);
 
@@ -59,4 +57,13 @@ export async function closePool(pool: pg.Pool): Promise<void> {
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
+}
+
+async function configureSession(client: pg.ClientBase): Promise<void> {
+  await client.query(`
+    -- A replica whose host becomes unreachable would keep its row locks until TCP keepalive ends the connection.
+    set idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS};
+    -- The driver parses a timestamp in any other style as null.
+    set datestyle = iso;
+  `);
 }

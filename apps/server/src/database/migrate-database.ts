@@ -35,6 +35,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
   const database = createDatabase(databaseUrl, logger);
   const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(migrations) } });
   try {
+    await checkEncoding(database);
     await database.transaction().execute(async (lockTransaction) => {
       // This transaction is idle while the migrations run on other connections.
       await sql`set local idle_in_transaction_session_timeout = 0`.execute(lockTransaction);
@@ -49,6 +50,15 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
     await checkSearchLocale(database, logger);
   } finally {
     await database.destroy();
+  }
+}
+
+async function checkEncoding(database: Database): Promise<void> {
+  const { encoding } = await database
+    .selectNoFrom(sql<string>`current_setting('server_encoding')`.as('encoding'))
+    .executeTakeFirstOrThrow();
+  if (encoding !== 'UTF8') {
+    throw new StartupError(`The database in DATABASE_URL has encoding ${encoding}. Create it with encoding UTF8.`);
   }
 }
 
