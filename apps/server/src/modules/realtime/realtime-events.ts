@@ -13,8 +13,8 @@ export function createRealtimeEvent(
     case 'message.new':
     case 'message.updated': {
       const message = records.messagesById.get(change.messageId);
-      const conversation = findVisibleConversation(records, viewer, change.conversationId);
-      return conversation && message && { type: change.type, payload: message };
+      const details = findVisibleConversation(records, viewer, change.conversationId);
+      return details && message && { type: change.type, payload: message };
     }
     case 'conversation.updated': {
       const details = records.conversationsById.get(change.conversationId);
@@ -23,15 +23,13 @@ export function createRealtimeEvent(
     case 'conversation.removed':
       return { type: change.type, payload: { id: change.conversationId, version: change.version } };
     case 'readState.updated': {
-      const conversation = findVisibleConversation(records, viewer, change.conversationId);
-      const isRecipient = conversation !== undefined && change.userId === viewer.userId;
-      return isRecipient
-        ? { type: change.type, payload: toConversation(conversation, viewer.userId).readState }
-        : undefined;
+      const details = findVisibleConversation(records, viewer, change.conversationId);
+      const isRecipient = details !== undefined && change.userId === viewer.userId;
+      return isRecipient ? { type: change.type, payload: toConversation(details, viewer.userId).readState } : undefined;
     }
     case 'presence.updated': {
-      const conversation = findVisibleConversation(records, viewer, change.presence.conversationId);
-      const isRecipient = conversation !== undefined && change.presence.userId !== viewer.userId;
+      const details = findVisibleConversation(records, viewer, change.presence.conversationId);
+      const isRecipient = details !== undefined && change.presence.userId !== viewer.userId;
       return isRecipient ? { type: change.type, payload: change.presence } : undefined;
     }
     case 'contact.updated': {

@@ -97,7 +97,7 @@ it.each([
 });
 
 it.each([
-  ['is gone', async () => null],
+  ['no longer exists', async () => null],
   ['has a private address', () => Promise.reject(new UrlNotAllowedError())],
   ['exceeds 100 MB', async () => Readable.from(Array(101).fill(Buffer.alloc(BYTES_PER_MEGABYTE)))],
 ])('marks a file that %s unavailable at once', async (_description, failDownload) => {
