@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database, Transaction } from '../../database/database';
 import { ForbiddenError } from '../../http/api-errors';
 import type { AuthenticatedMember } from '../auth/authentication';
-import { removeContactConversations } from '../conversations/contact-conversations';
+import { lockContactConversations, removeContactConversations } from '../conversations/contact-conversations';
 import { publishChanges } from '../realtime/publish-changes';
 import { lockAuthorizedContact } from './contact-access';
 
@@ -44,14 +44,9 @@ async function lockDeletableContact(
   contactId: string,
 ): Promise<void> {
   await lockAuthorizedContact(transaction, member.workspaceId, contactId);
-  const conversations = await transaction
-    .selectFrom('conversations')
-    .select('assigneeId')
-    .where('contactId', '=', contactId)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  if (!conversations.every((conversation) => canViewConversation(member, conversation))) {
+  const conversations = await lockContactConversations(transaction, [contactId]);
+  const ownConversations = conversations.filter((conversation) => conversation.contactId === contactId);
+  if (!ownConversations.every((conversation) => canViewConversation(member, conversation))) {
     throw new ForbiddenError(
       'contact_not_deletable',
       `contactId=${contactId} has a conversation that userId=${member.userId} cannot see`,

@@ -72,12 +72,13 @@ export async function updateContact(
       customValues: await mergeCustomValues(transaction, workspaceId, contact.customValues, request.customValues),
     };
 
-    await applyContactChanges(transaction, contact, changes, clock.now());
-    await insertContactTags(transaction, contact, request.addTagIds ?? []);
-    await deleteContactTags(transaction, contactId, request.removeTagIds ?? []);
     if (blocked !== undefined && blocked !== contact.blocked) {
       await applyContactBlock(transaction, { contactId, blocked, actorUserId: member.userId, now: clock.now() });
     }
+    // Writing `phone` blocks the foreign key check of a transaction that has locked a conversation, so it comes later.
+    await applyContactChanges(transaction, contact, changes, clock.now());
+    await insertContactTags(transaction, contact, request.addTagIds ?? []);
+    await deleteContactTags(transaction, contactId, request.removeTagIds ?? []);
     return getContact(transaction, workspaceId, contactId);
   });
 }

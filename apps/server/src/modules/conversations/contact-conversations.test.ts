@@ -6,7 +6,9 @@ import { createTestConversation } from '../../../test/conversation-fixtures';
 import { subscribeSocket } from '../../../test/socket-client';
 import { setUpTestServer } from '../../../test/test-server';
 import { createTestWorkspace } from '../../../test/test-workspace';
+import { removeContactConversations } from './contact-conversations';
 import { lockConversation } from './conversation-access';
+import { updateConversation } from './conversation-changes';
 
 const server = await setUpTestServer();
 
@@ -55,19 +57,6 @@ describe('an import', () => {
     const { body: history } = await admin.get(`/conversations/${conversations[0].id}/messages`);
     expect(history.items[0].content.event).toEqual({ type: 'block_changed', blocked: true });
   });
-
-  it('does not deadlock with a transaction that locks conversations in contact order', async () => {
-    const { admin, conversations } = await createConversationsWithParticipant();
-    const transaction = await server.database.startTransaction().execute();
-    await lockConversation(transaction, conversations[0].id);
-
-    const response = importValue(admin, [conversations[1]], 'name', 'Dana');
-    await expect.poll(countBlockedQueries).toBe(1);
-    await lockConversation(transaction, conversations[1].id);
-    await transaction.commit().execute();
-
-    expect((await response).status).toBe(200);
-  });
 });
 
 describe('renaming a participant', () => {
@@ -91,5 +80,59 @@ describe('renaming a participant', () => {
     const response = await admin.patch(`/contacts/${conversations[1].contactId}`, { name: 'Dana' });
 
     expect(response.status).toBe(200);
+  });
+});
+
+describe('a transaction that locks conversations in contact order', () => {
+  it.each([
+    ['import', (admin, conversation) => importValue(admin, [conversation], 'name', 'Dana'), 200],
+    ['deletion', (admin, { contactId }) => admin.delete(`/contacts/${contactId}`), 204],
+  ])('does not deadlock with the %s of a participant', async (_action, sendRequest, expectedStatus) => {
+    const { admin, conversations } = await createConversationsWithParticipant();
+    const transaction = await server.database.startTransaction().execute();
+    await lockConversation(transaction, conversations[0].id);
+
+    const response = sendRequest(admin, conversations[1]);
+    await expect.poll(countBlockedQueries).toBe(1);
+    await lockConversation(transaction, conversations[1].id);
+    await transaction.commit().execute();
+
+    expect((await response).status).toBe(expectedStatus);
+  });
+});
+
+describe('deleting a contact', () => {
+  it('does not fail a concurrent request to mark all conversations read', async () => {
+    const { admin, conversations } = await createTwoConversations();
+    const transaction = await server.database.startTransaction().execute();
+    await removeContactConversations(transaction, conversations[0].contactId);
+
+    const response = admin.post('/conversations/mark-all-read');
+    await expect.poll(countBlockedQueries).toBe(1);
+    await transaction.commit().execute();
+
+    expect((await response).status).toBe(204);
+  });
+});
+
+// PostgreSQL checks the foreign keys again when a transaction updates a row for the second time.
+describe('a transaction that updates a conversation twice', () => {
+  it.each([
+    ['an import', (admin, conversation) => importValue(admin, [conversation], 'name', 'Dana')],
+    [
+      'a block with a new phone number',
+      (admin, { contactId }) => admin.patch(`/contacts/${contactId}`, { blocked: true, phone: '+966500000009' }),
+    ],
+  ])('does not deadlock with %s', async (_action, sendRequest) => {
+    const { admin, conversations } = await createTwoConversations();
+    const transaction = await server.database.startTransaction().execute();
+    const conversation = await updateConversation(transaction, conversations[0], { tracked: true });
+
+    const response = sendRequest(admin, conversation);
+    await expect.poll(countBlockedQueries).toBe(1);
+    await updateConversation(transaction, conversation, { tracked: false });
+    await transaction.commit().execute();
+
+    expect((await response).status).toBe(200);
   });
 });

@@ -3,6 +3,8 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/database';
+import { isAnyOf } from '../../database/key-lookup';
+import type { ConversationRow } from '../../database/tables/conversations';
 import { enqueueJob } from '../../jobs/job-queue';
 import { stopBot } from '../flows/stop-bot';
 import { appendSystemMessage } from '../messages/append-message';
@@ -22,20 +24,30 @@ export function createContactPredicate(...contactIds: string[]): RawBuilder<SqlB
   )`;
 }
 
-/** Publishes a new version of each conversation that shows one of the contacts. */
-export async function refreshContactConversations(transaction: Transaction, contactIds: string[]): Promise<void> {
-  // Ingest also locks conversations in contact order. Another order can deadlock.
-  const lockedIds = transaction
+/** Locks each conversation that shows one of the contacts. Ingest also locks in contact order; another can deadlock. */
+export function lockContactConversations(
+  transaction: Transaction,
+  contactIds: string[],
+): Promise<Pick<ConversationRow, 'id' | 'contactId' | 'assigneeId'>[]> {
+  return transaction
     .selectFrom('conversations')
-    .select('id')
+    .select(['id', 'contactId', 'assigneeId'])
     .where(createContactPredicate(...contactIds))
     .orderBy('contactId')
     .orderBy('id')
-    .forNoKeyUpdate();
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Publishes a new version of each conversation that shows one of the contacts. */
+export async function refreshContactConversations(transaction: Transaction, contactIds: string[]): Promise<void> {
+  // An update that locks in a subquery can deadlock with another transaction that is waiting for the same row.
+  const lockedConversations = await lockContactConversations(transaction, contactIds);
+  const conversationIds = lockedConversations.map(({ id }) => id);
   const conversations = await transaction
     .updateTable('conversations')
     .set({ version: sql`version + 1` })
-    .where(sql<SqlBool>`id = any(array${lockedIds})`)
+    .where(isAnyOf('id', conversationIds))
     .returning(['id', 'workspaceId', 'assigneeId'])
     .execute();
   await publishChanges(transaction, conversations.map(createConversationChange));
@@ -78,7 +90,6 @@ export async function applyContactBlock(
 
 /** Call this before deleting the contact, while its participant rows still exist. */
 export async function removeContactConversations(transaction: Transaction, contactId: string): Promise<void> {
-  // This also locks every affected conversation in contact order, which the deletion alone would not.
   await refreshContactConversations(transaction, [contactId]);
   const removedConversations = await transaction
     .deleteFrom('conversations')

@@ -40,8 +40,9 @@ export async function importContacts(
     );
 
     const { changedContacts, result } = mergeBatch(batch, storedContacts, tagIdsByLabel);
-    await upsertContacts(transaction, workspaceId, [...changedContacts.values()], source.now);
+    // Writing `phone` blocks the foreign key check of a transaction that has locked a conversation, so it comes last.
     await updateContactConversations(transaction, storedContacts, changedContacts, source);
+    await upsertContacts(transaction, workspaceId, [...changedContacts.values()], source.now);
     return result;
   });
 }

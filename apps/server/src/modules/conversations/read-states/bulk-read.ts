@@ -76,7 +76,10 @@ async function storeReadStates(
       limit ${BULK_READ_BATCH_SIZE}
     ), stored as (
       insert into read_states (conversation_id, user_id, last_read_sequence, read_inbound_count)
-      select id, ${viewer.userId}::uuid, last_sequence, inbound_count from batch order by id
+      select id, ${viewer.userId}::uuid, last_sequence, inbound_count from batch
+      -- A conversation that is deleted concurrently would violate the foreign key.
+      where exists (select from conversations where conversations.id = batch.id for key share)
+      order by id
       on conflict (conversation_id, user_id) do update set
         last_read_sequence = greatest(read_states.last_read_sequence, excluded.last_read_sequence),
         read_inbound_count = greatest(read_states.read_inbound_count, excluded.read_inbound_count),
