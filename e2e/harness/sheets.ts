@@ -1,6 +1,7 @@
 import { expect } from './fixtures';
 
 const BACKDROP_POINT = { x: 160, y: 10 };
+const CLOSE_TIMEOUT_MS = 5000;
 
 export async function openSheet(page, buttonName) {
   await page.getByRole('button', { name: buttonName }).first().tap();
@@ -21,7 +22,10 @@ async function waitUntilStable(sheet) {
   await (await sheet.elementHandle()).waitForElementState('stable');
 }
 
+/** Repeats the tap, because a loaded machine can delay its end beyond the tap gesture's maximum duration. */
 export async function closeSheet(page) {
-  await page.touchscreen.tap(BACKDROP_POINT.x, BACKDROP_POINT.y);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(async () => {
+    await page.touchscreen.tap(BACKDROP_POINT.x, BACKDROP_POINT.y);
+    await expect(page.getByRole('dialog')).toHaveCount(0, { timeout: CLOSE_TIMEOUT_MS });
+  }).toPass();
 }
