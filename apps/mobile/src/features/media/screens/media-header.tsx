@@ -16,7 +16,7 @@ export function HeaderButton(props: ComponentProps<typeof IconButton>): ReactNod
   return <IconButton {...props} variant="muted" iconSize={20} />;
 }
 
-export function MediaHeader(props: { title: string; subtitle?: string; trailing?: ReactNode }): ReactNode {
+function MediaHeader(props: { title: string; subtitle?: string; trailing?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const closeButton = <HeaderButton icon={X} label={t('close')} onPress={navigateBack} />;
   return <NavigationHeader {...props} leading={closeButton} />;
