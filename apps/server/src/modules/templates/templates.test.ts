@@ -100,6 +100,15 @@ describe('GET /templates', () => {
     expect(response.body).toMatchObject({ items: [{ name: 'b' }], nextCursor: null });
   });
 
+  it('orders the translations of a template by language', async () => {
+    const definitions = ['fr', 'ar', 'tr', 'en'].map((language) => createDefinition({ language }));
+    const { agent } = await createTemplateInbox(definitions);
+
+    const response = await agent.get('/templates');
+
+    expect(response.body.items.map(({ language }) => language)).toEqual(['ar', 'en', 'fr', 'tr']);
+  });
+
   it('omits the templates of another workspace', async () => {
     const { account } = await createTemplateInbox();
     const { agent } = await createInbox({ type: 'telegram' });

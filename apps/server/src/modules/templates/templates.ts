@@ -1,11 +1,19 @@
-import { getTemplateVariables, type Page, type Template, type TemplateListQuery } from '@inbox/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import {
+  getTemplateVariables,
+  idSchema,
+  storableTextSchema,
+  type Page,
+  type Template,
+  type TemplateListQuery,
+} from '@inbox/domain';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { z } from 'zod';
 import type { Database, Tables } from '../../database/database';
-import { isAfterNameCursor } from '../../database/name-cursors';
-import { createPage } from '../../database/pagination';
+import { createPage, decodeCursor } from '../../database/pagination';
 import type { TemplateRow } from '../../database/tables/channels';
 
-const sortColumns = sql`name, id`;
+const sortColumns = sql`name, language, id`;
+const sortKeySchema = z.tuple([storableTextSchema, storableTextSchema, idSchema]);
 
 export async function listTemplates(
   database: Database,
@@ -16,13 +24,15 @@ export async function listTemplates(
   if (channelId !== undefined) {
     query = query.where('channelId', '=', channelId);
   }
+  if (cursor !== undefined) {
+    query = query.where(sql<SqlBool>`(${sortColumns}) > (${sql.join(decodeCursor(cursor, sortKeySchema))})`);
+  }
 
   const rows = await query
-    .where(isAfterNameCursor(sortColumns, cursor))
     .orderBy(sortColumns)
     .limit(limit + 1)
     .execute();
-  return createPage(rows.map(toTemplate), limit, (template) => [template.name, template.id]);
+  return createPage(rows.map(toTemplate), limit, ({ name, language, id }) => [name, language, id]);
 }
 
 export async function findTemplate(
