@@ -1,5 +1,6 @@
 import { getComposer, sendReplyInApp } from '../harness/composer';
 import { expect, test } from '../harness/fixtures';
+import { waitForSheet } from '../harness/sheets';
 import { tapButton } from '../harness/tap-button';
 import { swipeElement } from '../harness/touch';
 
@@ -53,6 +54,21 @@ test('delivers a template with header, body and button variables', async ({ work
   await tapButton(page, 'Send');
 
   await expect.poll(() => customer.receivedTexts).toEqual([expect.stringMatching(/Hello Layla, .* on Monday/)]);
+});
+
+test.describe('on a narrow phone', () => {
+  test.use({ isNarrow: true });
+
+  test('a template selected in a scrolled list opens at its title', async ({ workspace, openApp }) => {
+    const { id } = await workspace.seedConversation(CLOSED_WINDOW_SEED);
+    const page = await openApp(workspace.agent, { path: `/conversations/${id}?sheet=templates` });
+    await waitForSheet(page, 'Send template');
+    await page.getByRole('button', { name: 'Ready for pickup' }).scrollIntoViewIfNeeded();
+
+    await page.getByRole('button', { name: /Order shipped.*English/ }).tap();
+
+    await expect(page.getByRole('heading', { name: 'Order shipped' })).toBeInViewport();
+  });
 });
 
 test('acceptance check 6: a reply takes the conversation over from the bot', async ({ workspace, openApp }) => {

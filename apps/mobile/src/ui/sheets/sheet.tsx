@@ -63,6 +63,11 @@ function PresentedSheet({
     modalRef.current?.present();
   }, []);
 
+  // A new `title` means new content, which must not inherit the previous scroll offset.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [headerProps.title]);
+
   function handleDismiss(): void {
     // The ref is null after an unmount. Calling `onClose` then could close the sheet that replaced this one.
     if (modalRef.current) {
