@@ -146,7 +146,7 @@ scene('editor', { tag: '@narrow' }, async ({ workspace, openApp, capture, t }) =
   await openSheet(page, t('cancel'));
   await capture(page, 'discard-changes');
 
-  await tapButton(page, t('contacts:editor.discard'));
+  await tapButton(page, t('unsavedChanges.discard'));
   await openCard(page, 'Layla Haddad');
   await tapButton(page, t('edit'));
   await getField(page, 'Loyalty points').scrollIntoViewIfNeeded();

@@ -105,7 +105,6 @@ export const contacts = {
     chooseOption: 'اختيار',
     noOption: 'بدون',
     clearValue: 'مسح {{label}}',
-    discard: 'تجاهل',
     duplicateTitle: 'هذا الرقم محفوظ مسبقًا',
     duplicateMessage: 'لكل رقم هاتف جهة اتصال واحدة. يمكنك فتحها أو تغيير الرقم.',
     openDuplicate: 'فتح جهة الاتصال',

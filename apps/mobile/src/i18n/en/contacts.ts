@@ -98,7 +98,6 @@ export const contacts = {
     chooseOption: 'Choose',
     noOption: 'None',
     clearValue: 'Clear {{label}}',
-    discard: 'Discard',
     duplicateTitle: 'This number is already saved',
     duplicateMessage: 'A phone number belongs to one contact. Open that contact, or change the number.',
     openDuplicate: 'Open contact',

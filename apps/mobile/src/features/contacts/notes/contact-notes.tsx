@@ -42,7 +42,7 @@ export function ContactNotes({ contactId }: { contactId: string }): ReactNode {
         hasUnsavedContent={draft.trim() !== ''}
         title={t('notes.discardTitle')}
         message={t('notes.discardMessage')}
-        confirmLabel={t('editor.discard')}
+        confirmLabel={t('common:unsavedChanges.discard')}
         cancelLabel={t('common:keepEditing')}
       />
     </>
