@@ -1,5 +1,6 @@
 import { createReferenceData } from '@inbox/dev-server/demo/reference-data';
 import { conversationScene as scene } from '../harness/conversation-scene';
+import { closeSheet, openSheet } from '../harness/sheets';
 import { tapButton } from '../harness/tap-button';
 import { holdUntilVisible } from '../harness/touch';
 
@@ -40,6 +41,11 @@ scene('modes', async ({ workspace, openConversation, capture, texts, t }) => {
   await holdUntilVisible(ownBubble, page.getByRole('menu'));
   await page.getByRole('menuitem', { name: t('common:edit') }).tap();
   await capture(page, 'editing');
+
+  await page.getByRole('textbox').fill(texts.shortAnswer);
+  await openSheet(page, t('common:back'));
+  await capture(page, 'discard-edit');
+  await closeSheet(page);
 
   await tapButton(page, t('composer:cancelEdit'));
   await tapButton(page, t('composer:note'));

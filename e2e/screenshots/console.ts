@@ -54,6 +54,8 @@ scene('flows', { tag: '@narrow' }, async ({ workspace, openConsole, captureLoade
   await captureSection(page, 'flows');
   await page.getByRole('link', { name: 'Welcome' }).click();
   await clickButton(page, 'English');
+  // A full-page capture draws the fixed header at the scroll offset.
+  await page.evaluate(() => window.scrollTo(0, 0));
   await captureLoaded(page, 'flow-editor');
   await page.goto('/console/flows/new');
   await clickButton(page, t('flowEditor.save'));

@@ -1,6 +1,6 @@
 import { expect } from '../harness/fixtures';
 import { getRow, getRows } from '../harness/inbox-locators';
-import { respondWithServerError, suspendRequest } from '../harness/route-handlers';
+import { respondWithServerError } from '../harness/route-handlers';
 import { scene } from '../harness/scene';
 import { tapButton } from '../harness/tap-button';
 import { holdUntilVisible, startTouch } from '../harness/touch';
@@ -154,12 +154,15 @@ scene('next page', async ({ workspace, openApp, capture }) => {
     await workspace.seedConversation();
   }
   const page = await openApp(workspace.agent);
-  await page.route(/cursor=/, suspendRequest);
+  const pendingRoutes = [];
+  await page.route(/cursor=/, (route) => pendingRoutes.push(route));
   await page.getByTestId('conversation-list').getByRole('progressbar').waitFor();
   await getRows(page).first().waitFor();
 
   await expect(async () => {
     await page.getByTestId('conversation-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    // The list grows until its last row renders, which triggers the request.
+    expect(pendingRoutes).not.toEqual([]);
     await expect(page.getByRole('progressbar')).toBeInViewport({ ratio: 0.9, timeout: 500 });
   }).toPass();
   await capture(page, 'next-page');

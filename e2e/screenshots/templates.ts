@@ -16,6 +16,7 @@ scene('templates', { tag: '@narrow' }, async ({ openConversation, capture, stack
   await capture(page, 'search');
 
   await page.getByRole('button', { name: t(`templates:languages.${language}`) }).tap();
+  await waitForSheet(page, 'Order shipped');
   await page.getByRole('textbox', { name: /Order number/ }).fill('48190');
   await waitForSheet(page, 'Order shipped');
   await capture(page, 'variables');
