@@ -20,10 +20,12 @@ export async function seedReferenceData(
       .values({ ...tag, workspaceId })
       .execute();
   }
-  for (const customField of customFields) {
+  for (const [index, customField] of customFields.entries()) {
+    // Fields are listed by `createdAt`, and two inserts can fall in one millisecond.
+    const createdAt = new Date(Date.now() + index);
     await database
       .insertInto('customFields')
-      .values({ ...customField, workspaceId })
+      .values({ ...customField, workspaceId, createdAt })
       .execute();
   }
   for (const savedReply of savedReplies) {
