@@ -54,7 +54,7 @@ describe('editing', () => {
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  it('goes back at once from an unchanged text', async () => {
+  it('navigates back without confirmation from an unchanged text', async () => {
     await renderConversation(fakeApi, editableConversation);
     await selectMessageAction(ownMessage.body, 'Edit');
 

@@ -50,7 +50,7 @@ describe('a tap on a notification of another workspace', () => {
     await waitForPathname(`/conversations/${tap.conversationId}`);
   });
 
-  it.each(['/settings', '/workspaces'])('leads Back to the inbox of that workspace, not to %s', async (path) => {
+  it.each(['/settings', '/workspaces'])('navigates back to the inbox of that workspace, not to %s', async (path) => {
     await renderApp(fakeApi, { device, path });
     act(() => device.push.tapNotification(tap));
     await waitForPathname(`/conversations/${tap.conversationId}`);

@@ -83,7 +83,7 @@ describe('template sheet', () => {
     expect(await screen.findByText('Discard changes?', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
-  it('goes back at once after the template is sent', async () => {
+  it('navigates back without confirmation after the template is sent', async () => {
     await fillTemplate({ deliveryDate: 'Monday' });
 
     await pressButton('Send');

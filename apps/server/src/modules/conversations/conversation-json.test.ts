@@ -16,16 +16,28 @@ async function createListedConversation({ type = 'messenger', settings = {}, ...
   return { admin, row, getListItem, path: `/conversations/${row.id}` };
 }
 
+async function addParticipant(admin, conversationPath) {
+  const { body: participant } = await admin.post('/contacts', { name: 'Omar' });
+  await admin.put(`${conversationPath}/participants/${participant.id}`);
+  return participant;
+}
+
 describe('an item of GET /conversations', () => {
   it('has exactly the fields of conversationSchema', async () => {
     const { admin, path, getListItem } = await createListedConversation({ snoozedUntil: new Date('2100-01-01') });
-    const { body: participant } = await admin.post('/contacts', { name: 'Omar' });
-    await admin.put(`${path}/participants/${participant.id}`);
+    await addParticipant(admin, path);
     await admin.put(`${path}/read-state`, { lastReadSequence: 1 });
 
     const item = await getListItem();
 
-    expect(item).toEqual({ ...conversationSchema.parse(item), participants: [{ id: participant.id, name: 'Omar' }] });
+    expect(item).toEqual(conversationSchema.parse(item));
+  });
+
+  it('includes its participants', async () => {
+    const { admin, path, getListItem } = await createListedConversation();
+    const { id, name } = await addParticipant(admin, path);
+
+    expect((await getListItem()).participants).toEqual([{ id, name }]);
   });
 
   it('formats a whole second with milliseconds', async () => {
